@@ -13,7 +13,7 @@ const REACT_NATIVE_PACKAGES = [
 ];
 
 const sharedConfig = {
-  roots: ['app', 'src', 'dev', 'tests'].map((directory) => `<rootDir>/${directory}`),
+  modulePathIgnorePatterns: ['<rootDir>/(server|bench|dist|dev/dist)/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };
 

@@ -22,3 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// Tests reach real servers on localhost, so undo the preset's network stubs.
+Object.assign(globalThis, globalThis.nodeNetwork);
