@@ -1,0 +1,1 @@
+export const contractsMessages = {} as const;

@@ -1,0 +1,1 @@
+export const itemEditorMessages = {} as const;

@@ -1,0 +1,1 @@
+export const labelsMessages = {} as const;

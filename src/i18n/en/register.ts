@@ -1,0 +1,1 @@
+export const registerMessages = {} as const;

@@ -1,0 +1,1 @@
+export const vatMessages = {} as const;
