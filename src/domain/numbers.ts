@@ -1,0 +1,30 @@
+import { normalizeSearchText } from './text';
+
+export const SKU_PREFIX_PATTERN = /^[A-Z]{2,4}$/;
+
+const DEFAULT_SKU_PREFIX = 'SKU';
+
+function padSequence(sequence: number, digitCount: number): string {
+  return String(sequence).padStart(digitCount, '0');
+}
+
+/** `VIN-A0041` */
+export function formatSku(skuPrefix: string, registerCode: string, sequence: number): string {
+  return `${skuPrefix}-${registerCode}${padSequence(sequence, 4)}`;
+}
+
+/** `A-000319` */
+export function formatSaleNumber(registerCode: string, sequence: number): string {
+  return `${registerCode}-${padSequence(sequence, 6)}`;
+}
+
+/** `C-A0007` */
+export function formatContractNumber(registerCode: string, sequence: number): string {
+  return `C-${registerCode}${padSequence(sequence, 4)}`;
+}
+
+/** Returns the first three Latin letters of `shopName`, or `SKU` when it has fewer than two. */
+export function proposeSkuPrefix(shopName: string): string {
+  const letters = normalizeSearchText(shopName).replace(/[^a-z]/g, '');
+  return letters.length < 2 ? DEFAULT_SKU_PREFIX : letters.slice(0, 3).toUpperCase();
+}
