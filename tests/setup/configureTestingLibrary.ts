@@ -1,3 +1,5 @@
 import { configure } from '@testing-library/react-native';
 
+import '@/i18n';
+
 configure({ asyncUtilTimeout: 15_000 });
