@@ -34,7 +34,10 @@ function restrictImports(files, patterns) {
     files,
     ignores: TEST_FILES,
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORTS, ...patterns] },
+      ],
     },
   };
 }
@@ -104,6 +107,7 @@ module.exports = defineConfig(
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
@@ -133,7 +137,10 @@ module.exports = defineConfig(
     },
   },
   restrictImports(['index.ts', 'src/platform/**'], []),
-  { ...restrictImports(['src/**'], [PHONE_ADAPTER_IMPORTS]), ignores: [...TEST_FILES, 'src/platform/**'] },
+  {
+    ...restrictImports(['src/**'], [PHONE_ADAPTER_IMPORTS]),
+    ignores: [...TEST_FILES, 'src/platform/**'],
+  },
   restrictImports(['app/**', 'src/components/**'], [PHONE_ADAPTER_IMPORTS, DATA_LAYER_IMPORTS]),
   restrictImports(['src/components/providers/**'], [PHONE_ADAPTER_IMPORTS]),
   restrictImports(['src/db/**', 'src/sync/**'], [PHONE_ADAPTER_IMPORTS, UI_LAYER_IMPORTS]),

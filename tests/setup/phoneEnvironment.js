@@ -4,6 +4,17 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.nodeNetwork = { fetch, Request, Response, Headers, FormData, Blob, File, AbortController, AbortSignal, ReadableStream };
+    this.global.nodeNetwork = {
+      fetch,
+      Request,
+      Response,
+      Headers,
+      FormData,
+      Blob,
+      File,
+      AbortController,
+      AbortSignal,
+      ReadableStream,
+    };
   }
 };

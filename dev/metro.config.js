@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+config.resolver.blockList = [
+  config.resolver.blockList,
+  new RegExp(`^${repositoryRoot}/(server|bench|dist|screenshots|test-results)/`),
+].flat();
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'global.css'),
+  configPath: path.join(repositoryRoot, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
