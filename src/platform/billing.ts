@@ -7,13 +7,10 @@ export interface Subscription {
 }
 
 export type BillingStatus =
-  | { state: 'unavailable' }
-  | { state: 'none' }
-  | ({ state: 'active' | 'expired' } & Subscription);
+  { state: 'unavailable' } | { state: 'none' } | ({ state: 'active' | 'expired' } & Subscription);
 
 export type PurchaseResult =
-  | ({ outcome: 'purchased' } & Subscription)
-  | { outcome: 'cancelled' | 'failed' | 'unavailable' };
+  ({ outcome: 'purchased' } & Subscription) | { outcome: 'cancelled' | 'failed' | 'unavailable' };
 
 export interface Billing {
   getStatus(): Promise<BillingStatus>;

@@ -11,9 +11,7 @@ export interface TemporaryPhoto extends PhotoSize {
 }
 
 export type TakePhotoResult =
-  | { status: 'taken'; photo: TemporaryPhoto }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'taken'; photo: TemporaryPhoto } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface Photos {
   takePhoto(): Promise<TakePhotoResult>;

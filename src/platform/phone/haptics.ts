@@ -1,0 +1,14 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+
+import type { HapticFeedback, Haptics } from '../haptics';
+
+const FEEDBACK_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
+  selection: selectionAsync,
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export const haptics: Haptics = {
+  playFeedback: (feedback) => void FEEDBACK_PLAYERS[feedback](),
+};
