@@ -1,8 +1,7 @@
 import { calculatePercentageOf, sumCents } from './money';
 
 export type Discount =
-  | { kind: 'amount'; amountCents: number }
-  | { kind: 'percentage'; percentage: number };
+  { kind: 'amount'; amountCents: number } | { kind: 'percentage'; percentage: number };
 
 export interface PricedLine {
   priceCents: number;

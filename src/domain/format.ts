@@ -115,7 +115,9 @@ export function createFormatter(options: FormatOptions): Formatter {
     formatWholeMoney: (amountCents) =>
       formatMajorUnits(Math.round(amountCents / minorUnitsPerMajor), 0),
     getCurrencySymbol: () =>
-      formatMajorUnits(0, 0).replace(getNumberFormat(locale, 'decimal', 0).format(0), '').trim(),
+      formatMajorUnits(0, 0)
+        .replace(getNumberFormat(locale, 'decimal', 0).format(0), '')
+        .trim(),
     formatPercentage: (percentage, maxFractionDigits = 2) =>
       getNumberFormat(locale, 'percent', maxFractionDigits).format(
         removeNegativeZero(Number(percentage.toFixed(maxFractionDigits))) / 100,

@@ -1,1 +1,3 @@
-export const documentsMessages = {} as const;
+export const documentsMessages = {
+  taxNumber: 'Tax number {{taxNumber}}',
+} as const;

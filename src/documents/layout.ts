@@ -1,0 +1,54 @@
+import { t } from '@/i18n';
+import type { PageLayout, PrintJob } from '@/platform/printer';
+
+import { html, type HtmlValue, type SafeHtml } from './html';
+import { DOCUMENT_STYLES } from './styles';
+
+const A4_PAGE: PageLayout = { widthPt: 595, heightPt: 842, marginPt: 48 };
+
+export interface DocumentShop {
+  name: string;
+  address: string;
+  taxNumber: string;
+}
+
+export interface DocumentOptions {
+  shop: DocumentShop;
+  title: string;
+  body: HtmlValue;
+  /** A `<style>` element for the classes that only this document uses. */
+  styles?: SafeHtml;
+}
+
+function renderShopHeader({ name, address, taxNumber }: DocumentShop): SafeHtml {
+  return html`<header>
+    <p class="shop-name">${name}</p>
+    <div class="muted">
+      <p class="multiline">${address}</p>
+      ${taxNumber && html`<p>${t('documents.taxNumber', { taxNumber })}</p>`}
+    </div>
+  </header>`;
+}
+
+/** Returns an A4 document with the shop's header, ready for `Printer`. */
+export function renderDocument({ shop, title, body, styles }: DocumentOptions): PrintJob {
+  const markup = html`<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"
+        />
+        <title>${title}</title>
+        ${DOCUMENT_STYLES} ${styles}
+      </head>
+      <body>
+        ${renderShopHeader(shop)}
+        <h1>${title}</h1>
+        ${body}
+      </body>
+    </html>`;
+  return { html: markup.toString(), page: A4_PAGE };
+}
