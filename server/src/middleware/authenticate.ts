@@ -1,0 +1,93 @@
+import { and, eq } from 'drizzle-orm';
+import type { Request } from 'express';
+import type { AppContext } from '../context.js';
+import { members, sessions } from '../db/schema/index.js';
+import { ApiError } from '../errors.js';
+import { createTokenError, verifyToken, type TokenClaims } from '../modules/auth/tokens.js';
+import { assertShopNotDeleted } from '../modules/deletion/tombstones.js';
+
+export interface UserCaller {
+  userId: string;
+  sessionId: string;
+}
+
+export interface Caller extends UserCaller {
+  shopId: string;
+  memberId: string;
+  role: 'owner' | 'staff';
+  isReadOnly: boolean;
+  /** Non-null only on a route with `allowRemovedMember`. */
+  removedAt: Date | null;
+  tokenExpiresAt: Date;
+}
+
+export interface CallerByAccess {
+  public: undefined;
+  user: UserCaller;
+  member: Caller;
+  owner: Caller;
+}
+export type Access = keyof CallerByAccess;
+
+type MemberRow = typeof members.$inferSelect;
+
+/** Reads the session and the member from the database, so that a revocation acts at once. */
+async function loadIdentity(
+  context: AppContext,
+  accessToken: string,
+  allowRemovedMember: boolean,
+): Promise<{ claims: TokenClaims; member: MemberRow | null }> {
+  const claims = await verifyToken(context, 'access', accessToken);
+  const [row] = await context.db
+    .select({ revokedAt: sessions.revokedAt, member: members })
+    .from(sessions)
+    .leftJoin(members, and(eq(members.shopId, sessions.shopId), eq(members.id, sessions.memberId)))
+    .where(eq(sessions.id, claims.sessionId));
+
+  if (!row) await assertShopNotDeleted(context.db, claims.shopId);
+  if (!row || row.revokedAt) throw createTokenError('access', 'belongs to an ended session');
+  if (row.member?.removedAt && !allowRemovedMember) {
+    throw new ApiError('member_removed', 'The member was removed from the shop');
+  }
+  return { claims, member: row.member };
+}
+
+export async function authenticateMember(
+  context: AppContext,
+  accessToken: string,
+  { allowRemovedMember = false } = {},
+): Promise<Caller> {
+  const { claims, member } = await loadIdentity(context, accessToken, allowRemovedMember);
+  if (!member) throw new ApiError('shop_required', 'The user has not created or joined a shop');
+  return {
+    userId: claims.userId,
+    sessionId: claims.sessionId,
+    shopId: member.shopId,
+    memberId: member.id,
+    role: member.role,
+    isReadOnly: member.isReadOnly,
+    removedAt: member.removedAt,
+    tokenExpiresAt: new Date(claims.exp * 1000),
+  };
+}
+
+export async function authenticate(
+  context: AppContext,
+  request: Request,
+  { access, allowRemovedMember = false }: { access: Access; allowRemovedMember?: boolean },
+): Promise<CallerByAccess[Access]> {
+  if (access === 'public') return undefined;
+
+  const accessToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  if (!accessToken) throw createTokenError('access', 'is missing from the Authorization header');
+
+  if (access === 'user') {
+    const { claims } = await loadIdentity(context, accessToken, allowRemovedMember);
+    return { userId: claims.userId, sessionId: claims.sessionId };
+  }
+  const caller = await authenticateMember(context, accessToken, { allowRemovedMember });
+  if (access === 'owner' && caller.role !== 'owner') {
+    throw new ApiError('role_forbidden', 'This route requires the owner role');
+  }
+  return caller;
+}
