@@ -1,0 +1,90 @@
+import { clsx } from 'clsx';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './ThemeScope';
+
+const VARIANTS = {
+  primary: { className: 'border-primary bg-primary', tone: 'primary-foreground' },
+  secondary: { className: 'border-border bg-background', tone: 'foreground' },
+  danger: { className: 'border-danger-fill bg-danger-fill', tone: 'danger' },
+} as const;
+
+const IsInButtonRowContext = createContext(false);
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  /** A formatted figure after the label, as in "Charge €42.50". */
+  amount?: string;
+  isCompact?: boolean;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  amount,
+  isCompact = false,
+  isLoading = false,
+  isDisabled = false,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const isInRow = useContext(IsInButtonRowContext);
+  const { className, tone } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={amount ? `${label} ${amount}` : label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={clsx(
+        'max-w-full justify-center rounded-control border px-4 py-2 active:opacity-70',
+        isCompact ? 'min-h-11' : 'min-h-[52px]',
+        isInRow && (variant === 'primary' ? 'grow-[3]' : 'grow'),
+        isDisabled && 'opacity-40',
+        className,
+      )}
+    >
+      <View
+        className={clsx('flex-row items-center justify-center gap-2', isLoading && 'opacity-0')}
+      >
+        {icon ? <Icon name={icon} size={16} tone={tone} /> : null}
+        <Text
+          variant={isCompact ? 'captionStrong' : 'button'}
+          tone={tone}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+        {amount ? (
+          <Text variant="amount" tone={tone}>
+            {amount}
+          </Text>
+        ) : null}
+      </View>
+      {isLoading ? (
+        <View aria-hidden className="absolute inset-0 items-center justify-center">
+          <ActivityIndicator color={colors[tone]} />
+        </View>
+      ) : null}
+    </Pressable>
+  );
+}
+
+/** Lays buttons out side by side, and stacks them when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <IsInButtonRowContext value>
+      <View className="flex-row flex-wrap gap-2 self-stretch">{children}</View>
+    </IsInButtonRowContext>
+  );
+}

@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+
+import { Icon } from './Icon';
+import { PressableArea } from './PressableArea';
+import { Text } from './Text';
+import type { TextTone } from './tones';
+
+interface KeyValueRowProps {
+  label: string;
+  value: string;
+  valueTone?: TextTone;
+  /** The emphasized last row of a sum, without a rule below it. */
+  isTotal?: boolean;
+  onPress?: () => void;
+}
+
+/** Has no gutter: group these rows in a `View` inside a `Section` or `Card`. */
+export function KeyValueRow({
+  label,
+  value,
+  valueTone,
+  isTotal,
+  onPress,
+}: KeyValueRowProps): ReactElement {
+  return (
+    <PressableArea
+      onPress={onPress}
+      className={clsx(
+        'min-h-11 flex-row items-center gap-3 py-2.5',
+        !isTotal && 'border-b border-border',
+      )}
+    >
+      <Text
+        variant={isTotal ? 'amount' : 'body'}
+        tone={isTotal ? 'foreground' : 'muted'}
+        className={clsx('max-w-[60%]', isTotal && 'uppercase')}
+      >
+        {label}
+      </Text>
+      <Text variant={isTotal ? 'heading' : 'strong'} tone={valueTone} className="flex-1 text-right">
+        {value}
+      </Text>
+      {onPress ? <Icon name="chevron-right" size={18} tone="muted" /> : null}
+    </PressableArea>
+  );
+}

@@ -1,0 +1,113 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { PressableArea } from './PressableArea';
+import { SelectionMark } from './SelectionMark';
+import { Text } from './Text';
+import type { TextTone } from './tones';
+
+interface ListRowProps {
+  title: string;
+  caption?: string;
+  /** A 56-point photo or tile. */
+  leading?: ReactNode;
+  /** A small icon tile, used instead of `leading`. */
+  icon?: IconName;
+  amount?: string;
+  amountTone?: TextTone;
+  /** Struck through below `amount`. */
+  previousAmount?: string;
+  /** Muted text at the end of the row, such as a count. */
+  detail?: string;
+  badge?: ReactNode;
+  hasChevron?: boolean;
+  /** When defined, the row is a checkbox or, with `selectionRole`, a radio button. */
+  isSelected?: boolean;
+  selectionRole?: 'checkbox' | 'radio';
+  /** A separate control, such as an icon button, outside the row's own touch target. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  caption,
+  leading,
+  icon,
+  amount,
+  amountTone,
+  previousAmount,
+  detail,
+  badge,
+  hasChevron,
+  isSelected,
+  selectionRole = 'checkbox',
+  trailing,
+  isDestructive,
+  onPress,
+  onLongPress,
+}: ListRowProps): ReactElement {
+  const isSelectable = isSelected !== undefined;
+  return (
+    <View className="flex-row items-center border-b border-border">
+      <PressableArea
+        role={isSelectable ? selectionRole : undefined}
+        aria-checked={isSelected}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        className={clsx(
+          'min-h-14 flex-1 flex-row items-center gap-3 py-2.5 pl-gutter',
+          !trailing && 'pr-gutter',
+        )}
+      >
+        {leading}
+        {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} /> : null}
+        <View className="flex-1">
+          <Text variant="strong" tone={isDestructive ? 'danger' : undefined} numberOfLines={2}>
+            {title}
+          </Text>
+          {caption ? (
+            <Text variant="caption" numberOfLines={2}>
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        <View className="max-w-[50%] items-end gap-0.5">
+          {amount ? (
+            <Text variant="amount" tone={amountTone}>
+              {amount}
+            </Text>
+          ) : null}
+          {previousAmount ? (
+            <Text variant="caption" className="line-through">
+              {previousAmount}
+            </Text>
+          ) : null}
+          {detail ? (
+            <Text variant="caption" numberOfLines={2} className="text-right">
+              {detail}
+            </Text>
+          ) : null}
+          {badge}
+        </View>
+        {hasChevron ? <Icon name="chevron-right" size={18} tone="muted" /> : null}
+        {isSelectable ? <SelectionMark role={selectionRole} isSelected={isSelected} /> : null}
+      </PressableArea>
+      {trailing ? <View className="flex-row pr-2">{trailing}</View> : null}
+    </View>
+  );
+}
+
+type MenuRowProps = Pick<ListRowProps, 'title' | 'icon' | 'caption' | 'detail' | 'badge'> & {
+  onPress: () => void;
+};
+
+/** A row that opens another screen. */
+export function MenuRow(props: MenuRowProps): ReactElement {
+  return <ListRow {...props} hasChevron />;
+}
