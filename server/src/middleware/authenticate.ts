@@ -3,8 +3,9 @@ import type { Request } from 'express';
 import type { AppContext } from '../context.js';
 import { members, sessions } from '../db/schema/index.js';
 import { ApiError } from '../errors.js';
+import { assertMembershipNotEnded, createMemberRemovedError } from '../modules/auth/sessions.js';
 import { createTokenError, verifyToken, type TokenClaims } from '../modules/auth/tokens.js';
-import { assertShopNotDeleted } from '../modules/deletion/tombstones.js';
+import type { MemberRow } from '../modules/team/memberQueries.js';
 
 export interface UserCaller {
   userId: string;
@@ -29,8 +30,6 @@ export interface CallerByAccess {
 }
 export type Access = keyof CallerByAccess;
 
-type MemberRow = typeof members.$inferSelect;
-
 /** Reads the session and the member from the database, so that a revocation acts at once. */
 async function loadIdentity(
   context: AppContext,
@@ -44,11 +43,9 @@ async function loadIdentity(
     .leftJoin(members, and(eq(members.shopId, sessions.shopId), eq(members.id, sessions.memberId)))
     .where(eq(sessions.id, claims.sessionId));
 
-  if (!row) await assertShopNotDeleted(context.db, claims.shopId);
+  if (!row) await assertMembershipNotEnded(context.db, claims);
   if (!row || row.revokedAt) throw createTokenError('access', 'belongs to an ended session');
-  if (row.member?.removedAt && !allowRemovedMember) {
-    throw new ApiError('member_removed', 'The member was removed from the shop');
-  }
+  if (row.member?.removedAt && !allowRemovedMember) throw createMemberRemovedError();
   return { claims, member: row.member };
 }
 

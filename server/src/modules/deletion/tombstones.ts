@@ -12,8 +12,7 @@ export async function insertShopTombstone(tx: Transaction, shopId: string): Prom
   await tx.insert(deletedShops).values({ shopIdHash: hashShopId(shopId) });
 }
 
-export async function assertShopNotDeleted(db: Database, shopId?: string): Promise<void> {
-  if (!shopId) return;
+export async function assertShopNotDeleted(db: Database, shopId: string): Promise<void> {
   const count = await db.$count(deletedShops, eq(deletedShops.shopIdHash, hashShopId(shopId)));
   if (count > 0) throw new ApiError('shop_deleted', 'The shop has been deleted');
 }
