@@ -4,11 +4,12 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import type { AppContext } from './context.js';
 import { ApiError } from './errors.js';
+import type { Route } from './http/route.js';
 import { serializeError } from './logger.js';
 import { handleError } from './middleware/handleError.js';
-import { routes } from './routes.js';
+import { routes as apiRoutes } from './routes.js';
 
-export function createApp(context: AppContext): Express {
+export function createApp(context: AppContext, routes: Route[] = apiRoutes): Express {
   const app = express();
   app.set('trust proxy', context.trustedProxies);
   app.set('etag', false);

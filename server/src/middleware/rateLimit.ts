@@ -7,7 +7,7 @@ import { rateLimits } from '../db/schema/index.js';
 import { ApiError } from '../errors.js';
 import { addMilliseconds } from '../time.js';
 
-export interface RateLimitRule {
+interface RateLimitRule {
   name: string;
   limit: number;
   windowMs: number;
@@ -65,6 +65,10 @@ export function limitRate(...rules: RateLimitRule[]): (context: AppContext) => R
         skipSuccessfulRequests: rule.countFailuresOnly ?? false,
         keyGenerator: rule.getKey,
         store: createDatabaseStore(context, rule),
+        logger: {
+          error: (err, message) => context.logger.error({ err }, message),
+          warn: (err, message) => context.logger.warn({ err }, message),
+        },
         standardHeaders: true,
         legacyHeaders: false,
         handler: (_request, _response, next) =>

@@ -1,18 +1,19 @@
-import { bigint, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { bigint, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { column } from './columns.js';
 
 export const rateLimits = pgTable('rate_limits', {
-  keyHash: text('key_hash').primaryKey(),
-  hitCount: integer('hit_count').notNull(),
-  resetAt: timestamp('reset_at', { withTimezone: true }).notNull(),
+  keyHash: text().primaryKey(),
+  hitCount: integer().notNull(),
+  resetAt: column.instant().notNull(),
 });
 
 export const backupRuns = pgTable('backup_runs', {
-  id: integer('id').primaryKey().generatedAlwaysAsIdentity(),
-  status: text('status', { enum: ['succeeded', 'failed'] }).notNull(),
-  startedAt: timestamp('started_at', { withTimezone: true }).notNull(),
-  finishedAt: timestamp('finished_at', { withTimezone: true }).notNull(),
-  sizeBytes: bigint('size_bytes', { mode: 'number' }),
-  errorMessage: text('error_message'),
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  status: text({ enum: ['succeeded', 'failed'] }).notNull(),
+  startedAt: column.instant().notNull(),
+  finishedAt: column.instant().notNull(),
+  sizeBytes: bigint({ mode: 'number' }),
+  errorMessage: text(),
 });
 
 /**
@@ -20,5 +21,5 @@ export const backupRuns = pgTable('backup_runs', {
  * one that is merely missing, as it is after a restore of a backup older than the shop.
  */
 export const deletedShops = pgTable('deleted_shops', {
-  shopIdHash: text('shop_id_hash').primaryKey(),
+  shopIdHash: text().primaryKey(),
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { getRequestLanguage } from '../../mail/languages.js';
+import { field } from '../sync/schemas/fields.js';
 import { signInWithApple } from './appleSignIn.js';
 import {
   changePassword,
@@ -21,7 +22,6 @@ import {
 import {
   authSessionSchema,
   emailSchema,
-  nameSchema,
   newPasswordSchema,
   passwordSchema,
 } from './schemas.js';
@@ -42,7 +42,7 @@ export const authRoutes = [
     summary: 'Create an account',
     access: 'public',
     middleware: limitSignUps,
-    body: z.object({ email: emailSchema, password: newPasswordSchema, displayName: nameSchema }),
+    body: z.object({ email: emailSchema, password: newPasswordSchema, displayName: field.name }),
     status: 201,
     response: authSessionSchema,
     handler: ({ context, body, request }) => signUp(context, body, getRequestLanguage(request)),

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { memberSchema } from '../shops/wire.js';
+import { memberSchema } from '../sync/schemas/shops.js';
 
 const MAX_PASSWORD_LENGTH = 256;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const nameSchema = z.string().trim().min(1).max(200);
 export const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 

@@ -6,7 +6,8 @@ import { ApiError } from '../../errors.js';
 import type { Language } from '../../mail/languages.js';
 import { addMilliseconds } from '../../time.js';
 import { assertShopNotDeleted } from '../deletion/tombstones.js';
-import { toWireMember } from '../shops/wire.js';
+import { beginShopWrite } from '../sync/shopWrite.js';
+import { toWireMember } from '../sync/wireRows.js';
 import { findActiveMember, findMember, type MemberRow } from '../team/memberQueries.js';
 import { REMOVED_MEMBER_GRACE_MS } from '../team/removalGrace.js';
 import type { AuthSession } from './schemas.js';
@@ -112,7 +113,7 @@ export async function revokeSessions(
     .returning({ shopId: sessions.shopId });
   // Live connections authenticate again whenever their shop changes.
   for (const shopId of new Set(revokedSessions.map((session) => session.shopId))) {
-    if (shopId) await notifyShopChanged(db, shopId);
+    if (shopId) await db.transaction((tx) => beginShopWrite(tx, shopId));
   }
   return revokedSessions.length;
 }

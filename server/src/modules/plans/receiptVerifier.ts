@@ -1,11 +1,17 @@
-export const PAID_PLANS = ['single', 'network'] as const;
+import { z } from 'zod';
+
+export const subscriptionPlanSchema = z.enum(['single', 'network', 'expired']);
+export type SubscriptionPlan = z.infer<typeof subscriptionPlanSchema>;
+
+export const purchaseSchema = z.object({
+  receipt: z.string().min(1),
+  plan: subscriptionPlanSchema.exclude(['expired']),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
 
 export interface ReceiptVerifier {
   /** Returns the plan that the store confirms for the receipt, or null for an invalid receipt. */
-  verifyReceipt(purchase: {
-    receipt: string;
-    plan: (typeof PAID_PLANS)[number];
-  }): Promise<(typeof PAID_PLANS)[number] | 'expired' | null>;
+  verifyReceipt(purchase: Purchase): Promise<SubscriptionPlan | null>;
 }
 
 /** No store billing is integrated, so no receipt can be proven genuine. */

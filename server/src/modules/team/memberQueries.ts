@@ -35,3 +35,15 @@ export function listActiveMembers(db: Database | Transaction, shopId: string): P
     .where(and(eq(members.shopId, shopId), eq(members.active, true)))
     .orderBy(asc(members.displayName), asc(members.id));
 }
+
+/** `version` comes from `beginShopWrite`. */
+export async function updateMember(
+  tx: Transaction,
+  { shopId, id }: MemberRow,
+  values: Partial<MemberRow> & { version: number },
+): Promise<void> {
+  await tx
+    .update(members)
+    .set(values)
+    .where(and(eq(members.shopId, shopId), eq(members.id, id)));
+}

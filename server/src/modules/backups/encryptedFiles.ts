@@ -1,0 +1,24 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { ReadableStream } from 'node:stream/web';
+import { Decrypter, Encrypter } from 'age-encryption';
+
+export async function writeEncryptedFile(
+  filePath: string,
+  content: AsyncIterable<Uint8Array>,
+  recipient: string,
+): Promise<void> {
+  const encrypter = new Encrypter();
+  encrypter.addRecipient(recipient);
+  const ciphertext = await encrypter.encrypt(ReadableStream.from(content));
+  await pipeline(ciphertext, createWriteStream(filePath, { mode: 0o600, flush: true }));
+}
+
+/** Rejects when `identity` does not fit. The stream errors when the file is damaged. */
+export async function openEncryptedFile(filePath: string, identity: string): Promise<Readable> {
+  const decrypter = new Decrypter();
+  decrypter.addIdentity(identity);
+  const ciphertext = ReadableStream.from<Uint8Array>(createReadStream(filePath));
+  return Readable.from(await decrypter.decrypt(ciphertext));
+}
