@@ -66,7 +66,10 @@ async function main(): Promise<void> {
   });
   // The browser preview is served from another origin. Phones need no CORS.
   const app = express().use(cors({ maxAge: 7200 }), createApp(context, [...routes, ...devRoutes]));
-  const server = await startServer(context, { port: Number(process.env.PORT ?? DEFAULT_PORT), app });
+  const server = await startServer(context, {
+    port: Number(process.env.PORT ?? DEFAULT_PORT),
+    app,
+  });
 
   onShutdownSignal(async () => {
     await server.close();

@@ -51,7 +51,11 @@ async function generateBackupKey(): Promise<string> {
 
 async function runManualBackup(): Promise<string> {
   const config = parseConfig(
-    configFields.pick({ PHOTO_DIRECTORY: true, BACKUP_DIRECTORY: true, BACKUP_AGE_RECIPIENT: true }),
+    configFields.pick({
+      PHOTO_DIRECTORY: true,
+      BACKUP_DIRECTORY: true,
+      BACKUP_AGE_RECIPIENT: true,
+    }),
     process.env,
   );
   return runBackup(connect(), {

@@ -1,4 +1,20 @@
 import type { Route } from './http/route.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { backupRoutes } from './modules/backups/routes.js';
+import { deletionRoutes } from './modules/deletion/routes.js';
+import { deviceRoutes } from './modules/devices/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { planRoutes } from './modules/plans/routes.js';
+import { shopRoutes } from './modules/shops/routes.js';
+import { teamRoutes } from './modules/team/routes.js';
 
-export const routes: Route[] = [...healthRoutes];
+export const routes: Route[] = [
+  ...authRoutes,
+  ...backupRoutes,
+  ...deletionRoutes,
+  ...deviceRoutes,
+  ...healthRoutes,
+  ...planRoutes,
+  ...shopRoutes,
+  ...teamRoutes,
+];

@@ -19,12 +19,7 @@ import {
   limitResetRequests,
   limitSignUps,
 } from './rateLimits.js';
-import {
-  authSessionSchema,
-  emailSchema,
-  newPasswordSchema,
-  passwordSchema,
-} from './schemas.js';
+import { authSessionSchema, emailSchema, newPasswordSchema, passwordSchema } from './schemas.js';
 import { endSession, refreshSession } from './sessions.js';
 
 const refreshTokenBodySchema = z.object({ refreshToken: z.string() });

@@ -1,8 +1,12 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { ReadableStream } from 'node:stream/web';
+import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import { Decrypter, Encrypter } from 'age-encryption';
+
+function toWebStream(content: AsyncIterable<Uint8Array>): ReadableStream<Uint8Array> {
+  return NodeReadableStream.from(content) as ReadableStream<Uint8Array>;
+}
 
 export async function writeEncryptedFile(
   filePath: string,
@@ -11,7 +15,7 @@ export async function writeEncryptedFile(
 ): Promise<void> {
   const encrypter = new Encrypter();
   encrypter.addRecipient(recipient);
-  const ciphertext = await encrypter.encrypt(ReadableStream.from(content));
+  const ciphertext = await encrypter.encrypt(toWebStream(content));
   await pipeline(ciphertext, createWriteStream(filePath, { mode: 0o600, flush: true }));
 }
 
@@ -19,6 +23,6 @@ export async function writeEncryptedFile(
 export async function openEncryptedFile(filePath: string, identity: string): Promise<Readable> {
   const decrypter = new Decrypter();
   decrypter.addIdentity(identity);
-  const ciphertext = ReadableStream.from<Uint8Array>(createReadStream(filePath));
+  const ciphertext = toWebStream(createReadStream(filePath));
   return Readable.from(await decrypter.decrypt(ciphertext));
 }

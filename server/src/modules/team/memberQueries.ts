@@ -28,7 +28,10 @@ export async function findActiveMember(
   return member;
 }
 
-export function listActiveMembers(db: Database | Transaction, shopId: string): Promise<MemberRow[]> {
+export function listActiveMembers(
+  db: Database | Transaction,
+  shopId: string,
+): Promise<MemberRow[]> {
   return db
     .select()
     .from(members)

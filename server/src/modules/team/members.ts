@@ -68,7 +68,11 @@ async function changeMembership(
   await assignSeats(tx, write);
 }
 
-export function changeRole(tx: Transaction, key: MemberKey, role: MemberRow['role']): Promise<void> {
+export function changeRole(
+  tx: Transaction,
+  key: MemberKey,
+  role: MemberRow['role'],
+): Promise<void> {
   return changeMembership(tx, key, { role });
 }
 
