@@ -3,7 +3,7 @@ import type { DatabaseDriver, SqlValue } from '@/platform/database';
 import type { DatabaseCommand, DatabaseReply } from './wasmDatabaseProtocol';
 
 /**
- * Unencrypted SQLite in the origin private file system, which only one tab can open at a time.
+ * Unencrypted SQLite in OPFS, where a second tab waits for the first to close.
  * The worker starts immediately, so that it has loaded before the page goes offline.
  */
 export function createWasmDatabaseDriver(): DatabaseDriver {
