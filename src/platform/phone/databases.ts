@@ -2,6 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { DatabaseKeyError, type Database, type DatabaseDriver, type SqlValue } from '../database';
+import { runAsync } from './runAsync';
 import { StatementCache } from './StatementCache';
 
 const KEY_PATTERN = /^[0-9a-f]{64}$/i;
@@ -76,8 +77,9 @@ export const databases: DatabaseDriver = {
     return wrapConnection(connection);
   },
 
-  async delete(name) {
-    const directory = getDatabaseDirectory(name);
-    if (directory.exists) directory.delete();
-  },
+  delete: (name) =>
+    runAsync(() => {
+      const directory = getDatabaseDirectory(name);
+      if (directory.exists) directory.delete();
+    }),
 };

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../files';
+import { runAsync } from './runAsync';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -18,10 +19,11 @@ function deleteIfPresent(entry: File | Directory): void {
 }
 
 export const files: Files = {
-  async getUri(path) {
-    const file = getFile(path);
-    return file.exists ? file.uri : null;
-  },
+  getUri: (path) =>
+    runAsync(() => {
+      const file = getFile(path);
+      return file.exists ? file.uri : null;
+    }),
 
   async importFile(sourceUri, path) {
     await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
@@ -34,11 +36,12 @@ export const files: Files = {
     await download.move(prepareDestination(path), { overwrite: true });
   },
 
-  async createUploadPart(path, mimeType) {
-    const file = getFile(path);
-    if (!file.exists) throw new Error(`file at path "${path}" does not exist`);
-    return { uri: file.uri, name: file.name, type: mimeType };
-  },
+  createUploadPart: (path, mimeType) =>
+    runAsync(() => {
+      const file = getFile(path);
+      if (!file.exists) throw new Error(`file at path "${path}" does not exist`);
+      return { uri: file.uri, name: file.name, type: mimeType };
+    }),
 
   async writeTemporaryText(chunks) {
     const file = new File(Paths.cache, randomUUID());
@@ -48,6 +51,6 @@ export const files: Files = {
   },
 
   readBytes: (uri) => new File(uri).bytes(),
-  deleteFile: async (path) => deleteIfPresent(getFile(path)),
-  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+  deleteFile: (path) => runAsync(() => deleteIfPresent(getFile(path))),
+  deleteDirectory: (path) => runAsync(() => deleteIfPresent(new Directory(Paths.document, path))),
 };
