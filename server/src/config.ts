@@ -25,7 +25,7 @@ const proxyList = z
   );
 
 export const configFields = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535),
+  PORT: z.string().transform(Number).pipe(z.int().min(0).max(65_535)),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   TOKEN_SECRET: z.string().min(MIN_SECRET_LENGTH),
   PHOTO_DIRECTORY: absolutePath,

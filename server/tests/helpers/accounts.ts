@@ -109,3 +109,16 @@ export async function signInOnNewDevice(server: TestServer, member: TestMember) 
   const { body } = await sendLogin(server, member.email).expect(200);
   return registerDevice(member, body, member.locationId);
 }
+
+/** Changes the plan through the fake store. */
+export async function subscribe(owner: TestMember, plan: 'single' | 'network' | 'expired') {
+  const purchase = { receipt: `receipt:${plan}`, plan: plan === 'expired' ? 'single' : plan };
+  const { body } = await owner.client.post('/subscription/verify').send(purchase).expect(200);
+  return body.shop;
+}
+
+/** Requests a reset code and reads it from the email. */
+export async function requestResetCode(server: TestServer, email: string) {
+  await server.createClient().post('/auth/password/forgot').send({ email }).expect(204);
+  return /\d{8}/.exec(server.sentMail.at(-1)!.text)![0];
+}
