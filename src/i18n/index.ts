@@ -27,6 +27,10 @@ void i18n.use(initReactI18next).init({
 /** Translates outside components, which use `useTranslation`. */
 export const t = i18n.t;
 
+export function getLanguage(): string {
+  return i18n.language;
+}
+
 /** Formats `{{count, number}}` in `locale`, which can differ from the catalogue's language. */
 export function setNumberLocale(locale: string): void {
   const numberFormat = new Intl.NumberFormat(locale);

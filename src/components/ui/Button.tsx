@@ -49,7 +49,7 @@ export function Button({
       className={clsx(
         'max-w-full justify-center rounded-control border px-4 py-2 active:opacity-70',
         isCompact ? 'min-h-11' : 'min-h-[52px]',
-        isInRow && (variant === 'primary' ? 'grow-[3]' : 'grow'),
+        isInRow && (amount ? 'grow-[6]' : 'grow'),
         isDisabled && 'opacity-40',
         className,
       )}

@@ -74,7 +74,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="flex-row gap-2 px-gutter">{children}</View>
+        <View className="flex-row gap-2 px-gutter py-1.5">{children}</View>
       </ScrollView>
     </View>
   );

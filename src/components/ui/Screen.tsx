@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from './Button';
+import { Notice } from './Notice';
 
 // Leaves room for the hint or error below the focused field.
 const FOCUSED_FIELD_CLEARANCE = 48;
@@ -19,6 +20,10 @@ interface ScreenProps {
   header?: ReactNode;
   /** Buttons for the bottom bar, which stays above the keyboard. */
   actions?: ReactNode;
+  /** Why the main action failed; shown in the bottom bar, where it cannot be scrolled away. */
+  error?: string;
+  /** `false` lets the keyboard cover a bar that holds only secondary actions. */
+  areActionsAboveKeyboard?: boolean;
   /** In a tab, the tab layout has already applied the vertical safe area. */
   isTab?: boolean;
   /** Lifts the readable-width limit, for side-by-side layouts. */
@@ -30,6 +35,8 @@ export function Screen({
   layout = 'scroll',
   header,
   actions,
+  error,
+  areActionsAboveKeyboard = true,
   isTab = false,
   isFullWidth = false,
   children,
@@ -67,12 +74,13 @@ export function Screen({
         </KeyboardAwareScrollView>
       )}
       {actions ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView enabled={areActionsAboveKeyboard} offset={{ opened: bottomInset }}>
           <View
             className="border-t border-border bg-background"
             onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}
           >
-            <View className={clsx('px-gutter py-3', columnClass)}>
+            <View className={clsx('gap-3 px-gutter py-3', columnClass)}>
+              {error ? <Notice tone="danger" title={error} /> : null}
               <ButtonRow>{actions}</ButtonRow>
             </View>
           </View>

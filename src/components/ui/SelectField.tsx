@@ -46,6 +46,7 @@ export function SelectField<TValue extends string>({
   };
   const pickerProps = {
     accessibilityLabel: label,
+    testID: 'picker',
     selectedValue: valueLabel === undefined || value === null ? EMPTY_VALUE : value,
     onValueChange: handleValueChange,
   };

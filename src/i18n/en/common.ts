@@ -24,6 +24,7 @@ export const commonMessages = {
     sales: 'Sales',
     more: 'More',
   },
+  moreSections: { account: 'Account' },
   roles: { owner: 'Owner', staff: 'Staff' },
   backTo: 'Back to {{screen}}',
   closeScreen: 'Close {{screen}}',
@@ -42,6 +43,8 @@ export const commonMessages = {
   keypad: { decimalSeparator: 'Decimal point', backspace: 'Delete last digit' },
   validation: {
     tooLong: 'Use at most {{limit, number}} characters.',
+    amount: 'Enter an amount such as {{example}}.',
+    amountTooLarge: 'Enter at most {{limit}}.',
     percentage: 'Enter a percentage from 0 to 100, with at most two decimals.',
   },
   loading: 'Loading',
