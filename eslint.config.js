@@ -61,7 +61,6 @@ const HERMES_MISSING_SYNTAX = [
 module.exports = defineConfig(
   globalIgnores([
     'server',
-    'bench',
     '**/dist',
     '**/.expo',
     '**/expo-env.d.ts',

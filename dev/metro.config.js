@@ -8,7 +8,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 config.resolver.blockList = [
   config.resolver.blockList,
-  new RegExp(`^${repositoryRoot}/(server|bench|dist|screenshots|test-results)/`),
+  new RegExp(`^${repositoryRoot}/(server|bench|dist|screenshots|test-results|.data)/`),
 ].flat();
 config.resolver.assetExts.push('wasm');
 

@@ -2,8 +2,8 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 
 /** Exposes Node's network classes as `nodeNetwork`, because jest-expo replaces them with stubs. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(config, context) {
+    super(config, context);
     this.global.nodeNetwork = {
       fetch,
       Request,
