@@ -1,2 +1,6 @@
-/** The PostgreSQL notification channel. A notification's payload is the id of the changed shop. */
-export const SHOP_CHANGED_CHANNEL = 'shop_changed';
+/** PostgreSQL notification channels. A notification's payload is the id of the shop. */
+export const CHANNELS = {
+  rowsChanged: 'shop_rows_changed',
+  /** Rows changed in a way that may have ended a member's or a device's access. */
+  accessChanged: 'shop_access_changed',
+} as const;

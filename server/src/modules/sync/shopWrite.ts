@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { shops } from '../../db/schema/index.js';
 import { ApiError } from '../../errors.js';
-import { SHOP_CHANGED_CHANNEL } from '../live/channel.js';
+import { CHANNELS } from '../live/channel.js';
 
 export type Shop = typeof shops.$inferSelect;
 
@@ -21,6 +21,6 @@ export async function beginShopWrite(
     .where(eq(shops.id, shopId))
     .returning();
   if (!shop) throw new ApiError('not_found', `shopId ${shopId} does not exist`);
-  await transaction.execute(sql`select pg_notify(${SHOP_CHANGED_CHANNEL}, ${shopId})`);
+  await transaction.execute(sql`select pg_notify(${CHANNELS.accessChanged}, ${shopId})`);
   return { shop, version: shop.lastVersion };
 }

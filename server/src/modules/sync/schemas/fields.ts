@@ -17,17 +17,19 @@ export const LIMITS = {
 } as const;
 
 const DATE_RANGE_MESSAGE = 'must be between the years 1900 and 2999';
-const isYearInRange = (text: string): boolean => text >= '1900' && text < '3000';
+const isYearInRange = (isoText: string): boolean => isoText >= '1900' && isoText < '3000';
 
 const isoInstant = z.iso.datetime({ offset: true }).refine(isYearInRange, DATE_RANGE_MESSAGE);
 const id = z.guid().toLowerCase();
+/** A text field can cut an emoji in half at its length limit; that must not reject a sale. */
+const text = z.string().overwrite((value) => value.toWellFormed());
 
 export const field = {
   id,
   idList: z.array(id).max(LIMITS.idListLength),
-  name: z.string().trim().min(1).max(LIMITS.nameLength),
-  shortText: z.string().max(LIMITS.nameLength),
-  longText: z.string().max(LIMITS.notesLength),
+  name: text.trim().min(1).max(LIMITS.nameLength),
+  shortText: text.max(LIMITS.nameLength),
+  longText: text.max(LIMITS.notesLength),
   amountCents: z.int().min(0).max(LIMITS.amountCents),
   totalCents: z.int().min(0).max(LIMITS.totalCents),
   signedCents: z.int().min(-LIMITS.totalCents).max(LIMITS.totalCents),
@@ -40,7 +42,7 @@ export const field = {
   /** An instant in a response. */
   isoInstant: z.iso.datetime(),
   /** An instant in a request. */
-  instant: isoInstant.transform((text) => new Date(text)),
+  instant: isoInstant.transform((isoText) => new Date(isoText)),
 };
 
 /** When a record was made. Both default to the `createdAt` of the change. */
