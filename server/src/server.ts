@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { createApp } from './app.js';
 import type { AppContext } from './context.js';
+import { attachLiveServer } from './modules/live/liveServer.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
@@ -27,6 +28,7 @@ export async function startServer(
   { port, host, tls, app = createApp(context) }: ServerOptions,
 ): Promise<RunningServer> {
   const server = tls ? createHttpsServer(tls, app) : createHttpServer(app);
+  const liveServer = await attachLiveServer(server, context);
   server.listen(port, host);
   await once(server, 'listening');
 
@@ -35,6 +37,7 @@ export async function startServer(
     // A keep-alive connection stays open after its last response, and would hold up the close.
     const idleSweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
     const drainTimeout = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+    await liveServer.close();
     await closed;
     clearInterval(idleSweep);
     clearTimeout(drainTimeout);

@@ -42,8 +42,8 @@ export async function attachLiveServer(
     noServer: true,
     path: '/live',
     maxPayload: MAX_MESSAGE_BYTES,
-    verifyClient: ({ req }: { req: IncomingMessage }) =>
-      !context.requireHttps || /^(https|wss)/.test(String(req.headers['x-forwarded-proto'])),
+    verifyClient: ({ req, secure }: { req: IncomingMessage; secure: boolean }) =>
+      !context.requireHttps || secure || /^(https|wss)/.test(String(req.headers['x-forwarded-proto'])),
   });
   httpServer.on('upgrade', (request, stream, head) => {
     socketServer.handleUpgrade(request, stream, head, (socket) => {

@@ -1,10 +1,10 @@
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import { getEffectivePlan } from '../plans/effectivePlan.js';
+import { REMOVED_MEMBER_GRACE_MS } from '../team/removalGrace.js';
 import type { ChangeContext, Entity } from './entity.js';
 import { ChangeRejection } from './outcomes.js';
 
 const PLAN_GRACE_PERIOD_MS = 30 * DAY_MS;
-const REMOVAL_GRACE_PERIOD_MS = 7 * DAY_MS;
 
 /** Whether the change was made before `startsAt`, and arrives within `durationMs` after it. */
 function isInGracePeriod(
@@ -40,7 +40,7 @@ export function assertChangePermitted(
 ): void {
   const { role, removedAt, isReadOnly } = context.caller;
   const isLateSale =
-    removedAt && entityName === 'sale' && isInGracePeriod(context, removedAt, REMOVAL_GRACE_PERIOD_MS);
+    removedAt && entityName === 'sale' && isInGracePeriod(context, removedAt, REMOVED_MEMBER_GRACE_MS);
   if (removedAt && !isLateSale) {
     throw new ChangeRejection('member_removed', 'The member was removed from the shop');
   }

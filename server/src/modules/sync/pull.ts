@@ -5,8 +5,8 @@ import type { AppContext } from '../../context.js';
 import { runClientTransaction } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
 import type { Caller } from '../../middleware/authenticate.js';
+import { recordSync } from '../devices/lastSync.js';
 import { formatCursor, parseCursorVersion } from './cursor.js';
-import { recordSyncTime } from './lastSync.js';
 import { PULLED_TABLES, type PulledTable } from './pulledTables.js';
 import type { PullQuery, PullResponse } from './schemas/envelopes.js';
 import type { Shop } from './shopWrite.js';
@@ -110,17 +110,16 @@ async function readPage(
 }
 
 export async function pullRows(
-  { db, clock }: AppContext,
+  context: AppContext,
   caller: Caller,
   query: PullQuery,
 ): Promise<PullResponse> {
   const page = await runClientTransaction(
-    db,
+    context.db,
     'ISOLATION LEVEL REPEATABLE READ READ ONLY',
     (client) => readPage(client, caller, query),
   );
-  const serverTime = clock.now();
   // Every sync ends with the last page of a pull.
-  if (!page.hasMore) await recordSyncTime(db.$client, caller, serverTime);
-  return { ...page, serverTime: serverTime.toISOString() };
+  if (!page.hasMore) await recordSync(context, caller);
+  return { ...page, serverTime: context.clock.now().toISOString() };
 }

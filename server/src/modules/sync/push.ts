@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.js';
 import { runClientTransaction } from '../../db/client.js';
 import { appliedChanges } from '../../db/schema/index.js';
 import type { Caller } from '../../middleware/authenticate.js';
-import { CHANNELS } from '../live/channel.js';
+import { notifyRowsChanged } from '../live/channel.js';
 import { applyChange, parseChange, rejectChange, type Change, type PushContext } from './change.js';
 import { parseCursorVersion } from './cursor.js';
 import { ChangeRejection, type ChangeResult } from './outcomes.js';
@@ -98,14 +98,13 @@ export async function pushChanges(
     const entries = inputs.map((input, index) => parseChange(input, shop.lastVersion + index + 1));
     const changes = entries.filter((entry) => 'header' in entry);
     const changeResults = await applyBatch(client, push, changes);
-    if (store.writeCount > 0) await store.saveLastVersion(shop.lastVersion + inputs.length);
+    await store.saveLastVersion(shop.lastVersion + inputs.length);
     return entries.flatMap((entry) => ('header' in entry ? (changeResults.shift() ?? []) : entry));
   });
 
-  // A rejection is not announced: its retry follows a pull, so announcing it would loop. NOTIFY
-  // comes after the commit because, inside a transaction, it serializes the commits of all shops.
+  // A rejection is not announced: its retry follows a pull, so announcing it would loop.
   if (results.some(({ outcome }) => outcome !== 'rejected')) {
-    await db.$client.query('SELECT pg_notify($1, $2)', [CHANNELS.rowsChanged, caller.shopId]);
+    await notifyRowsChanged(db, caller.shopId);
   }
   return results;
 }

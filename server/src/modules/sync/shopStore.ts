@@ -166,7 +166,9 @@ export class ShopStore {
     }
   }
 
+  /** Advances the shop's counter, unless nothing was written. */
   async saveLastVersion(lastVersion: number): Promise<void> {
+    if (this.writeCount === 0) return;
     await this.client.query({
       name: 'save_last_version',
       text: 'UPDATE shops SET last_version = $2 WHERE id = $1',
