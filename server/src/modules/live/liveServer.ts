@@ -43,7 +43,9 @@ export async function attachLiveServer(
     path: '/live',
     maxPayload: MAX_MESSAGE_BYTES,
     verifyClient: ({ req, secure }: { req: IncomingMessage; secure: boolean }) =>
-      !context.requireHttps || secure || /^(https|wss)/.test(String(req.headers['x-forwarded-proto'])),
+      !context.requireHttps ||
+      secure ||
+      /^(https|wss)/.test(String(req.headers['x-forwarded-proto'])),
   });
   httpServer.on('upgrade', (request, stream, head) => {
     socketServer.handleUpgrade(request, stream, head, (socket) => {

@@ -11,11 +11,7 @@ const JPEG_QUALITY = 82;
 // sharp also decodes SVG, TIFF and other formats that no phone uploads; those decoders stay off.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
-  operation: [
-    'VipsForeignLoadJpegBuffer',
-    'VipsForeignLoadPngBuffer',
-    'VipsForeignLoadWebpBuffer',
-  ],
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 
 /** Re-encodes as an upright JPEG. sharp writes no metadata, so the EXIF position is dropped. */

@@ -28,7 +28,11 @@ async function findPhoto(db: Database, shopId: string, id: string): Promise<Phot
  * A photo that the item lists has passed the push's checks, and is accepted even when the files
  * of replaced photos exceed the limit. Any other is ahead of its item's change, and is checked.
  */
-async function assertUploadAllowed(db: Database, { shopId, isReadOnly }: Caller, photo: Photo): Promise<void> {
+async function assertUploadAllowed(
+  db: Database,
+  { shopId, isReadOnly }: Caller,
+  photo: Photo,
+): Promise<void> {
   const [item] = await db
     .select({ photoIds: items.photoIds })
     .from(items)

@@ -14,8 +14,10 @@ import { PULLED_TABLES } from './pulledTables.js';
 import { changeHeaderSchema } from './schemas/envelopes.js';
 import type { SyncedTable } from './shopStore.js';
 
-export interface PushContext
-  extends Pick<ChangeContext, 'store' | 'caller' | 'deviceId' | 'serverTime'> {
+export interface PushContext extends Pick<
+  ChangeContext,
+  'store' | 'caller' | 'deviceId' | 'serverTime'
+> {
   /** The version up to which the device has pulled. */
   cursorVersion: number;
 }

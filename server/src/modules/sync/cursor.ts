@@ -20,7 +20,10 @@ export function parseCursorVersion(
   const [syncEpoch, versionText] = cursor.split('.');
   const version = Number(versionText);
   if (syncEpoch !== shop.syncEpoch || version > shop.lastVersion) {
-    throw new ApiError('cursor_expired', 'cursor predates a restore; push again and pull without it');
+    throw new ApiError(
+      'cursor_expired',
+      'cursor predates a restore; push again and pull without it',
+    );
   }
   return version;
 }

@@ -40,7 +40,9 @@ export function assertChangePermitted(
 ): void {
   const { role, removedAt, isReadOnly } = context.caller;
   const isLateSale =
-    removedAt && entityName === 'sale' && isInGracePeriod(context, removedAt, REMOVED_MEMBER_GRACE_MS);
+    removedAt &&
+    entityName === 'sale' &&
+    isInGracePeriod(context, removedAt, REMOVED_MEMBER_GRACE_MS);
   if (removedAt && !isLateSale) {
     throw new ChangeRejection('member_removed', 'The member was removed from the shop');
   }

@@ -57,7 +57,11 @@ export const contractEntity = defineEntity({
       if (contract.status === 'signed') {
         const { decidedItemIds, ...frozenFields } = payload;
         if (Object.keys(frozenFields).length > 0) return 'contract_signed';
-        store.update(contracts, contract.id, resolveFieldEdits(context, contract, { decidedItemIds }));
+        store.update(
+          contracts,
+          contract.id,
+          resolveFieldEdits(context, contract, { decidedItemIds }),
+        );
         return undefined;
       }
       // What was signed stands, even against a later edit of the draft.

@@ -104,8 +104,13 @@ async function updateItem(
   const { status, removalReason, removedDate, ...otherFields } = payload;
   const isSold = item.status === 'sold';
   // The removal fields describe the status, so they win or lose with it.
-  const isStatusDropped = isSold || (status && !resolveFieldEdits(context, item, { status }).status);
-  const edits = resolveFieldEdits<ItemEdits>(context, item, isStatusDropped ? otherFields : payload);
+  const isStatusDropped =
+    isSold || (status && !resolveFieldEdits(context, item, { status }).status);
+  const edits = resolveFieldEdits<ItemEdits>(
+    context,
+    item,
+    isStatusDropped ? otherFields : payload,
+  );
 
   const hasBarcode = await claimBarcode(context, edits.barcode);
   if (!hasBarcode) {
@@ -114,7 +119,11 @@ async function updateItem(
   }
 
   const { locationId = item.locationId, containerId = item.containerId } = edits;
-  const placement = await resolvePlacement(context, { locationId, containerId }, !!edits.containerId);
+  const placement = await resolvePlacement(
+    context,
+    { locationId, containerId },
+    !!edits.containerId,
+  );
   if (placement.locationId !== item.locationId) {
     assertLocationTakesItems(context, placement.locationId);
   }

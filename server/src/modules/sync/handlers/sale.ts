@@ -60,7 +60,10 @@ export const saleEntity = defineEntity({
         otherCents: payload.otherCents ?? (method === 'other' ? totalCents : 0),
       });
 
-      await store.findMany(items, lines.flatMap(({ itemId }) => itemId ?? []));
+      await store.findMany(
+        items,
+        lines.flatMap(({ itemId }) => itemId ?? []),
+      );
       let conflictCode: ConflictCode | undefined;
       for (const [lineIndex, line] of lines.entries()) {
         const lineConflictCode = await createLine(context, sale, line, lineIndex);
