@@ -1,0 +1,55 @@
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Db } from './localDatabase';
+
+// Each statement is a native call, so a list is bound as one JSON parameter whatever its length.
+
+/** Like drizzle's `inArray`, without SQLite's limit on the number of parameters. */
+export function inList(column: Column, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+function listColumnNames(table: SQLiteTable): string[] {
+  return Object.keys(getTableColumns(table)).map((key) => `"${toSnakeCase(key)}"`);
+}
+
+function buildInsert(table: SQLiteTable, rows: readonly Record<string, unknown>[]): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const valueRows = rows.map((row) =>
+    columns.map(([key, column]) => {
+      const value = row[key] === undefined ? column.default : row[key];
+      return value === undefined || value === null ? null : column.mapToDriverValue(value);
+    }),
+  );
+  const names = sql.raw(listColumnNames(table).join(', '));
+  const values = sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '));
+  // Without WHERE, SQLite parses a following ON CONFLICT as a join constraint.
+  return sql`insert into ${table} (${names})
+    select ${values} from json_each(${JSON.stringify(valueRows)}) where true`;
+}
+
+/** Inserts `rows` in order, with one statement. */
+export async function insertRows<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length > 0) await db.run(buildInsert(table, rows));
+}
+
+/** Inserts or overwrites `rows` by `id`, with one statement. Existing rows keep their rowid. */
+export async function upsertRows<Table extends SQLiteTable & { id: Column }>(
+  db: Db,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const assignments = listColumnNames(table)
+    .filter((name) => name !== '"id"')
+    .map((name) => `${name} = excluded.${name}`);
+  await db.run(
+    sql`${buildInsert(table, rows)} on conflict (id) do update set ${sql.raw(assignments.join(', '))}`,
+  );
+}

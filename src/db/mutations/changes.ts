@@ -1,0 +1,76 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { Entity } from '@/api/types';
+
+import { appendChanges, deleteChanges } from '../changeQueue';
+import { RowNotFoundError } from '../errors';
+import { namesRows } from '../queries/changes';
+import { pendingChanges, type PendingChange } from '../schema';
+import { getEntityTable, TABLE_KEY_BY_ENTITY } from '../syncedTables';
+import type { MutationContext } from './context';
+
+const PAYMENT_ENTITIES: readonly Entity[] = ['sale', 'refund', 'payout'];
+
+/** A change that records money changing hands cannot be discarded. */
+export function canDiscardChange({ status, entity, op, relatedRows }: PendingChange): boolean {
+  const isPayment =
+    op === 'create' && (PAYMENT_ENTITIES.includes(entity) || !!relatedRows.cashMovements?.length);
+  return status === 'rejected' && !isPayment;
+}
+
+/** Drops a rejected change. Its rows return to the server's copy with the next sync. */
+export async function discardChange(context: MutationContext, changeId: string): Promise<void> {
+  const { db } = context;
+  const change = await db
+    .select()
+    .from(pendingChanges)
+    .where(eq(pendingChanges.id, changeId))
+    .get();
+  if (!change) throw new RowNotFoundError('pending_changes', changeId);
+  if (!canDiscardChange(change)) {
+    throw new Error(`${change.status} ${change.entity} change ${changeId} cannot be discarded`);
+  }
+
+  let discardedChanges = [change];
+  if (change.op === 'create') {
+    const table = getEntityTable(change.entity);
+    await db.delete(table).where(eq(table.id, change.entityId));
+    // Edits of a row that was never created have nothing to apply to.
+    const namingChanges = await db
+      .select()
+      .from(pendingChanges)
+      .where(namesRows(TABLE_KEY_BY_ENTITY[change.entity], [change.entityId]));
+    discardedChanges = namingChanges.filter(
+      ({ entityId, status }) =>
+        entityId === change.entityId && (status === 'pending' || status === 'rejected'),
+    );
+  }
+
+  await deleteChanges(
+    db,
+    discardedChanges.map(({ id }) => id),
+  );
+  await appendChanges(
+    db,
+    discardedChanges.map(({ entity, entityId, relatedRows }) => ({
+      id: context.createId(),
+      entity,
+      entityId,
+      op: 'update',
+      payload: {},
+      relatedRows,
+      createdAt: context.now,
+      isRefresh: true,
+    })),
+  );
+}
+
+export async function dismissConflicts(
+  { db }: MutationContext,
+  changeIds: string[],
+): Promise<void> {
+  await db
+    .update(pendingChanges)
+    .set({ status: 'accepted' })
+    .where(and(inArray(pendingChanges.id, changeIds), eq(pendingChanges.status, 'conflict')));
+}

@@ -1,0 +1,30 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { PulledRow } from '@/api/types';
+
+import { idListColumn, jsonColumn } from './columns';
+
+export const contracts = sqliteTable(
+  'contracts',
+  {
+    id: text().primaryKey(),
+    consignorId: text().notNull(),
+    number: text().notNull(),
+    commissionPct: real().notNull(),
+    durationDays: integer().notNull(),
+    unsoldRule: text({ enum: ['return', 'donate', 'reduce_price'] }).notNull(),
+    itemIds: idListColumn(),
+    items: jsonColumn<PulledRow<'contracts'>['items']>(),
+    terms: text(),
+    parties: jsonColumn<PulledRow<'contracts'>['parties']>(),
+    status: text({ enum: ['draft', 'signed'] }).notNull(),
+    signedAt: text(),
+    endDate: text(),
+    decidedItemIds: idListColumn(),
+    createdAt: text().notNull(),
+    deletedAt: text(),
+  },
+  (table) => [index('contracts_consignor').on(table.consignorId)],
+);
+
+export type Contract = typeof contracts.$inferSelect;

@@ -1,0 +1,51 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { PulledRow } from '@/api/types';
+
+import { booleanColumn, idListColumn, jsonColumn } from './columns';
+
+export const payouts = sqliteTable(
+  'payouts',
+  {
+    id: text().primaryKey(),
+    consignorId: text().notNull(),
+    locationId: text().notNull(),
+    memberId: text().notNull(),
+    amountCents: integer().notNull(),
+    periodFrom: text().notNull(),
+    periodTo: text().notNull(),
+    method: text({ enum: ['cash', 'transfer'] }).notNull(),
+    lineIds: idListColumn(),
+    entries: jsonColumn<PulledRow<'payouts'>['entries']>().notNull(),
+    parties: jsonColumn<PulledRow<'payouts'>['parties']>().notNull(),
+    iban: text(),
+    batchId: text(),
+    cashMovementId: text(),
+    duplicateOfPayoutId: text(),
+    duplicateDismissed: booleanColumn(),
+    businessDate: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('payouts_consignor').on(table.consignorId)],
+);
+
+export const consignorAdjustments = sqliteTable(
+  'consignor_adjustments',
+  {
+    id: text().primaryKey(),
+    consignorId: text().notNull(),
+    amountCents: integer().notNull(),
+    reason: text().notNull(),
+    itemId: text(),
+    payoutId: text(),
+    cashMovementId: text(),
+    memberId: text().notNull(),
+    businessDate: text().notNull(),
+    createdAt: text().notNull(),
+    deletedAt: text(),
+  },
+  (table) => [index('consignor_adjustments_consignor').on(table.consignorId)],
+);
+
+export type Payout = typeof payouts.$inferSelect;
+export type ConsignorAdjustment = typeof consignorAdjustments.$inferSelect;

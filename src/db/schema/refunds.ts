@@ -1,0 +1,42 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { booleanColumn } from './columns';
+
+export const refunds = sqliteTable(
+  'refunds',
+  {
+    id: text().primaryKey(),
+    saleId: text().notNull(),
+    locationId: text().notNull(),
+    memberId: text().notNull(),
+    deviceId: text().notNull(),
+    amountCents: integer().notNull(),
+    method: text({ enum: ['cash', 'card', 'other'] }).notNull(),
+    reason: text().notNull(),
+    businessDate: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [
+    index('refunds_sale').on(table.saleId),
+    index('refunds_business_date').on(table.businessDate),
+  ],
+);
+
+export const refundLines = sqliteTable(
+  'refund_lines',
+  {
+    id: text().primaryKey(),
+    refundId: text().notNull(),
+    saleLineId: text().notNull(),
+    amountCents: integer().notNull(),
+    removeItem: booleanColumn(),
+    conflictStatus: text({ enum: ['open', 'voided', 'kept'] }),
+  },
+  (table) => [
+    index('refund_lines_refund').on(table.refundId),
+    index('refund_lines_sale_line').on(table.saleLineId),
+  ],
+);
+
+export type Refund = typeof refunds.$inferSelect;
+export type RefundLine = typeof refundLines.$inferSelect;

@@ -1,0 +1,23 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import { useShopContext } from '@/components/providers/ShopProvider';
+import { setDeviceLocation } from '@/db/mutations/device';
+import { listLocations } from '@/db/queries/device';
+import { locations, type Location } from '@/db/schema';
+
+import { useLocalMutation } from './useLocalMutation';
+import { useLocalQuery } from './useLocalQuery';
+
+/** The locations that are not deleted, by name. */
+export function useLocations(): UseQueryResult<Location[]> {
+  return useLocalQuery({ key: ['locations'], tables: [locations], query: listLocations });
+}
+
+/** Null when the shop has several locations and the member has yet to pick one. */
+export function useDeviceLocationId(): string | null {
+  return useShopContext().locationId;
+}
+
+export function useSetDeviceLocation(): UseMutationResult<void, Error, string> {
+  return useLocalMutation(setDeviceLocation);
+}

@@ -1,0 +1,105 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { RevocationCode } from '@/api/ApiError';
+import type { ApiClient } from '@/api/client';
+import type { LocalDatabase } from '@/db/localDatabase';
+import { runMutation, type MutationContext } from '@/db/mutations/context';
+import { getDeviceSettings } from '@/db/queries/device';
+import type { CoreAdapters } from '@/platform/adapters';
+import type { AuthStore } from '@/stores/authStore';
+import {
+  createSyncStatusStore,
+  readStoredSyncStatus,
+  type SyncStatusStore,
+} from '@/stores/syncStatusStore';
+import { deleteCursor } from '@/sync/cursor';
+import { createSyncEngine } from '@/sync/syncEngine';
+
+import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import { createQueryClient, invalidateTables } from './queryClient';
+
+/** Everything that belongs to one signed-in member on this device. */
+export interface ShopSession {
+  deviceId: string;
+  /** Relative path for the member's files, which are erased with the shop. */
+  fileDirectory: string;
+  api: ApiClient;
+  database: LocalDatabase;
+  queryClient: QueryClient;
+  syncStatus: SyncStatusStore;
+  /** Runs `mutation` in one durable transaction. */
+  mutate: <Result>(mutation: (context: MutationContext) => Promise<Result>) => Promise<Result>;
+  /** Never rejects; the outcome is in `syncStatus`. */
+  syncNow: () => Promise<void>;
+  /** Starts the background services. Until then only `syncNow` uses the network. */
+  start: () => void;
+  /** Stops the services and keeps all data. */
+  close: () => Promise<void>;
+}
+
+export async function openShopSession(
+  adapters: CoreAdapters,
+  auth: AuthStore,
+): Promise<ShopSession> {
+  const { api, member, signOut } = auth.getState();
+  if (!member) throw new Error('openShopSession needs a signed-in member');
+  const memberId = member.id;
+
+  const database = await openMemberDatabase(adapters, member);
+  const { deviceId } = await getDeviceSettings(database.db);
+  const fileDirectory = `members/${memberId}`;
+  const queryClient = createQueryClient();
+  const syncStatus = createSyncStatusStore({
+    ...(await readStoredSyncStatus(database.db)),
+    isOnline: await adapters.network.isOnline(),
+  });
+
+  // Background services take this context and stop when its signal is aborted.
+  const abortController = new AbortController();
+  const syncContext = { adapters, api, database, signal: abortController.signal };
+  const syncEngine = createSyncEngine(syncContext, {
+    onActivity: (activity) => syncStatus.setState(activity),
+    onRevoked: eraseShop,
+  });
+
+  let statusUpdate = Promise.resolve();
+  const unsubscribeFromCommits = database.onCommit(({ changedTableNames }) => {
+    void invalidateTables(queryClient, changedTableNames);
+    // A failed read keeps the previous status until the next commit.
+    statusUpdate = readStoredSyncStatus(database.db).then(syncStatus.setState, () => undefined);
+  });
+
+  async function close(): Promise<void> {
+    abortController.abort();
+    unsubscribeFromCommits();
+    queryClient.clear();
+    await database.close();
+  }
+
+  /** Signs out last, so that an interrupted erase is repeated at the next start. */
+  async function eraseShop(reason: RevocationCode): Promise<void> {
+    await close();
+    await adapters.files.deleteDirectory(fileDirectory);
+    await deleteMemberDatabase(adapters, memberId);
+    await deleteCursor(adapters.keyValueStorage, deviceId);
+    await signOut(reason);
+  }
+
+  return {
+    deviceId,
+    fileDirectory,
+    api,
+    database,
+    queryClient,
+    syncStatus,
+    mutate: (mutation) => runMutation(database, adapters, mutation),
+    async syncNow() {
+      await syncEngine.syncNow();
+      await statusUpdate;
+    },
+    start() {
+      syncEngine.start();
+    },
+    close,
+  };
+}

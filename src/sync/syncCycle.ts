@@ -1,0 +1,95 @@
+import { getRevocationCode, hasStatus } from '@/api/ApiError';
+import { pullPage, registerDevice } from '@/api/endpoints/sync';
+import { getDeviceSettings } from '@/db/queries/device';
+import { deviceSettings } from '@/db/schema';
+
+import { applyPage } from './applyPage';
+import type { SyncContext } from './context';
+import { readCursor, writeCursor } from './cursor';
+import { beginFullPull } from './fullPull';
+import { pushPendingChanges, pushRemainingSales } from './push';
+import { hasBulkChanges, promoteBulkBatch, requeueAcknowledgedChanges } from './queue';
+
+interface PullResult {
+  rowCount: number;
+  hasMoreWork: boolean;
+}
+
+/** Pushes and pulls until the device is up to date. Resolves to the number of pulled rows. */
+export type SyncCycle = () => Promise<number>;
+
+async function register({ adapters, api, database, signal }: SyncContext): Promise<void> {
+  const settings = await getDeviceSettings(database.db);
+  const body = {
+    id: settings.deviceId,
+    name: adapters.device.name,
+    // A restored server gives the device the code that it already uses.
+    registerCode: settings.registerCode ?? undefined,
+  };
+  const { registerCode } = await registerDevice(api, body, signal);
+  if (registerCode === settings.registerCode) return;
+  await database.runTransaction((db) => db.update(deviceSettings).set({ registerCode }));
+}
+
+async function pullNextPage(
+  { adapters, api, database, signal }: SyncContext,
+  onProgress: (progressRatio: number) => void,
+): Promise<PullResult> {
+  const settings = await getDeviceSettings(database.db);
+  const page = await pullPage(api, await readCursor(adapters.keyValueStorage, settings), signal);
+  const receivedAt = adapters.clock.now();
+  const { rowCount, isRestarted, hasRequeuedChanges } = await database.runTransaction((db) =>
+    applyPage(db, page, receivedAt),
+  );
+  if (!isRestarted) {
+    await writeCursor(adapters.keyValueStorage, settings, page.cursor);
+    if (!settings.isFirstSyncComplete) onProgress(page.progressRatio);
+  }
+  return { rowCount, hasMoreWork: page.hasMore || isRestarted || hasRequeuedChanges };
+}
+
+export function createSyncCycle(
+  context: SyncContext,
+  onFirstSyncProgress: (progressRatio: number) => void,
+): SyncCycle {
+  const { database } = context;
+  let isRegistered = false;
+
+  // A complete push precedes every page, so that a sale never waits for a long pull and the rows
+  // that a page skips belong to changes that the server has yet to apply.
+  async function exchangeChanges(): Promise<number> {
+    if (!isRegistered) await register(context);
+    isRegistered = true;
+    let pulledRowCount = 0;
+    for (;;) {
+      await pushPendingChanges(context);
+      const { rowCount, hasMoreWork } = await pullNextPage(context, onFirstSyncProgress);
+      pulledRowCount += rowCount;
+      if (hasMoreWork) continue;
+      if (!(await hasBulkChanges(database.db))) return pulledRowCount;
+      await database.runTransaction(promoteBulkBatch);
+    }
+  }
+
+  async function recoverFromRestore(): Promise<number> {
+    isRegistered = false;
+    await database.runTransaction(async (db) => {
+      await requeueAcknowledgedChanges(db);
+      await beginFullPull(db);
+    });
+    return exchangeChanges();
+  }
+
+  return async () => {
+    try {
+      return await exchangeChanges().catch((error: unknown) => {
+        if (hasStatus(error, 410)) return recoverFromRestore();
+        throw error;
+      });
+    } catch (error) {
+      // A network failure here replaces the error, so the shop is not erased before the push.
+      if (getRevocationCode(error) === 'member_removed') await pushRemainingSales(context);
+      throw error;
+    }
+  };
+}
