@@ -1,0 +1,2 @@
+export { DEMO_LOGINS } from './logins';
+export { seedDemoShop } from './seedDemoShop';
