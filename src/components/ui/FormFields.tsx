@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
+import { MoneyField } from './MoneyField';
 import { PasswordField, PercentageField, TextField, type TextFieldProps } from './TextField';
 
 interface FormFieldProps<TValues extends FieldValues, TOutput> extends Omit<
@@ -42,4 +43,5 @@ function bindToForm(FieldComponent: ComponentType<TextFieldProps>): FormField {
 
 export const FormTextField = bindToForm(TextField);
 export const FormPasswordField = bindToForm(PasswordField);
+export const FormMoneyField = bindToForm(MoneyField);
 export const FormPercentageField = bindToForm(PercentageField);

@@ -4,10 +4,16 @@ export { Button, ButtonRow } from './Button';
 export { Card, HeroCard } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DateField } from './DateField';
 export { DeletedState, EmptyState, ErrorState, NotAllowedState } from './EmptyState';
 export { Field, FieldButton, FieldRow } from './Field';
 export { FilterChip } from './FilterChip';
-export { FormPasswordField, FormPercentageField, FormTextField } from './FormFields';
+export {
+  FormMoneyField,
+  FormPasswordField,
+  FormPercentageField,
+  FormTextField,
+} from './FormFields';
 export { HeroFigure } from './HeroFigure';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
@@ -15,6 +21,7 @@ export { IconTile } from './IconTile';
 export { Keypad } from './Keypad';
 export { KeyValueRow } from './KeyValueRow';
 export { ListRow, MenuRow } from './ListRow';
+export { MoneyField } from './MoneyField';
 export { Notice } from './Notice';
 export { OptionField } from './OptionField';
 export type { Option } from './options';

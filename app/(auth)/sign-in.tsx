@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { signInSchema } from '@/components/auth/authSchemas';
+import { BrandMark } from '@/components/auth/BrandMark';
+import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
+import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
+import { Button, FormPasswordField, FormTextField, Notice, Screen, Text } from '@/components/ui';
+import { useAuth } from '@/hooks/useAuth';
+
+export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const logIn = useAuth((state) => state.logIn);
+  const signOutReason = useAuth((state) => state.signOutReason);
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { submit, isSubmitting, requestError } = useAuthSubmit(form, logIn);
+
+  return (
+    <Screen
+      layout="form"
+      areActionsAboveKeyboard={false}
+      actions={
+        <Button
+          variant="secondary"
+          label={t('auth.signIn.createShop')}
+          onPress={() => router.push('/sign-up')}
+        />
+      }
+    >
+      <View className="pb-4 pt-11">
+        <BrandMark />
+        <Text role="heading" variant="hero" className="mt-5 uppercase">
+          {t('common.appName')}
+        </Text>
+        <Text tone="muted" className="mt-2 max-w-80">
+          {t('auth.tagline')}
+        </Text>
+      </View>
+      {signOutReason ? (
+        <Notice tone="warning" title={t(`auth.signOutReasons.${signOutReason}`)} />
+      ) : null}
+      <FormTextField control={form.control} name="email" {...EMAIL_FIELD_PROPS} />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.fields.password')}
+        autoComplete="current-password"
+        onSubmit={submit}
+      />
+      {requestError ? <Notice tone="danger" title={requestError} /> : null}
+      <View className="mt-2">
+        <Button label={t('auth.signIn.submit')} isLoading={isSubmitting} onPress={submit} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/components/auth/authSchemas';
+import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
+import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
+import {
+  Button,
+  FormPasswordField,
+  FormTextField,
+  Screen,
+  StackHeader,
+  Text,
+  useLeaveGuard,
+} from '@/components/ui';
+import { useAuth } from '@/hooks/useAuth';
+
+export default function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const signUp = useAuth((state) => state.signUp);
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+  const { submit, isSubmitting, requestError } = useAuthSubmit(form, signUp);
+  const { discardSheet } = useLeaveGuard(form.formState.isDirty && !isSubmitting);
+
+  return (
+    <Screen
+      layout="form"
+      header={
+        <StackHeader
+          title={t('auth.signUp.title')}
+          backLabel={t('auth.signIn.submit')}
+          actions={<Text variant="label">{t('auth.step', { step: 1, stepCount: 2 })}</Text>}
+        />
+      }
+      error={requestError}
+      actions={<Button label={t('auth.signUp.submit')} isLoading={isSubmitting} onPress={submit} />}
+    >
+      <Text tone="muted">{t('auth.signUp.intro')}</Text>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.fields.displayName')}
+        hint={t('auth.fields.displayNameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField control={form.control} name="email" {...EMAIL_FIELD_PROPS} />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.fields.password')}
+        hint={t('auth.fields.newPasswordHint', { minLength: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        onSubmit={submit}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon, Text, type IconName } from '@/components/ui';
+
+interface TabItemProps {
+  label: string;
+  icon: IconName;
+  isSelected?: boolean;
+  isRaised?: boolean;
+  onPress: () => void;
+}
+
+function TabItem({
+  label,
+  icon,
+  isSelected = false,
+  isRaised,
+  onPress,
+}: TabItemProps): ReactElement {
+  const tone = isSelected ? 'foreground' : 'muted';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="min-w-14 grow items-center justify-end gap-1 pb-1.5 active:opacity-70"
+    >
+      {isRaised ? (
+        <View
+          className="-mb-0.5 h-14 w-14 items-center justify-center rounded-full bg-primary"
+          style={{ boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)' }}
+        >
+          <Icon name={icon} size={24} tone="primary-foreground" />
+        </View>
+      ) : (
+        <Icon name={icon} size={22} tone={tone} />
+      )}
+      <Text variant="small" tone={tone} numberOfLines={1} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Four tabs around the checkout button, which opens a screen that covers them. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  const getRouteProps = (routeName: string): Pick<TabItemProps, 'isSelected' | 'onPress'> => ({
+    isSelected: state.routes[state.index]?.name === routeName,
+    onPress: () => {
+      const target = state.routes.find((route) => route.name === routeName)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(routeName);
+    },
+  });
+
+  return (
+    <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="h-14 w-full max-w-readable flex-row self-center px-1">
+        <TabItem label={t('common.tabs.dashboard')} icon="home" {...getRouteProps('index')} />
+        <TabItem label={t('common.tabs.inventory')} icon="box" {...getRouteProps('inventory')} />
+        <TabItem
+          isRaised
+          label={t('common.tabs.checkout')}
+          icon="shopping-bag"
+          onPress={() => router.navigate('/checkout')}
+        />
+        <TabItem label={t('common.tabs.sales')} icon="file-text" {...getRouteProps('sales')} />
+        <TabItem label={t('common.tabs.more')} icon="menu" {...getRouteProps('more')} />
+      </View>
+    </View>
+  );
+}
