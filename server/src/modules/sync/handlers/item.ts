@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { containers, items, saleLines } from '../../../db/schema/index.js';
+import { containers, items } from '../../../db/schema/index.js';
 import { getBusinessDate } from '../businessDate.js';
 import { defineEntity, type ChangeContext } from '../entity.js';
 import { resolveFieldEdits } from '../fieldEdits.js';
@@ -7,7 +7,7 @@ import type { ConflictCode } from '../outcomes.js';
 import { assertLocationTakesItems, assertPlanActive } from '../permissions.js';
 import { recordItemEvents } from '../rules/itemEvents.js';
 import { checkItemReferences, isActiveItem } from '../rules/references.js';
-import { getUpdateStamp, markItemSold, NO_REMOVAL, NO_RESERVATION } from '../rules/stock.js';
+import { getUpdateStamp, NO_REMOVAL, NO_RESERVATION, settleOpenLine } from '../rules/stock.js';
 import { itemCreateSchema, itemUpdateSchema } from '../schemas/inventory.js';
 import type { Row } from '../shopStore.js';
 
@@ -57,15 +57,6 @@ async function resolvePlacement(
     : { locationId, containerId: null };
 }
 
-/** A sale can arrive before its item, from another device after a restore. It then stands. */
-async function settleEarlierSale(context: ChangeContext, item: Item): Promise<void> {
-  const openLines = await context.store.findWhere(saleLines, { conflictStatus: 'open' });
-  const line = openLines.find(({ itemId }) => itemId === item.id);
-  if (!line) return;
-  context.store.update(saleLines, line.id, { conflictStatus: null });
-  markItemSold(context, item, line);
-}
-
 async function createItem(
   context: ChangeContext,
   payload: z.output<typeof itemCreateSchema>,
@@ -91,7 +82,7 @@ async function createItem(
     updatedBy: caller.memberId,
   });
   await checkItemReferences(store, item);
-  await settleEarlierSale(context, item);
+  await settleOpenLine(context, item);
   return hasBarcode ? undefined : 'barcode_taken';
 }
 

@@ -33,7 +33,7 @@ async function createLine(
   await restoreLineConsignor(context, line);
   const item = await store.find(items, line.itemId);
   if (item?.soldByLineId === line.id) {
-    await returnSoldItem(context, item, input.removeItem ? refund.businessDate : null);
+    await returnSoldItem(context, item, refund, input.removeItem ?? false);
   }
   return undefined;
 }

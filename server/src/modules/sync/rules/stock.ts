@@ -1,5 +1,5 @@
 import type { FieldTimes } from '../../../db/schema/columns.js';
-import { containers, items, type saleLines } from '../../../db/schema/index.js';
+import { containers, items, saleLines, sales } from '../../../db/schema/index.js';
 import type { ChangeContext } from '../entity.js';
 import type { Row } from '../shopStore.js';
 import { checkItemReferences } from './references.js';
@@ -42,23 +42,45 @@ export function markItemSold(
   });
 }
 
-/** Puts a refunded item back in stock, or removes it as damaged on `removedDate`. */
+/**
+ * A sale can arrive before the change that put its item in stock, which another device made.
+ * When that change arrives, the first such line sold after `inStockSince` leaves its conflict.
+ */
+export async function settleOpenLine(
+  context: ChangeContext,
+  item: Item,
+  inStockSince?: Date,
+): Promise<void> {
+  const { store } = context;
+  for (const line of await store.findWhere(saleLines, { conflictStatus: 'open' })) {
+    if (line.itemId !== item.id) continue;
+    const sale = await store.get(sales, line.saleId);
+    if (inStockSince && sale.createdAt <= inStockSince) continue;
+    store.update(saleLines, line.id, { conflictStatus: null });
+    markItemSold(context, item, line);
+    return;
+  }
+}
+
+/** Puts a refunded item back in stock, or removes it as damaged. */
 export async function returnSoldItem(
   context: ChangeContext,
   item: Item,
-  removedDate: string | null,
+  refund: { businessDate: string; createdAt: Date },
+  isDamaged: boolean,
 ): Promise<void> {
   const { store } = context;
   const container = await store.find(containers, item.containerId);
   const isContainerInPlace = !container?.deletedAt && container?.locationId === item.locationId;
   const returnedItem = store.update(items, item.id, {
-    status: removedDate ? 'removed' : 'in_stock',
-    removalReason: removedDate ? 'damaged' : null,
-    removedDate,
+    status: isDamaged ? 'removed' : 'in_stock',
+    removalReason: isDamaged ? 'damaged' : null,
+    removedDate: isDamaged ? refund.businessDate : null,
     soldByLineId: null,
     containerId: isContainerInPlace ? item.containerId : null,
     fieldTimes: stampStatusTime(context, item),
     ...getUpdateStamp(context, item),
   });
   await checkItemReferences(store, returnedItem);
+  await settleOpenLine(context, returnedItem, refund.createdAt);
 }
