@@ -28,11 +28,11 @@ function TabItem({
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-w-14 grow items-center justify-end gap-1 pb-1.5 active:opacity-70"
+      className="flex-1 items-center justify-end gap-1 pb-1.5 active:opacity-70"
     >
       {isRaised ? (
         <View
-          className="-mb-0.5 h-14 w-14 items-center justify-center rounded-full bg-primary"
+          className="-mb-0.5 -mt-6 h-14 w-14 items-center justify-center rounded-full bg-primary"
           style={{ boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)' }}
         >
           <Icon name={icon} size={24} tone="primary-foreground" />
@@ -40,7 +40,13 @@ function TabItem({
       ) : (
         <Icon name={icon} size={22} tone={tone} />
       )}
-      <Text variant="small" tone={tone} numberOfLines={1} allowFontScaling={false}>
+      <Text
+        variant="small"
+        tone={tone}
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="tracking-[-0.3px]"
+      >
         {label}
       </Text>
     </Pressable>
@@ -63,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="h-14 w-full max-w-readable flex-row self-center px-1">
+      <View role="tablist" className="h-14 w-full max-w-readable flex-row self-center">
         <TabItem label={t('common.tabs.dashboard')} icon="home" {...getRouteProps('index')} />
         <TabItem label={t('common.tabs.inventory')} icon="box" {...getRouteProps('inventory')} />
         <TabItem
