@@ -19,7 +19,7 @@ function buildInsert(table: SQLiteTable, rows: readonly Record<string, unknown>[
   const columns = Object.entries(getTableColumns(table));
   const valueRows = rows.map((row) =>
     columns.map(([key, column]) => {
-      const value = row[key] === undefined ? column.default : row[key];
+      const value: unknown = row[key] === undefined ? column.default : row[key];
       return value === undefined || value === null ? null : column.mapToDriverValue(value);
     }),
   );

@@ -7,7 +7,13 @@ import { pendingChanges, type PendingChange } from '@/db/schema';
 
 import type { SyncContext } from './context';
 import { readCursor } from './cursor';
-import { incrementAttempts, readNextBatch, recordResults } from './queue';
+import {
+  ACCESS_CODES,
+  incrementAttempts,
+  readNextBatch,
+  recordResults,
+  requeueRejectedChanges,
+} from './queue';
 
 function toWireChange(change: PendingChange): StoredChange {
   const { id, entity, entityId, op, payload, relatedRows, createdAt } = change;
@@ -59,6 +65,7 @@ export function pushPendingChanges(context: SyncContext): Promise<void> {
 }
 
 /** The server takes nothing else from a removed member. No pull follows, so no cursor is sent. */
-export function pushRemainingSales(context: SyncContext): Promise<void> {
-  return drainQueue(context, { withCursor: false, filter: eq(pendingChanges.entity, 'sale') });
+export async function pushRemainingSales(context: SyncContext): Promise<void> {
+  await context.database.runTransaction((db) => requeueRejectedChanges(db, ACCESS_CODES));
+  await drainQueue(context, { withCursor: false, filter: eq(pendingChanges.entity, 'sale') });
 }

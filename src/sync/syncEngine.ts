@@ -38,7 +38,7 @@ export function createSyncEngine(context: SyncContext, listeners: SyncListeners)
     listeners.onActivity({ firstSyncProgressRatio }),
   );
   const failureTimer = createRetryTimer(() => void requestSync());
-  // A rejection makes the server resend rows, so retrying directly after each pull would loop.
+  // A rejection makes the server resend the named rows, so a retry after every pull would loop.
   const referenceTimer = createRetryTimer(() => void requestSync(REFERENCE_CODES));
   const retryCodes = new Set<ChangeCode>();
   let isStarted = false;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { RequestBody, TableKey } from '@/api/types';
 import type { Db } from '@/db/localDatabase';
 import type { Mutation } from '@/db/mutations/context';
-import { SYNCED_TABLES, type SyncedRow } from '@/db/syncedTables';
+import { SYNCED_TABLES, type SyncedRow, type SyncedTable } from '@/db/syncedTables';
 import { openShopSession, type ShopSession } from '@/session/openShopSession';
 import { createAuthStore, type AuthStore } from '@/stores/authStore';
 import type { SyncStatus } from '@/stores/syncStatusStore';
@@ -85,7 +85,7 @@ export class TestDevice {
 
   /** All rows of a synced table, by id. */
   async listRows<Key extends TableKey>(tableKey: Key): Promise<SyncedRow<Key>[]> {
-    const table = SYNCED_TABLES[tableKey as TableKey];
+    const table: SyncedTable = SYNCED_TABLES[tableKey];
     return this.db.select().from(table).orderBy(table.id);
   }
 

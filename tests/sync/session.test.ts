@@ -115,6 +115,19 @@ describe('a removed member', () => {
     expect(device.adapters.databases.hasDatabase(getDatabaseName(MEMBER_ID))).toBe(false);
   });
 
+  it('retries a sale that the plan had rejected', async () => {
+    const { server, device } = await startShop({ items: [item] });
+    server.shop.decideOutcome = () => ({ outcome: 'rejected', code: 'plan_limit' });
+    await device.mutate(sellItem, item.id);
+    await device.sync();
+    server.shop.decideOutcome = () => ({ outcome: 'accepted' });
+    server.intercept = ({ path }) =>
+      path === '/sync/push' ? undefined : buildProblem(403, 'member_removed');
+    device.session.start();
+    await waitUntil(() => device.auth.getState().status === 'signedOut');
+    expect(server.shop.getRows('sales')).toHaveLength(1);
+  });
+
   it('keeps the shop until the sales are acknowledged', async () => {
     const { device } = await removeMemberWithUnsyncedSale();
     device.adapters.network.dropNextResponse(/push/);

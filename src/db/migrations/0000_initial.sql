@@ -325,6 +325,11 @@ CREATE TABLE `shops` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `change_counts` (
+	`status` text PRIMARY KEY NOT NULL,
+	`change_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `change_rows` (
 	`table_key` text NOT NULL,
 	`row_id` text NOT NULL,

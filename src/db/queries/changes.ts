@@ -1,10 +1,10 @@
-import { and, count, desc, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { TableKey } from '@/api/types';
 
 import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
-import { changeRows, pendingChanges, type PendingChange } from '../schema';
+import { changeCounts, changeRows, pendingChanges, type PendingChange } from '../schema';
 import { createPage, PAGE_SIZE, type Page } from './page';
 
 export interface ChangeCounts {
@@ -15,11 +15,7 @@ export interface ChangeCounts {
 }
 
 export async function countChanges(db: Db): Promise<ChangeCounts> {
-  const rows = await db
-    .select({ status: pendingChanges.status, changeCount: count() })
-    .from(pendingChanges)
-    .where(inArray(pendingChanges.status, ['pending', 'rejected', 'conflict']))
-    .groupBy(pendingChanges.status);
+  const rows = await db.select().from(changeCounts);
   const getCount = (status: PendingChange['status']): number =>
     rows.find((row) => row.status === status)?.changeCount ?? 0;
   return {

@@ -1,7 +1,21 @@
-import { integer, text } from 'drizzle-orm/sqlite-core';
+import type { $Type, HasDefault, NotNull } from 'drizzle-orm';
+import {
+  integer,
+  text,
+  type SQLiteBooleanBuilderInitial,
+  type SQLiteTextJsonBuilderInitial,
+} from 'drizzle-orm/sqlite-core';
 
-export const booleanColumn = () => integer({ mode: 'boolean' }).notNull().default(false);
+type JsonColumn<Value> = $Type<SQLiteTextJsonBuilderInitial<''>, Value>;
 
-export const jsonColumn = <Value>() => text({ mode: 'json' }).$type<Value>();
+export function booleanColumn(): HasDefault<NotNull<SQLiteBooleanBuilderInitial<''>>> {
+  return integer({ mode: 'boolean' }).notNull().default(false);
+}
 
-export const idListColumn = () => jsonColumn<string[]>().notNull().default([]);
+export function jsonColumn<Value>(): JsonColumn<Value> {
+  return text({ mode: 'json' }).$type<Value>();
+}
+
+export function idListColumn(): HasDefault<NotNull<JsonColumn<string[]>>> {
+  return jsonColumn<string[]>().notNull().default([]);
+}

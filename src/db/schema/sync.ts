@@ -35,6 +35,12 @@ export const pendingChanges = sqliteTable(
   ],
 );
 
+/** Maintained by triggers, so that reading a count does not scan a long queue. */
+export const changeCounts = sqliteTable('change_counts', {
+  status: text().primaryKey(),
+  changeCount: integer().notNull(),
+});
+
 /** The rows that each change names: its own and its `relatedRows`. */
 export const changeRows = sqliteTable(
   'change_rows',
