@@ -2,7 +2,7 @@ import type { PullPage } from '@/api/types';
 
 import { startServer, type TestServer } from '../../tests/helpers/startServer';
 import { prepareAccounts, signInOwner } from './accounts';
-import type { DemoClient } from './client';
+import { DemoClient } from './client';
 import { generateDemoHistory, seedDemoShop } from './seedDemoShop';
 import type { ShopRows } from './generator/generateShopHistory';
 
@@ -13,7 +13,7 @@ async function pullAllPages(client: DemoClient, since?: string): Promise<PullPag
   return page.hasMore ? [page, ...(await pullAllPages(client, page.cursor))] : [page];
 }
 
-describe('seedDemoShop', () => {
+describe('seedDemoShop, resumed after an interruption', () => {
   let server: TestServer;
   let client: DemoClient;
   let pages: PullPage[];
@@ -21,6 +21,11 @@ describe('seedDemoShop', () => {
 
   beforeAll(async () => {
     server = await startServer();
+    const upload = jest
+      .spyOn(DemoClient.prototype, 'uploadPhoto')
+      .mockRejectedValue(new Error('interrupted'));
+    await expect(seedDemoShop(server.apiUrl, OPTIONS)).rejects.toThrow('interrupted');
+    upload.mockRestore();
     await seedDemoShop(server.apiUrl, OPTIONS);
     const owner = await signInOwner(server.apiUrl);
     client = owner.client;
