@@ -1,6 +1,6 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import { Decrypter, Encrypter } from 'age-encryption';
 
@@ -25,4 +25,12 @@ export async function openEncryptedFile(filePath: string, identity: string): Pro
   decrypter.addIdentity(identity);
   const ciphertext = toWebStream(createReadStream(filePath));
   return Readable.from(await decrypter.decrypt(ciphertext));
+}
+
+export async function verifyEncryptedFile(filePath: string, identity: string): Promise<void> {
+  await openEncryptedFile(filePath, identity)
+    .then((plaintext) => finished(plaintext.resume()))
+    .catch((cause: Error) => {
+      throw new Error(`${filePath} cannot be decrypted: ${cause.message}`, { cause });
+    });
 }

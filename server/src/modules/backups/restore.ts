@@ -1,6 +1,6 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
-import { finished, pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream/promises';
 import { sql } from 'drizzle-orm';
 import { extract as extractTar } from 'tar';
 import type { AppContext } from '../../context.js';
@@ -9,7 +9,7 @@ import { migrateDatabase } from '../../db/migrate.js';
 import { shops } from '../../db/schema/index.js';
 import { MINUTE_MS } from '../../time.js';
 import { DATABASE_FILE_NAME, parseBackupTime, PHOTOS_FILE_NAME } from './backupDirectory.js';
-import { openEncryptedFile } from './encryptedFiles.js';
+import { openEncryptedFile, verifyEncryptedFile } from './encryptedFiles.js';
 import { runPostgresTool } from './postgresTools.js';
 
 const MIN_REGISTER_CODE_SKIP = 100;
@@ -54,16 +54,15 @@ export async function restoreBackup(
   if (!backupTime) throw new Error(`${backupPath} is not named like relot-2027-01-10T000500Z`);
   await assertTargetsAreEmpty(db, photoDirectory);
 
-  // A wrong key or a damaged file must fail before anything is written.
-  const openFile = (fileName: string): ReturnType<typeof openEncryptedFile> =>
-    openEncryptedFile(join(backupPath, fileName), identity);
-  for (const fileName of [DATABASE_FILE_NAME, PHOTOS_FILE_NAME]) {
-    await finished((await openFile(fileName)).resume());
-  }
+  // An incorrect key or a damaged file must fail before anything is written.
+  const databasePath = join(backupPath, DATABASE_FILE_NAME);
+  const photosPath = join(backupPath, PHOTOS_FILE_NAME);
+  await verifyEncryptedFile(databasePath, identity);
+  await verifyEncryptedFile(photosPath, identity);
 
   const extractor = extractTar({ cwd: photoDirectory, strict: true, preserveOwner: false });
-  await pipeline(await openFile(PHOTOS_FILE_NAME), extractor);
-  const dump = await openFile(DATABASE_FILE_NAME);
+  await pipeline(await openEncryptedFile(photosPath, identity), extractor);
+  const dump = await openEncryptedFile(databasePath, identity);
   await runPostgresTool('pg_restore', { databaseUrl, args: PG_RESTORE_ARGS }, ({ stdin }) =>
     pipeline(dump, stdin),
   );
