@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { AppContext } from './context.js';
 import { runDailyBackup, type BackupSettings } from './modules/backups/backup.js';
@@ -22,11 +23,15 @@ export async function startJobs(
 
   const boss = new PgBoss({ connectionString: context.databaseUrl, max: 2 });
   boss.on('error', (error) => context.logger.error({ err: error }, 'The job queue failed'));
-  await boss.start();
+  // Processes that create the same queue concurrently deadlock, so they take turns.
+  await context.db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('relot_job_queues'))`);
+    await boss.start();
+    for (const name of Object.keys(jobs)) await boss.createQueue(name, { name, policy: 'stately' });
+  });
 
   for (const [name, runJob] of Object.entries(jobs)) {
     const options = { retryLimit: 0, expireInHours: JOB_TIMEOUT_HOURS };
-    await boss.createQueue(name, { name, policy: 'stately' });
     await boss.schedule(name, HOURLY, {}, options);
     await boss.send(name, {}, options);
     await boss.work(name, () =>

@@ -1,5 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import { Decrypter, Encrypter } from 'age-encryption';
@@ -15,8 +15,15 @@ export async function writeEncryptedFile(
 ): Promise<void> {
   const encrypter = new Encrypter();
   encrypter.addRecipient(recipient);
-  const ciphertext = await encrypter.encrypt(toWebStream(content));
-  await pipeline(ciphertext, createWriteStream(filePath, { mode: 0o600, flush: true }));
+  await pipeline(
+    content,
+    // Consumes `content` from the start: Node discards the unread output of a process that exits.
+    new PassThrough(),
+    async function* (plaintext: AsyncIterable<Uint8Array>) {
+      yield* await encrypter.encrypt(toWebStream(plaintext));
+    },
+    createWriteStream(filePath, { mode: 0o600, flush: true }),
+  );
 }
 
 /** Rejects when `identity` does not fit. The stream errors when the file is damaged. */
@@ -24,7 +31,7 @@ export async function openEncryptedFile(filePath: string, identity: string): Pro
   const decrypter = new Decrypter();
   decrypter.addIdentity(identity);
   const ciphertext = toWebStream(createReadStream(filePath));
-  return Readable.from(await decrypter.decrypt(ciphertext));
+  return Readable.from(await decrypter.decrypt(ciphertext), { objectMode: false });
 }
 
 export async function verifyEncryptedFile(filePath: string, identity: string): Promise<void> {
