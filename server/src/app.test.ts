@@ -72,7 +72,10 @@ describe('bad input', () => {
 
 describe('behind a proxy', () => {
   const server = setUpTestServer({ requireHttps: true, trustedProxies: ['127.0.0.1'] });
-  const serverWithOtherProxy = setUpTestServer({ requireHttps: true, trustedProxies: ['192.0.2.1'] });
+  const serverWithOtherProxy = setUpTestServer({
+    requireHttps: true,
+    trustedProxies: ['192.0.2.1'],
+  });
 
   it('serves a request that reached the proxy over HTTPS', async () => {
     const { body } = await server.createClient().get('/config').set('X-Forwarded-Proto', 'https');

@@ -39,7 +39,13 @@ let certificate: string;
 
 /** Lays out what an operator deploys: no source, no dev/ and no devDependencies. */
 async function buildRelease() {
-  const tscArgs = ['-p', 'tsconfig.build.json', '--noCheck', '--outDir', join(releaseDirectory, 'dist')];
+  const tscArgs = [
+    '-p',
+    'tsconfig.build.json',
+    '--noCheck',
+    '--outDir',
+    join(releaseDirectory, 'dist'),
+  ];
   await runFile(process.execPath, ['node_modules/typescript/bin/tsc', ...tscArgs]);
   for (const name of ['package.json', 'migrations']) {
     await cp(name, join(releaseDirectory, name), { recursive: true });

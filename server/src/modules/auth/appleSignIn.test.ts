@@ -1,5 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createLocalJWKSet, errors, exportJWK, generateKeyPair, SignJWT, type JWTPayload } from 'jose';
+import {
+  createLocalJWKSet,
+  errors,
+  exportJWK,
+  generateKeyPair,
+  SignJWT,
+  type JWTPayload,
+} from 'jose';
 import { expect, it, vi } from 'vitest';
 import { PASSWORD, requestResetCode, signUpUser } from '../../../tests/helpers/accounts.js';
 import { getOutcome } from '../../../tests/helpers/problems.js';

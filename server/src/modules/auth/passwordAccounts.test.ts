@@ -1,5 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createEmail, PASSWORD, requestResetCode, sendLogin, signInOnNewDevice, signUpOwner, signUpUser } from '../../../tests/helpers/accounts.js';
+import {
+  createEmail,
+  PASSWORD,
+  requestResetCode,
+  sendLogin,
+  signInOnNewDevice,
+  signUpOwner,
+  signUpUser,
+} from '../../../tests/helpers/accounts.js';
 import { getOutcome } from '../../../tests/helpers/problems.js';
 import { setUpTestServer } from '../../../tests/helpers/testServer.js';
 import { MINUTE_MS } from '../../time.js';

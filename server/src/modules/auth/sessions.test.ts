@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createEmail, PASSWORD, sendLogin, signUpOwner, signUpUser } from '../../../tests/helpers/accounts.js';
+import {
+  createEmail,
+  PASSWORD,
+  sendLogin,
+  signUpOwner,
+  signUpUser,
+} from '../../../tests/helpers/accounts.js';
 import { getOutcome } from '../../../tests/helpers/problems.js';
 import { setUpTestServer } from '../../../tests/helpers/testServer.js';
 import { DAY_MS, MINUTE_MS } from '../../time.js';
@@ -32,7 +38,9 @@ describe('sign-up and login', () => {
   it('accepts a password typed with combining accents', async () => {
     const email = createEmail();
     await sendSignUp(email, 'cr\u00e8me br\u00fbl\u00e9e').expect(201);
-    expect(await getOutcome(sendLogin(server, email, 'cre\u0300me bru\u0302le\u0301e'))).toBe('200');
+    expect(await getOutcome(sendLogin(server, email, 'cre\u0300me bru\u0302le\u0301e'))).toBe(
+      '200',
+    );
   });
 
   it('answers an incorrect password and an unknown email alike', async () => {

@@ -37,7 +37,11 @@ it('writes the database and the photos as age files', async () => {
 });
 
 it('reports no success before the first backup', async () => {
-  expect(await getStatus()).toEqual({ lastSucceededAt: null, lastFailedAt: null, retentionDays: 30 });
+  expect(await getStatus()).toEqual({
+    lastSucceededAt: null,
+    lastFailedAt: null,
+    retentionDays: 30,
+  });
 });
 
 it('reports a failure beside the last success', async () => {
@@ -63,7 +67,9 @@ it('retries on the day of a failure, and then reports none', async () => {
 it('fails when the photo directory is missing', async () => {
   const settings = await createBackupSettings(server);
   const photoDirectory = join(server.photoDirectory, 'missing');
-  await expect(runBackup(server.context, { ...settings, photoDirectory })).rejects.toThrow('ENOENT');
+  await expect(runBackup(server.context, { ...settings, photoDirectory })).rejects.toThrow(
+    'ENOENT',
+  );
 });
 
 it('writes one backup per UTC day', async () => {

@@ -147,7 +147,9 @@ it('writes nothing from a truncated backup', async () => {
   await truncate(dumpPath, (await stat(dumpPath)).size - 100);
   const target = await startEmptyServer();
 
-  await expect(restoreInto(target, backup)).rejects.toThrow('database.dump.age cannot be decrypted');
+  await expect(restoreInto(target, backup)).rejects.toThrow(
+    'database.dump.age cannot be decrypted',
+  );
 
   expect(await readAllTables(target.db)).toEqual({});
   expect(await readdir(target.photoDirectory)).toEqual([]);

@@ -21,7 +21,10 @@ describe('a shop that is alone in the database', () => {
 
   it('leaves nothing but a hashed tombstone', async () => {
     const owner = await signUpOwner(server);
-    const [staff, formerStaff] = [await signUpStaff(server, owner), await signUpStaff(server, owner)];
+    const [staff, formerStaff] = [
+      await signUpStaff(server, owner),
+      await signUpStaff(server, owner),
+    ];
     await owner.client.delete(`/members/${formerStaff.memberId}`).expect(204);
     await owner.client.post('/invites').expect(201);
     await requestResetCode(server, staff.email);
@@ -34,7 +37,9 @@ describe('a shop that is alone in the database', () => {
     // Rate limit counters belong to no shop; they are keyed by a hash and expire.
     const { rate_limits, ...tables } = await readAllTables(server.db);
     const nonEmptyTables = Object.entries(tables).filter(([, rows]) => rows.length > 0);
-    expect(nonEmptyTables).toEqual([['deleted_shops', [expect.not.stringContaining(owner.shopId)]]]);
+    expect(nonEmptyTables).toEqual([
+      ['deleted_shops', [expect.not.stringContaining(owner.shopId)]],
+    ]);
     expect(await readdir(server.photoDirectory)).toEqual([]);
     await purgeExpiredRows(server.context);
     expect((await readAllTables(server.db)).rate_limits).toEqual([]);

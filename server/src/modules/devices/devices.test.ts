@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { sendLogin, signInOnNewDevice, signUpOwner, signUpStaff, type TestUser } from '../../../tests/helpers/accounts.js';
+import {
+  sendLogin,
+  signInOnNewDevice,
+  signUpOwner,
+  signUpStaff,
+  type TestUser,
+} from '../../../tests/helpers/accounts.js';
 import { getOutcome } from '../../../tests/helpers/problems.js';
 import { setUpTestServer } from '../../../tests/helpers/testServer.js';
 import { formatRegisterCode, parseRegisterCode } from './registerCode.js';
@@ -34,9 +40,12 @@ it('returns the same code for a repeated registration', async () => {
   expect(await getRegisterCode(owner, { id: owner.deviceId })).toBe('A');
 });
 
-it.each(['A', 'Z'])('does not grant the claimed code %s, which is not a skipped one', async (code) => {
-  expect(await getRegisterCode(await signUpOwner(server), { registerCode: code })).toBe('B');
-});
+it.each(['A', 'Z'])(
+  'does not grant the claimed code %s, which is not a skipped one',
+  async (code) => {
+    expect(await getRegisterCode(await signUpOwner(server), { registerCode: code })).toBe('B');
+  },
+);
 
 it("refuses another member's device id", async () => {
   const owner = await signUpOwner(server);

@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { signUpOwner, signUpStaff, subscribe, type TestMember } from '../../../tests/helpers/accounts.js';
+import {
+  signUpOwner,
+  signUpStaff,
+  subscribe,
+  type TestMember,
+} from '../../../tests/helpers/accounts.js';
 import { getOutcome } from '../../../tests/helpers/problems.js';
 import { setUpTestServer } from '../../../tests/helpers/testServer.js';
 import { DAY_MS } from '../../time.js';

@@ -1,5 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { sendLogin, SHOP_INPUT, signUpOwner, signUpStaff, signUpUser, subscribe, type TestMember } from '../../../tests/helpers/accounts.js';
+import {
+  sendLogin,
+  SHOP_INPUT,
+  signUpOwner,
+  signUpStaff,
+  signUpUser,
+  subscribe,
+  type TestMember,
+} from '../../../tests/helpers/accounts.js';
 import { getOutcome } from '../../../tests/helpers/problems.js';
 import { setUpTestServer } from '../../../tests/helpers/testServer.js';
 import { DAY_MS } from '../../time.js';
