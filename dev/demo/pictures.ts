@@ -13,7 +13,7 @@ import { getElement } from './generator/SeededRandom';
 
 /** Rendering costs more than the rest of the seeding, so pictures are kept between runs. */
 const CACHE_DIRECTORY = join(tmpdir(), `relot-demo-pictures-${userInfo().username}`);
-const PICTURE_SIDE_PIXELS = 420;
+const PICTURE_SIDE_PIXELS = 600;
 /** The icons are drawn on a square grid of this size. */
 const ICON_GRID_SIZE = 32;
 const BACKGROUNDS = ['#F1E3DC', '#E4E4EA', '#DFE8F1', '#E9E7DA', '#EFE7D8', '#DCEBE4'];
