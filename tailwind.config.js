@@ -14,7 +14,11 @@ module.exports = {
   theme: {
     extend: {
       // ThemeScope assigns these variables for the active color scheme.
-      colors: mapValues(colors.light, (_, token) => `var(--color-${token})`),
+      colors: {
+        ...mapValues(colors.light, (_, token) => `var(--color-${token})`),
+        // Tailwind's base styles color placeholders with gray-400, whose contrast is too low.
+        gray: { 400: 'var(--color-muted)' },
+      },
       fontFamily: mapValues(fontFamilies, (family) => [family]),
       fontSize: {
         hero: ['52px', { lineHeight: '56px', letterSpacing: '-2.08px' }],

@@ -30,6 +30,7 @@ export function InputBox({
     <View className={getFieldBoxClass({ hasError, isFocused, isDisabled: inputProps.readOnly })}>
       {leading ? <View className="pl-3.5">{leading}</View> : null}
       <TextInput
+        placeholderTextColor={colors.muted}
         cursorColor={colors.foreground}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={2}
@@ -44,7 +45,7 @@ export function InputBox({
           onBlur?.();
         }}
         className={clsx(
-          'min-w-0 flex-1 text-input text-foreground outline-none placeholder:text-muted',
+          'min-w-0 flex-1 text-input text-foreground outline-none',
           inputProps.multiline ? 'max-h-60 min-h-28 py-3' : 'min-h-[46px] py-2',
           leading ? 'pl-2' : 'pl-3.5',
           trailing ? 'pr-1' : 'pr-3.5',

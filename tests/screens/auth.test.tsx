@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import { runMutation } from '@/db/mutations/context';
+
+import { buildProblem } from '../../dev/memory-server/MemoryServer';
+import type { FakeAdapters } from '../fakes/createFakeAdapters';
+import { buildLocation } from '../helpers/builders';
+import { renderApp, type RenderedApp } from '../helpers/renderApp';
+import { openSeededDatabase } from '../helpers/seedDevice';
+
+async function signIn({ user }: RenderedApp) {
+  await user.paste(await screen.findByLabelText('Email'), 'maya@shop.example');
+  await user.paste(screen.getByLabelText('Password'), 'correct horse');
+  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+async function queueChangeOffline(adapters: FakeAdapters) {
+  adapters.network.setOnline(false);
+  const database = await openSeededDatabase(adapters, {});
+  await runMutation(database, adapters, (context) =>
+    context.createRow('category', { id: context.createId(), name: 'Coats' }),
+  );
+  await database.close();
+}
+
+async function confirmSignOut({ user }: RenderedApp) {
+  await user.press(await screen.findByRole('button', { name: /^Sign out/ }));
+  await screen.findByText('Sign out?');
+  await user.press(screen.getByLabelText('Sign out'));
+}
+
+describe('signing in', () => {
+  it('opens the dashboard after the first sync', async () => {
+    await signIn(await renderApp({ isSignedIn: false }));
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard', selected: true })).toBeOnTheScreen();
+  });
+
+  it('keeps the typed email when the credentials are refused', async () => {
+    const app = await renderApp({ isSignedIn: false });
+    app.server.intercept = () => buildProblem(401, 'invalid_credentials');
+
+    await signIn(app);
+    await screen.findByText(/email and password don’t match/);
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@shop.example');
+  });
+
+  it('offers a retry when the first sync fails', async () => {
+    const app = await renderApp({ isSignedIn: false });
+    app.server.intercept = ({ path }) =>
+      path === '/sync/pull' ? buildProblem(500, 'internal_error') : undefined;
+
+    await signIn(app);
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('asks for the location before opening a shop that has several', async () => {
+    const app = await renderApp({
+      isSignedIn: false,
+      rows: { locations: [buildLocation({ name: 'Harbour' })] },
+    });
+
+    await signIn(app);
+    await app.user.press(await screen.findByRole('radio', { name: /Harbour/ }));
+    await app.user.press(screen.getByRole('button', { name: 'Continue' }));
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  });
+});
+
+describe('leaving an edited form', () => {
+  async function editAndGoBack() {
+    const app = await renderApp({ isSignedIn: false });
+    await app.user.press(await screen.findByRole('button', { name: 'Create shop' }));
+    await app.user.paste(await screen.findByLabelText('Your name'), 'Maya');
+    await app.user.press(screen.getByRole('button', { name: 'Back to Sign in' }));
+    return app;
+  }
+
+  it('keeps the text when editing continues', async () => {
+    const { user } = await editAndGoBack();
+
+    await user.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maya');
+  });
+
+  it('goes back when the changes are discarded', async () => {
+    const { user } = await editAndGoBack();
+
+    await user.press(await screen.findByRole('button', { name: 'Discard' }));
+
+    expect(await screen.findByRole('button', { name: 'Create shop' })).toBeOnTheScreen();
+  });
+});
+
+describe('the sync banner', () => {
+  it('counts the unsynced changes while offline', async () => {
+    await renderApp({ prepare: queueChangeOffline });
+
+    expect(await screen.findByText('Offline · 1 unsynced change')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it('returns to sign-in when everything is synced', async () => {
+    await confirmSignOut(await renderApp({ url: '/more' }));
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('warns with the count of unsynced changes', async () => {
+    await confirmSignOut(await renderApp({ url: '/more', prepare: queueChangeOffline }));
+
+    expect(await screen.findByText('1 change isn’t synced')).toBeOnTheScreen();
+  });
+});
