@@ -10,15 +10,15 @@ import { exportPreview } from './exportPreview';
 /** Serves the browser preview and the API on free ports, and returns the teardown function. */
 export default async function setUpServers(): Promise<() => Promise<void>> {
   const previewDirectory = await exportPreview();
-  const apiServer = await startServer();
+  const apiServer = process.env.E2E_API_URL ? undefined : await startServer();
   const previewServer = createServer(sirv(previewDirectory, { single: true }));
   await once(previewServer.listen(0, 'localhost'), 'listening');
 
-  process.env.E2E_API_URL = apiServer.apiUrl;
+  if (apiServer) process.env.E2E_API_URL = apiServer.apiUrl;
   process.env.E2E_PREVIEW_URL = `http://localhost:${(previewServer.address() as AddressInfo).port}`;
 
   return async () => {
     previewServer.close();
-    await apiServer.stop();
+    await apiServer?.stop();
   };
 }
