@@ -5,7 +5,7 @@ import type { Mailer } from './mail/mailer.js';
 import type { PhotoStorage } from './modules/photos/storage.js';
 import type { ReceiptVerifier } from './modules/plans/receiptVerifier.js';
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

@@ -104,7 +104,7 @@ it('takes a sign-up and a sale over HTTPS', async () => {
   const { client, locationId } = await signUpOwner();
   const deviceId = randomUUID();
   await client.post('/devices').send({ id: deviceId }).expect(200);
-  await client.post('/sync/push').send({ deviceId, changes: buildSoldItemChanges(locationId) });
+  await client.post('/sync/push').send({ deviceId, changes: buildSoldItemChanges({ locationId }) });
   expect((await client.get('/sync/pull')).body.rows).toMatchObject({
     sales: [{ totalCents: 4250 }],
     items: [{ status: 'sold' }],

@@ -7,7 +7,7 @@ import { assertSafeInput, parseInput } from './validation.js';
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 
 /** The part of a route that appears in the OpenAPI document. */
-export interface RouteDescription {
+interface RouteDescription {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** In Express syntax: `/photos/:id`. */
   path: string;
@@ -57,7 +57,7 @@ interface RouteDefinition<
     context: AppContext;
     request: Request;
     response: Response;
-  }) => NoInfer<Promise<z.output<Result>> | z.output<Result>>;
+  }) => Promise<z.output<NoInfer<Result>>> | z.output<NoInfer<Result>>;
 }
 
 /** Declares a route once, for its access control, its validation and its OpenAPI entry. */

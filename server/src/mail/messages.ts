@@ -5,7 +5,7 @@ export interface MailContent {
   text: string;
 }
 
-export interface MailMessages {
+interface MailMessages {
   /** For an Apple account that disclosed no name. */
   defaultDisplayName: string;
   resetCode(values: { code: string; ttlMinutes: number }): MailContent;

@@ -29,7 +29,7 @@ export function withTimeOffset(change: TestChange, offsetMs: number): TestChange
   return { ...change, createdAt: new Date(Date.now() + offsetMs).toISOString() };
 }
 
-export function buildItem({ locationId }: TestMember, fields: Payload = {}) {
+export function buildItem({ locationId }: Pick<TestMember, 'locationId'>, fields: Payload = {}) {
   const payload = { sku: 'VIN-A0001', title: 'Wool coat', priceCents: 10000, locationId };
   return buildCreate('item', { ...payload, ...fields });
 }
@@ -46,7 +46,11 @@ type TestLine = ReturnType<typeof buildLine>;
 
 const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
-export function buildSale({ locationId }: TestMember, lines: TestLine[], fields: Payload = {}) {
+export function buildSale(
+  { locationId }: Pick<TestMember, 'locationId'>,
+  lines: TestLine[],
+  fields: Payload = {},
+) {
   const discountCents = sumValues(lines.map((line) => line.discountCents));
   const totalCents = sumValues(lines.map((line) => line.priceCents)) - discountCents;
   const payload = { locationId, number: 'A-000001', method: 'cash', totalCents, discountCents };

@@ -10,7 +10,7 @@ const TOKEN_KINDS = {
   access: { ttlMs: 15 * MINUTE_MS, errorCode: 'unauthorized' },
   refresh: { ttlMs: REFRESH_TOKEN_TTL_MS, errorCode: 'invalid_refresh_token' },
 } as const;
-export type TokenKind = keyof typeof TOKEN_KINDS;
+type TokenKind = keyof typeof TOKEN_KINDS;
 
 const claimsSchema = z.object({
   userId: z.string(),

@@ -8,6 +8,10 @@ function toWebStream(content: AsyncIterable<Uint8Array>): ReadableStream<Uint8Ar
   return NodeReadableStream.from(content) as ReadableStream<Uint8Array>;
 }
 
+function toNodeStream(content: ReadableStream<Uint8Array>): Readable {
+  return Readable.fromWeb(content as NodeReadableStream<Uint8Array>);
+}
+
 export async function writeEncryptedFile(
   filePath: string,
   content: AsyncIterable<Uint8Array>,
@@ -20,7 +24,7 @@ export async function writeEncryptedFile(
     // Consumes `content` from the start: Node discards the unread output of a process that exits.
     new PassThrough(),
     async function* (plaintext: AsyncIterable<Uint8Array>) {
-      yield* await encrypter.encrypt(toWebStream(plaintext));
+      yield* toNodeStream(await encrypter.encrypt(toWebStream(plaintext)));
     },
     createWriteStream(filePath, { mode: 0o600, flush: true }),
   );
@@ -31,7 +35,7 @@ export async function openEncryptedFile(filePath: string, identity: string): Pro
   const decrypter = new Decrypter();
   decrypter.addIdentity(identity);
   const ciphertext = toWebStream(createReadStream(filePath));
-  return Readable.from(await decrypter.decrypt(ciphertext), { objectMode: false });
+  return toNodeStream(await decrypter.decrypt(ciphertext));
 }
 
 export async function verifyEncryptedFile(filePath: string, identity: string): Promise<void> {

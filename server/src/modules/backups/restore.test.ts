@@ -96,7 +96,7 @@ it('expires the cursors', async () => {
 it('takes a sale made after the backup, from a session refreshed since', async () => {
   const owner = await signUpOwner(server);
   const backup = await createBackup();
-  const push = { deviceId: owner.deviceId, changes: buildSoldItemChanges(owner.locationId) };
+  const push = { deviceId: owner.deviceId, changes: buildSoldItemChanges(owner) };
   await owner.client.post('/sync/push').send(push).expect(200);
   await owner.refreshTokens();
   await owner.refreshTokens();

@@ -30,6 +30,9 @@ describe('a shop that is alone in the database', () => {
     await requestResetCode(server, staff.email);
     await seedShop(owner);
     await owner.client.post('/shop/deletion').expect(200);
+    const tablesBefore = Object.entries(await readAllTables(server.db));
+    const emptyTableNames = tablesBefore.filter(([, rows]) => !rows.length).map(([name]) => name);
+    expect(emptyTableNames.sort()).toEqual(['backup_runs', 'deleted_shops']);
 
     server.clock.advance(30 * DAY_MS);
     await purgeDueShops(server.context);

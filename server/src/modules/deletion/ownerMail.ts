@@ -5,7 +5,7 @@ import { members, users } from '../../db/schema/index.js';
 import type { Language } from '../../mail/languages.js';
 import type { MailContent } from '../../mail/messages.js';
 
-export interface Recipient {
+interface Recipient {
   email: string | null;
   language: Language;
 }

@@ -1,4 +1,4 @@
-export type Plan = 'trial' | 'single' | 'network' | 'expired';
+type Plan = 'trial' | 'single' | 'network' | 'expired';
 
 /** The stored plan stays `trial` after `trialEndsAt`; the expiry is derived. */
 export function getEffectivePlan(shop: { plan: Plan; trialEndsAt: Date }, now: Date): Plan {
