@@ -119,6 +119,13 @@ CREATE TABLE `items` (
 CREATE INDEX `items_sku` ON `items` (`sku`);--> statement-breakpoint
 CREATE INDEX `items_barcode` ON `items` (`barcode`);--> statement-breakpoint
 CREATE INDEX `items_consignor` ON `items` (`consignor_id`);--> statement-breakpoint
+CREATE INDEX `items_category` ON `items` (`category_id`);--> statement-breakpoint
+CREATE INDEX `items_location` ON `items` (`location_id`);--> statement-breakpoint
+CREATE INDEX `items_container` ON `items` (`container_id`);--> statement-breakpoint
+CREATE INDEX `items_created` ON `items` (`created_at`);--> statement-breakpoint
+CREATE INDEX `items_price` ON `items` (`price_cents`);--> statement-breakpoint
+CREATE INDEX `items_status_intake` ON `items` (`status`,`intake_date`) WHERE "items"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX `items_reserved` ON `items` (`reserved_until`) WHERE "items"."reserved_until" is not null;--> statement-breakpoint
 CREATE TABLE `consignor_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`consignor_id` text NOT NULL,

@@ -1,3 +1,4 @@
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { StoredItemStatus } from '@/domain/itemStatus';
@@ -41,6 +42,13 @@ export const items = sqliteTable(
     index('items_sku').on(table.sku),
     index('items_barcode').on(table.barcode),
     index('items_consignor').on(table.consignorId),
+    index('items_category').on(table.categoryId),
+    index('items_location').on(table.locationId),
+    index('items_container').on(table.containerId),
+    index('items_created').on(table.createdAt),
+    index('items_price').on(table.priceCents),
+    index('items_status_intake').on(table.status, table.intakeDate).where(isNull(table.deletedAt)),
+    index('items_reserved').on(table.reservedUntil).where(isNotNull(table.reservedUntil)),
   ],
 );
 

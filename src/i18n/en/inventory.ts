@@ -1,1 +1,10 @@
-export const inventoryMessages = {} as const;
+export const inventoryMessages = {
+  statuses: {
+    draft: 'Draft',
+    in_stock: 'In stock',
+    reserved: 'Reserved',
+    sold: 'Sold',
+    returned_to_consignor: 'Returned',
+    removed: 'Removed',
+  },
+} as const;

@@ -1,0 +1,42 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+
+import { IconTile, ListRow } from '@/components/ui';
+import type { Item } from '@/db/schema';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { ItemStatusBadge } from './ItemStatusBadge';
+
+interface ItemRowProps {
+  item: Item & { containerName?: string | null };
+  /** Replaces the brand, size and container. */
+  caption?: string;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  trailing?: ReactNode;
+  /** With stable callbacks, the row renders again only when its item changes. */
+  onPress?: (item: Item) => void;
+  onLongPress?: (item: Item) => void;
+}
+
+export const ItemRow = memo(function ItemRow({
+  item,
+  caption,
+  onPress,
+  onLongPress,
+  ...rowProps
+}: ItemRowProps): ReactElement {
+  const { formatMoney } = useFormatters();
+  const particulars = [item.brand, item.size, item.containerName].filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon="image" size="medium" />}
+      title={item.title}
+      caption={caption ?? (particulars || item.sku)}
+      amount={item.priceCents === null ? undefined : formatMoney(item.priceCents)}
+      badge={<ItemStatusBadge item={item} />}
+      onPress={onPress && (() => onPress(item))}
+      onLongPress={onLongPress && (() => onLongPress(item))}
+    />
+  );
+});

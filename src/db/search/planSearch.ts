@@ -1,0 +1,88 @@
+import { isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '../localDatabase';
+import { items } from '../schema';
+import type { ItemCriteria, ItemSort } from './criteria';
+import { listFilters, type Filter } from './filters';
+import { itemSearchTexts } from './tables';
+import { buildTextMatch, type TextMatch } from './textMatch';
+
+// SQLite has no statistics for a search term or a filter value. A few matches are best read through
+// their own index and then sorted; many are best found by reading the sort index until a page is
+// full. A bounded count decides between the two.
+const MAX_SORTED_ROW_COUNT = 1_500;
+
+export interface SearchPlan {
+  source: SQL;
+  conditions: SQL[];
+  sortKey: SQL;
+  /** Unique per row. */
+  tieBreaker: SQL;
+  isDescending: boolean;
+}
+
+const SORT_ORDERS: Record<ItemSort, Pick<SearchPlan, 'sortKey' | 'isDescending'>> = {
+  newest: { sortKey: sql`${items.createdAt}`, isDescending: true },
+  priceAscending: { sortKey: sql`${items.priceCents}`, isDescending: false },
+  priceDescending: { sortKey: sql`${items.priceCents}`, isDescending: true },
+  longestInStock: { sortKey: sql`${items.intakeDate}`, isDescending: false },
+};
+
+const ITEM_ROWID = sql`${items}.rowid`;
+const TEXT_JOIN = sql`${itemSearchTexts.itemId} = ${items.id}`;
+
+async function hasFewRows(db: Db, source: SQL, condition: SQL): Promise<boolean> {
+  const rows = await db.values(
+    sql`select 1 from ${source} where ${condition} limit 1 offset ${MAX_SORTED_ROW_COUNT}`,
+  );
+  return rows.length === 0;
+}
+
+async function findSelectiveFilter(db: Db, filters: Filter[]): Promise<Filter | undefined> {
+  for (const filter of filters) {
+    if (await hasFewRows(db, sql`${items}`, filter.indexedCondition)) return filter;
+  }
+  return undefined;
+}
+
+function planItemScan(sort: ItemSort, conditions: SQL[], match: TextMatch | null): SearchPlan {
+  return {
+    source: match ? sql`${items} cross join ${itemSearchTexts} on ${TEXT_JOIN}` : sql`${items}`,
+    conditions: match ? [...conditions, match.residualCondition] : conditions,
+    tieBreaker: ITEM_ROWID,
+    ...SORT_ORDERS[sort],
+  };
+}
+
+function planTextScan(sort: ItemSort, conditions: SQL[], match: TextMatch): SearchPlan {
+  return {
+    source: sql`${match.source} cross join ${items} on ${TEXT_JOIN}`,
+    conditions: [...conditions, match.sourceCondition],
+    tieBreaker: ITEM_ROWID,
+    ...SORT_ORDERS[sort],
+  };
+}
+
+export async function planSearch(db: Db, criteria: ItemCriteria, now: Date): Promise<SearchPlan> {
+  const { text = '', sort = 'newest' } = criteria;
+  const match = buildTextMatch(text);
+  const filters = listFilters(criteria, now);
+  const selectiveFilter = await findSelectiveFilter(db, filters);
+  const conditions = [
+    isNull(items.deletedAt),
+    ...filters.map((filter) =>
+      filter === selectiveFilter ? filter.indexedCondition : filter.residualCondition,
+    ),
+  ];
+  if (!match) return planItemScan(sort, conditions, null);
+
+  const isTextFirst =
+    !selectiveFilter &&
+    (sort === 'newest' || (await hasFewRows(db, match.source, match.sourceCondition)));
+  const plan = (isTextFirst ? planTextScan : planItemScan)(sort, conditions, match);
+  if (sort !== 'newest') return plan;
+
+  // Both plans order by sequence, so a cursor stays valid when the next page takes the other one.
+  const sequence = isTextFirst ? match.sequence : sql`${itemSearchTexts.sequence}`;
+  return { ...plan, sortKey: sequence, tieBreaker: sequence };
+}
