@@ -1,3 +1,9 @@
+CREATE TABLE `carts` (
+	`sale_id` text PRIMARY KEY NOT NULL,
+	`lines` text NOT NULL,
+	`discount` text
+);
+--> statement-breakpoint
 CREATE TABLE `categories` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

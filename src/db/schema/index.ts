@@ -1,3 +1,4 @@
+export * from './cart';
 export * from './catalog';
 export * from './consignors';
 export * from './contracts';
