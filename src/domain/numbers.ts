@@ -23,6 +23,15 @@ export function formatContractNumber(registerCode: string, sequence: number): st
   return `C-${registerCode}${padSequence(sequence, 4)}`;
 }
 
+/** `VIN-BOX-A07` */
+export function formatContainerCode(
+  skuPrefix: string,
+  registerCode: string,
+  sequence: number,
+): string {
+  return `${skuPrefix}-BOX-${registerCode}${padSequence(sequence, 2)}`;
+}
+
 /** Returns the first three Latin letters of `shopName`, or `SKU` when it has fewer than two. */
 export function proposeSkuPrefix(shopName: string): string {
   const letters = normalizeSearchText(shopName).replace(/[^a-z]/g, '');

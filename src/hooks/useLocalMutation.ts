@@ -5,6 +5,10 @@ import type { Mutation } from '@/db/mutations/context';
 
 export { AccessDeniedError, LimitExceededError, RowNotFoundError } from '@/db/errors';
 
+/** What `useLocalMutation` returns for the mutation function `Fn`. */
+export type LocalMutationResult<Fn> =
+  Fn extends Mutation<infer Input, infer Result> ? UseMutationResult<Result, Error, Input> : never;
+
 /** Runs `mutation` in one durable transaction. Queries and the sync follow by themselves. */
 export function useLocalMutation<Result, Input = void>(
   mutation: Mutation<Input, Result>,

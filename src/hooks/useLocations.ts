@@ -2,10 +2,11 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useShopContext } from '@/components/providers/ShopProvider';
 import { setDeviceLocation } from '@/db/mutations/device';
+import { createLocation, deleteLocation, updateLocation } from '@/db/mutations/locations';
 import { listLocations } from '@/db/queries/device';
 import { locations, type Location } from '@/db/schema';
 
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 
 /** The locations that are not deleted, by name. */
@@ -20,4 +21,16 @@ export function useDeviceLocationId(): string | null {
 
 export function useSetDeviceLocation(): UseMutationResult<void, Error, string> {
   return useLocalMutation(setDeviceLocation);
+}
+
+export function useCreateLocation(): LocalMutationResult<typeof createLocation> {
+  return useLocalMutation(createLocation);
+}
+
+export function useUpdateLocation(): LocalMutationResult<typeof updateLocation> {
+  return useLocalMutation(updateLocation);
+}
+
+export function useDeleteLocation(): LocalMutationResult<typeof deleteLocation> {
+  return useLocalMutation(deleteLocation);
 }

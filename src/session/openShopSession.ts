@@ -13,6 +13,7 @@ import {
   type SyncStatusStore,
 } from '@/stores/syncStatusStore';
 import { deleteCursor } from '@/sync/cursor';
+import { createPhotoStore, type PhotoStore } from '@/sync/photoStore';
 import { createSyncEngine } from '@/sync/syncEngine';
 
 import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
@@ -27,6 +28,7 @@ export interface ShopSession {
   database: LocalDatabase;
   queryClient: QueryClient;
   syncStatus: SyncStatusStore;
+  photoStore: PhotoStore;
   /** Runs `mutation` in one durable transaction. */
   mutate: <Result>(mutation: (context: MutationContext) => Promise<Result>) => Promise<Result>;
   /** Never rejects; the outcome is in `syncStatus`. */
@@ -61,6 +63,7 @@ export async function openShopSession(
     onActivity: (activity) => syncStatus.setState(activity),
     onRevoked: eraseShop,
   });
+  const photoStore = createPhotoStore(syncContext, fileDirectory);
 
   let statusUpdate = Promise.resolve();
   const unsubscribeFromCommits = database.onCommit(({ changedTableNames }) => {
@@ -92,6 +95,7 @@ export async function openShopSession(
     database,
     queryClient,
     syncStatus,
+    photoStore,
     mutate: (mutation) => runMutation(database, adapters, mutation),
     async syncNow() {
       await syncEngine.syncNow();
@@ -99,6 +103,7 @@ export async function openShopSession(
     },
     start() {
       syncEngine.start();
+      photoStore.start();
     },
     close,
   };

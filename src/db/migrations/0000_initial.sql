@@ -169,6 +169,15 @@ CREATE TABLE `payouts` (
 );
 --> statement-breakpoint
 CREATE INDEX `payouts_consignor` ON `payouts` (`consignor_id`);--> statement-breakpoint
+CREATE TABLE `photo_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text,
+	`is_original` integer DEFAULT false NOT NULL,
+	`uploaded` integer DEFAULT false NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photo_files_uploaded` ON `photo_files` (`uploaded`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`item_id` text NOT NULL,

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '@/components/ui';
+import { usePhotoUri } from '@/hooks/usePhotos';
+
+interface FullPhotoProps {
+  photoId: string;
+  contentFit: 'cover' | 'contain';
+}
+
+/** Fills its parent. Shows the thumbnail until the full-size file is on the device. */
+export function FullPhoto({ photoId, contentFit }: FullPhotoProps): ReactElement {
+  const { t } = useTranslation();
+  const thumbnailUri = usePhotoUri(photoId, 'thumbnail');
+  const fullUri = usePhotoUri(photoId, 'full');
+  const uri = fullUri ?? thumbnailUri;
+  if (uri) {
+    return (
+      <Image
+        aria-hidden
+        accessibilityLabel=""
+        source={{ uri }}
+        contentFit={contentFit}
+        cachePolicy="memory"
+        // Zooming magnifies the decoded bitmap.
+        allowDownscaling={contentFit === 'cover'}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  return (
+    <View className="flex-1 items-center justify-center gap-2 px-gutter">
+      <Icon name={uri === null ? 'cloud-off' : 'image'} size={32} tone="muted" />
+      {uri === null ? (
+        <Text variant="caption" className="text-center">
+          {t('photos.unavailable')}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+
+import { flattenCategoryTree, type CategoryNode } from '@/domain/categoryTree';
+import { compareNames } from '@/domain/names';
+
+import type { Db } from '../localDatabase';
+import { categories, containers, items, type Container } from '../schema';
+
+/** The item fields by which stock is organised. */
+export type CatalogField = 'categoryId' | 'locationId' | 'containerId';
+
+/** Matches the items that are physically in the shop: drafts, in stock and reserved. */
+export const isActiveItem = sql`(${items.status} in ('draft', 'in_stock') and ${items.deletedAt} is null)`;
+
+export async function listCategories(db: Db): Promise<CategoryNode[]> {
+  return flattenCategoryTree(
+    await db.select().from(categories).where(isNull(categories.deletedAt)),
+  );
+}
+
+export async function listContainers(db: Db): Promise<Container[]> {
+  const rows = await db.select().from(containers).where(isNull(containers.deletedAt));
+  return rows.sort(compareNames);
+}
+
+export function countActiveItems(db: Db, field: CatalogField, id: string): Promise<number> {
+  return db.$count(items, and(eq(items[field], id), isActiveItem));
+}
+
+/** Resolves to the number of active items for each value of `field` that has any. */
+export async function countActiveItemsBy(
+  db: Db,
+  field: CatalogField,
+): Promise<Record<string, number>> {
+  const rows = await db
+    .select({ id: items[field], itemCount: count() })
+    .from(items)
+    .where(isActiveItem)
+    .groupBy(items[field]);
+  return Object.fromEntries(
+    rows.flatMap(({ id, itemCount }) => (id === null ? [] : [[id, itemCount]])),
+  );
+}
