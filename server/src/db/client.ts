@@ -5,6 +5,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 const POOL_SIZE = 10;
+/** Bounds the prepared statements that a busy connection accumulates. */
+const CONNECTION_LIFETIME_SECONDS = 1800;
 export const CONNECTION_TIMEOUT_MS = 15_000;
 
 /** Makes statements that bypass drizzle return the same JavaScript types as its columns do. */
@@ -20,6 +22,7 @@ export function createDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });

@@ -86,7 +86,6 @@ export async function replaceReservations(
     }
     const response = await writeLeases(store, request, clock.now());
     await store.flush();
-    await store.saveLastVersion(store.version);
     return { response, hasWritten: store.writeCount > 0 };
   });
   if (hasWritten) await notifyRowsChanged(db, shopId);

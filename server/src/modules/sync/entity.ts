@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { findUnsafeInput } from '../../http/inputScan.js';
 import type { Caller } from '../../middleware/authenticate.js';
 import { rejectInvalid, type ConflictCode } from './outcomes.js';
@@ -35,6 +35,8 @@ export interface Entity extends Partial<Record<(typeof OPERATION_NAMES)[number],
   table: SyncedTable;
   /** Who may push changes of this entity. */
   access: 'member' | 'owner';
+  /** Reads at once the rows that a push's changes will look up. The payloads are unvalidated. */
+  preloadRows?: (store: ShopStore, payloads: unknown[]) => Promise<void>;
 }
 
 interface EntityDefinition<
@@ -44,6 +46,7 @@ interface EntityDefinition<
 > {
   table: Table;
   access: Entity['access'];
+  preloadRows?: Entity['preloadRows'];
   /** Not called when the row exists. */
   create?: { payloadSchema: CreateSchema; apply: Apply<[payload: z.output<CreateSchema>]> };
   /** Called only for a row that exists and is not deleted, like `delete`. */
@@ -72,6 +75,9 @@ function parsePayload<Schema extends z.ZodType>(schema: Schema, value: unknown):
   return fieldError ? rejectInvalid(`${fieldError.field}: ${fieldError.message}`) : payload;
 }
 
+/** An update without fields only asks for the server's copy of the rows that it names. */
+const emptyPayloadSchema = z.strictObject({});
+
 function isDeleted(row: object): boolean {
   return 'deletedAt' in row && row.deletedAt !== null;
 }
@@ -82,10 +88,11 @@ export function defineEntity<
   CreateSchema extends z.ZodType,
   UpdateSchema extends z.ZodType,
 >(definition: EntityDefinition<Table, CreateSchema, UpdateSchema>): Entity {
-  const { table, access, create, update, delete: deleteRow } = definition;
+  const { table, access, preloadRows, create, update, delete: deleteRow } = definition;
   return {
     table,
     access,
+    preloadRows,
     create: create && {
       payloadSchema: create.payloadSchema,
       async apply(context, input) {
@@ -97,6 +104,7 @@ export function defineEntity<
     update: update && {
       payloadSchema: update.payloadSchema,
       async apply(context, input) {
+        if (emptyPayloadSchema.safeParse(input).success) return undefined;
         const payload = parsePayload(update.payloadSchema, input);
         const row = await context.store.get(table, context.entityId);
         return isDeleted(row) ? 'row_deleted' : update.apply(context, row, payload);

@@ -1,5 +1,3 @@
-import { is } from 'drizzle-orm';
-import { PgTimestamp } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { AppContext } from '../../context.js';
 import { runClientTransaction } from '../../db/client.js';
@@ -16,10 +14,10 @@ const ISO_INSTANT_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
 /** Selects the wire fields of shop $1's rows with a version above $2 and at most $3. */
 function buildRowsSql({ table, rowSchema }: PulledTable): string {
-  const { name, columns, shopColumn } = getTableSql(table);
+  const { name, instantFields, shopColumn } = getTableSql(table);
   const selectList = Object.keys(rowSchema.shape).map((field) => {
     // Formatting here is several times faster than parsing to a Date and serializing that.
-    const expression = is(columns[field], PgTimestamp)
+    const expression = instantFields.includes(field)
       ? `to_char(${getColumnName(field)} AT TIME ZONE 'UTC', ${ISO_INSTANT_FORMAT})`
       : getColumnName(field);
     return `${expression} AS "${field}"`;

@@ -22,14 +22,22 @@ function toRejection(error: unknown): ChangeRejection | undefined {
   return undefined;
 }
 
-/** Reads the rows that the changes name, with one statement per table. */
+/** Reads ahead the rows that the changes will need, so that they need few statements of their own. */
 async function preloadRows(store: ShopStore, changes: Change[]): Promise<void> {
   const changeIds = changes.map(({ header }) => header.id);
-  const idListsByTable = new Map<SyncedTable, string[][]>([[appliedChanges, [changeIds]]]);
+  const idsByTable = new Map<SyncedTable, string[]>([[appliedChanges, changeIds]]);
   for (const [table, ids] of changes.flatMap(({ namedRows }) => namedRows)) {
-    idListsByTable.set(table, [...(idListsByTable.get(table) ?? []), ids]);
+    idsByTable.set(table, (idsByTable.get(table) ?? []).concat(ids));
   }
-  for (const [table, idLists] of idListsByTable) await store.findMany(table, idLists.flat());
+  await store.preloadIds(idsByTable);
+
+  for (const entity of new Set(changes.map((change) => change.entity))) {
+    const entityChanges = changes.filter((change) => change.entity === entity);
+    await entity.preloadRows?.(
+      store,
+      entityChanges.map(({ header }) => header.payload),
+    );
+  }
 }
 
 /** Throws when a change fails after it has written to the store, or when the database refuses. */
@@ -98,7 +106,6 @@ export async function pushChanges(
     const entries = inputs.map((input, index) => parseChange(input, shop.lastVersion + index + 1));
     const changes = entries.filter((entry) => 'header' in entry);
     const changeResults = await applyBatch(client, push, changes);
-    await store.saveLastVersion(shop.lastVersion + inputs.length);
     return entries.flatMap((entry) => ('header' in entry ? (changeResults.shift() ?? []) : entry));
   });
 

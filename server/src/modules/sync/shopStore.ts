@@ -3,7 +3,9 @@ import type pg from 'pg';
 import { shops } from '../../db/schema/index.js';
 import { ApiError } from '../../errors.js';
 import { rejectInvalid, rejectUnknownReference } from './outcomes.js';
-import { getColumnName, getTableSql } from './tableSql.js';
+import { readRows, writeRows, type RowQuery, type RowWrite } from './storeStatements.js';
+import { TableCache, type StoredRow } from './tableCache.js';
+import { buildConditions, getTableSql } from './tableSql.js';
 
 export type SyncedTable = PgTable & { $inferSelect: { id: string; version: number } };
 export type Row<Table extends SyncedTable> = Table['$inferSelect'];
@@ -14,42 +16,9 @@ export type Filter<Table extends SyncedTable> = {
   [Field in keyof Row<Table>]?: Row<Table>[Field] | readonly Row<Table>[Field][];
 };
 
-type StoredRow = { id: string; version: number } & Record<string, unknown>;
-
-class TableCache {
-  /** Null records that the table has no row with that id. */
-  readonly rowsById = new Map<string, StoredRow | null>();
-  readonly loadedFilters = new Set<string>();
-  readonly insertedIds = new Set<string>();
-  readonly updatedIds = new Set<string>();
-
-  filterRows(filter: object): StoredRow[] {
-    const conditions = Object.entries<unknown>({ ...filter }).map(([field, value]) => ({
-      field,
-      values: [value].flat(),
-    }));
-    return [...this.rowsById.values()].filter(
-      (row): row is StoredRow =>
-        row !== null && conditions.every(({ field, values }) => values.includes(row[field])),
-    );
-  }
-}
-
-/** Appends the filter's values to `parameters`, and returns the SQL that refers to them. */
-function buildConditions(filter: object, parameters: unknown[]): string {
-  return Object.entries<unknown>({ ...filter })
-    .map(([field, value]) => {
-      if (value === null) return ` AND ${getColumnName(field)} IS NULL`;
-      const placeholder = `$${parameters.push(value)}`;
-      const operand = Array.isArray(value) ? `ANY(${placeholder})` : placeholder;
-      return ` AND ${getColumnName(field)} = ${operand}`;
-    })
-    .join('');
-}
-
 /**
  * A unit of work over the rows of one shop. It reads each row at most once and buffers writes
- * until `flush`, so that a push of many changes takes a few statements per table. Reads see the
+ * until `flush`, so that a push of many changes takes a few statements in all. Reads see the
  * buffered writes. The cache is valid because the transaction holds the lock on the shop row.
  */
 export class ShopStore {
@@ -77,15 +46,23 @@ export class ShopStore {
     return shop;
   }
 
+  /** Reads rows of several tables in one statement, for later calls to find. */
+  async preloadIds(idsByTable: Iterable<[SyncedTable, string[]]>): Promise<void> {
+    const queries = [...idsByTable].flatMap(([table, ids]) => {
+      const missingIds = ids.filter((id) => !this.getCache(table).rowsById.has(id));
+      return missingIds.length > 0 ? { table, filter: { id: missingIds } } : [];
+    });
+    await this.loadRows(queries);
+    for (const { table, filter } of queries) {
+      const { rowsById } = this.getCache(table);
+      for (const id of filter.id) rowsById.set(id, rowsById.get(id) ?? null);
+    }
+  }
+
   /** Returns the rows that exist, tombstones included. */
   async findMany<Table extends SyncedTable>(table: Table, ids: string[]): Promise<Row<Table>[]> {
-    const { rowsById } = this.getCache(table);
-    const missingIds = ids.filter((id) => !rowsById.has(id));
-    if (missingIds.length > 0) {
-      await this.loadRows(table, { id: missingIds });
-      for (const id of missingIds) rowsById.set(id, rowsById.get(id) ?? null);
-    }
-    return ids.flatMap((id) => rowsById.get(id) ?? []);
+    await this.preloadIds([[table, ids]]);
+    return ids.flatMap((id) => this.getCache(table).rowsById.get(id) ?? []);
   }
 
   async find<Table extends SyncedTable>(
@@ -107,10 +84,22 @@ export class ShopStore {
     const cache = this.getCache(table);
     const filterKey = JSON.stringify(filter);
     if (!cache.loadedFilters.has(filterKey)) {
-      await this.loadRows(table, filter);
+      await this.loadRows([{ table, filter }]);
       cache.loadedFilters.add(filterKey);
     }
     return cache.filterRows(filter);
+  }
+
+  /** Reads in one statement what `findWhere` would read for each of `values` by itself. */
+  async preloadWhere<Table extends SyncedTable>(
+    table: Table,
+    field: keyof Row<Table>,
+    values: string[],
+  ): Promise<void> {
+    if (values.length === 0) return;
+    await this.loadRows([{ table, filter: { [field]: values } }]);
+    const { loadedFilters } = this.getCache(table);
+    for (const value of values) loadedFilters.add(JSON.stringify({ [field]: value }));
   }
 
   async hasRow<Table extends SyncedTable>(table: Table, filter: Filter<Table>): Promise<boolean> {
@@ -158,22 +147,15 @@ export class ShopStore {
     return row;
   }
 
+  /** Sends the buffered writes, and advances the shop's counter to `version`. */
   async flush(): Promise<void> {
-    for (const table of this.caches.keys()) {
-      const { insertedIds, updatedIds } = this.getCache(table);
-      await this.writeRows(table, 'insert', insertedIds);
-      await this.writeRows(table, 'upsert', updatedIds);
+    const writes: RowWrite[] = [];
+    for (const [table, cache] of this.caches) {
+      const { insertedRows, updatedRows } = cache.takeBufferedRows();
+      if (insertedRows.length > 0) writes.push({ table, isNew: true, rows: insertedRows });
+      if (updatedRows.length > 0) writes.push({ table, isNew: false, rows: updatedRows });
     }
-  }
-
-  /** Advances the shop's counter, unless nothing was written. */
-  async saveLastVersion(lastVersion: number): Promise<void> {
-    if (this.writeCount === 0) return;
-    await this.client.query({
-      name: 'save_last_version',
-      text: 'UPDATE shops SET last_version = $2 WHERE id = $1',
-      values: [this.shopId, lastVersion],
-    });
+    if (writes.length > 0) await writeRows(this.client, this.shopId, this.version, writes);
   }
 
   /** Drops the cache and the buffered writes, to match a rollback. */
@@ -187,27 +169,11 @@ export class ShopStore {
     return cache;
   }
 
-  private async loadRows(table: PgTable, filter: object): Promise<void> {
-    const parameters: unknown[] = [this.shopId];
-    const text = getTableSql(table).select + buildConditions(filter, parameters);
-    const { rows } = await this.client.query<StoredRow>(text, parameters);
-    const { rowsById } = this.getCache(table);
-    for (const row of rows) if (!rowsById.has(row.id)) rowsById.set(row.id, row);
-  }
-
-  private async writeRows(
-    table: PgTable,
-    statement: 'insert' | 'upsert',
-    ids: Set<string>,
-  ): Promise<void> {
-    if (ids.size === 0) return;
-    const tableSql = getTableSql(table);
-    const { rowsById } = this.getCache(table);
-    await this.client.query({
-      name: `${statement}_${tableSql.name}`,
-      text: tableSql[statement],
-      values: [JSON.stringify([...ids].map((id) => rowsById.get(id)))],
-    });
-    ids.clear();
+  private async loadRows(queries: RowQuery[]): Promise<void> {
+    if (queries.length === 0) return;
+    for (const { table, rows } of await readRows(this.client, this.shopId, queries)) {
+      const { rowsById } = this.getCache(table);
+      for (const row of rows) if (!rowsById.has(row.id)) rowsById.set(row.id, row);
+    }
   }
 }

@@ -1,19 +1,20 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableColumns, getTableName, is } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { PgTimestamp, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 /** SQL for one table of a shop, built once from its drizzle definition. */
 export interface TableSql {
   name: string;
   columns: Record<string, PgColumn>;
+  instantFields: string[];
   /** `shop_id`, or `id` in the shops table. */
   shopColumn: string;
   /** Selects the rows of shop $1, with the field names of the table's TypeScript type. */
   select: string;
-  /** Inserts the JSON array of complete rows in $1. */
-  insert: string;
-  /** Overwrites rows with the JSON array of complete rows in $1. */
-  upsert: string;
+  /** Inserts the complete rows of a JSON array, which `placeholder` stands for. */
+  buildInsert: (placeholder: string) => string;
+  /** Like `buildInsert`, for rows that exist. */
+  buildUpsert: (placeholder: string) => string;
 }
 
 const sqlByTable = new Map<PgTable, TableSql>();
@@ -36,18 +37,22 @@ function buildTableSql(table: PgTable): TableSql {
   const assignments = fields
     .filter((field) => !keyFields.includes(field))
     .map((field) => `${getColumnName(field)} = excluded.${getColumnName(field)}`);
-  const insert = `INSERT INTO ${name} (${fields.map(getColumnName).join()})
-    SELECT * FROM jsonb_to_recordset($1) AS input (${recordType.join()})`;
+  const insertClause = `INSERT INTO ${name} (${fields.map(getColumnName).join()})`;
+  const aliasClause = `AS input (${recordType.join()})`;
+  // Unlike UPDATE … FROM, an upsert uses the primary key whatever the table's statistics say.
+  const conflictClause = `ON CONFLICT (${keyFields.map(getColumnName).join()})
+    DO UPDATE SET ${assignments.join()}`;
+  const buildInsert = (placeholder: string): string =>
+    `${insertClause} SELECT * FROM jsonb_to_recordset(${placeholder}) ${aliasClause}`;
 
   return {
     name,
     columns,
+    instantFields: fields.filter((field) => is(columns[field], PgTimestamp)),
     shopColumn,
     select: `SELECT ${selectList.join()} FROM ${name} WHERE ${shopColumn} = $1`,
-    insert,
-    // Unlike UPDATE … FROM, this uses the primary key whatever the table's statistics say.
-    upsert: `${insert} ON CONFLICT (${keyFields.map(getColumnName).join()})
-      DO UPDATE SET ${assignments.join()}`,
+    buildInsert,
+    buildUpsert: (placeholder) => `${buildInsert(placeholder)} ${conflictClause}`,
   };
 }
 
@@ -55,4 +60,16 @@ export function getTableSql(table: PgTable): TableSql {
   const tableSql = sqlByTable.get(table) ?? buildTableSql(table);
   sqlByTable.set(table, tableSql);
   return tableSql;
+}
+
+/** Appends the filter's values to `parameters`, and returns the SQL that refers to them. */
+export function buildConditions(filter: object, parameters: unknown[]): string {
+  return Object.entries<unknown>({ ...filter })
+    .map(([field, value]) => {
+      if (value === null) return ` AND ${getColumnName(field)} IS NULL`;
+      const placeholder = `$${parameters.push(value)}`;
+      const operand = Array.isArray(value) ? `ANY(${placeholder})` : placeholder;
+      return ` AND ${getColumnName(field)} = ${operand}`;
+    })
+    .join('');
 }

@@ -1,5 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { containers, items } from '../../../db/schema/index.js';
+import { findUnsafeInput } from '../../../http/inputScan.js';
 import { getBusinessDate } from '../businessDate.js';
 import { defineEntity, type ChangeContext } from '../entity.js';
 import { resolveFieldEdits } from '../fieldEdits.js';
@@ -9,10 +10,19 @@ import { recordItemEvents } from '../rules/itemEvents.js';
 import { checkItemReferences, isActiveItem } from '../rules/references.js';
 import { getUpdateStamp, NO_REMOVAL, NO_RESERVATION, settleOpenLine } from '../rules/stock.js';
 import { itemCreateSchema, itemUpdateSchema } from '../schemas/inventory.js';
-import type { Row } from '../shopStore.js';
+import type { Row, ShopStore } from '../shopStore.js';
 
 type Item = Row<typeof items>;
 type ItemEdits = z.output<typeof itemUpdateSchema>;
+
+const barcodePayloadSchema = z.object({ barcode: z.string().nullish() });
+
+function preloadBarcodeHolders(store: ShopStore, payloads: unknown[]): Promise<void> {
+  const barcodes = payloads
+    .flatMap((payload) => barcodePayloadSchema.safeParse(payload).data?.barcode ?? [])
+    .filter((barcode) => !findUnsafeInput(barcode));
+  return store.preloadWhere(items, 'barcode', barcodes);
+}
 
 /** Takes the barcode over from an item that has left the shop. False when it is taken. */
 async function claimBarcode(
@@ -135,6 +145,7 @@ async function updateItem(
 export const itemEntity = defineEntity({
   table: items,
   access: 'member',
+  preloadRows: preloadBarcodeHolders,
   create: { payloadSchema: itemCreateSchema, apply: createItem },
   update: { payloadSchema: itemUpdateSchema, apply: updateItem },
   delete(context, item) {

@@ -16,8 +16,8 @@ export const LIMITS = {
   pushBytes: 5 * 1024 * 1024,
 } as const;
 
-const DATE_RANGE_MESSAGE = 'must be between the years 1900 and 2999';
-const isYearInRange = (isoText: string): boolean => isoText >= '1900' && isoText < '3000';
+const DATE_RANGE_MESSAGE = 'must be between the years 1970 and 2999';
+const isYearInRange = (isoText: string): boolean => isoText >= '1970' && isoText < '3000';
 
 const isoInstant = z.iso.datetime({ offset: true }).refine(isYearInRange, DATE_RANGE_MESSAGE);
 const id = z.guid().toLowerCase();

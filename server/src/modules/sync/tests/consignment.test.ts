@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { signUpOwner, type TestMember } from '../../../../tests/helpers/accounts.js';
 import {

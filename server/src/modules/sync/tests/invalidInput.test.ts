@@ -37,6 +37,7 @@ const INVALID_CHANGES: [name: string, expectedDetail: string, buildChange: () =>
     'lines.0.titleSnapshot',
     () => buildCustomSale({ titleSnapshot: '\0' }),
   ],
+  ['a NUL character in a barcode', 'payload.barcode', () => buildItem(owner, { barcode: '\0' })],
   ['a huge number', 'payload.priceCents', () => buildItem(owner, { priceCents: 1e300 })],
   ['a price past the limit', 'payload.priceCents', () => buildItem(owner, { priceCents: 1e8 })],
   ['a negative price', 'payload.priceCents', () => buildItem(owner, { priceCents: -1 })],

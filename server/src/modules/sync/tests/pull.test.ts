@@ -9,6 +9,7 @@ import {
   buildLine,
   buildRefund,
   buildSale,
+  buildUpdate,
 } from '../../../../tests/helpers/changes.js';
 import { CONTACT_DETAILS, populateShop } from '../../../../tests/helpers/populatedShop.js';
 import {
@@ -71,6 +72,15 @@ it('keeps a sale, its lines and its items on one page', async () => {
   expect(await pullPage(owner, cursor, 1)).toMatchObject({
     hasMore: true,
     rows: { sales: [{}], saleLines: [{}, {}], items: [{ status: 'sold' }], consignors: [] },
+  });
+});
+
+it('returns the rows that follow an edit of the shop in the same push', async () => {
+  const cursor = await pullCursor(owner);
+  await pushChanges(owner, [buildUpdate('shop', owner.shopId, { name: 'New' }), buildItem(owner)]);
+  expect((await pullPage(owner, cursor)).rows).toMatchObject({
+    shops: [{ name: 'New' }],
+    items: [{}],
   });
 });
 

@@ -108,6 +108,13 @@ it('renews the related rows of a rejected change', async () => {
   expect(await pullRows(owner, 'items', cursor)).toMatchObject([{ status: 'in_stock' }]);
 });
 
+it('resends a row unchanged after an update without fields', async () => {
+  const itemId = await pushAccepted(owner, buildItem(owner));
+  const { rows, cursor } = await pullPage(owner);
+  await pushAccepted(owner, buildUpdate('item', itemId, {}));
+  expect(await pullRows(owner, 'items', cursor)).toEqual(rows.items);
+});
+
 it('takes the shop and the member from the token', async () => {
   const otherId = randomUUID();
   const fields = { id: otherId, shopId: otherId, memberId: otherId, status: 'refunded' };

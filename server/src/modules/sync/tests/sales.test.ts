@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { signUpOwner, type TestMember } from '../../../../tests/helpers/accounts.js';
 import {
@@ -247,11 +246,17 @@ describe('a conflict line', () => {
   it.each([
     ['before', -HOUR_MS, null, 'sold'],
     ['after', HOUR_MS, 'open', 'in_stock'],
-  ])('is settled by time when the first sale was refunded %s it', async (_, offsetMs, conflictStatus, status) => {
-    const { itemId, first, second } = await sellItemTwice();
-    await pushAccepted(owner, withTimeOffset(buildRefund(first.saleId, [first.line]), offsetMs));
-    expect([await pullLine(second.line), await pullItem(itemId)]).toMatchObject([{ conflictStatus }, { status }]);
-  });
+  ])(
+    'is settled by time when the first sale was refunded %s it',
+    async (_, offsetMs, conflictStatus, status) => {
+      const { itemId, first, second } = await sellItemTwice();
+      await pushAccepted(owner, withTimeOffset(buildRefund(first.saleId, [first.line]), offsetMs));
+      expect([await pullLine(second.line), await pullItem(itemId)]).toMatchObject([
+        { conflictStatus },
+        { status },
+      ]);
+    },
+  );
 
   it('loses its item and consignor when it is kept', async () => {
     const { second } = await sellItemTwice();
