@@ -195,6 +195,7 @@ CREATE TABLE `refund_lines` (
 --> statement-breakpoint
 CREATE INDEX `refund_lines_refund` ON `refund_lines` (`refund_id`);--> statement-breakpoint
 CREATE INDEX `refund_lines_sale_line` ON `refund_lines` (`sale_line_id`);--> statement-breakpoint
+CREATE INDEX `refund_lines_conflict` ON `refund_lines` (`conflict_status`) WHERE "refund_lines"."conflict_status" is not null;--> statement-breakpoint
 CREATE TABLE `refunds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`sale_id` text NOT NULL,
@@ -209,7 +210,7 @@ CREATE TABLE `refunds` (
 );
 --> statement-breakpoint
 CREATE INDEX `refunds_sale` ON `refunds` (`sale_id`);--> statement-breakpoint
-CREATE INDEX `refunds_business_date` ON `refunds` (`business_date`);--> statement-breakpoint
+CREATE INDEX `refunds_business_date` ON `refunds` (`business_date`,`created_at`);--> statement-breakpoint
 CREATE TABLE `cash_movements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`location_id` text NOT NULL,
@@ -287,6 +288,7 @@ CREATE TABLE `sale_lines` (
 CREATE INDEX `sale_lines_sale` ON `sale_lines` (`sale_id`);--> statement-breakpoint
 CREATE INDEX `sale_lines_item` ON `sale_lines` (`item_id`);--> statement-breakpoint
 CREATE INDEX `sale_lines_consignor` ON `sale_lines` (`consignor_id`);--> statement-breakpoint
+CREATE INDEX `sale_lines_conflict` ON `sale_lines` (`conflict_status`) WHERE "sale_lines"."conflict_status" is not null;--> statement-breakpoint
 CREATE TABLE `sales` (
 	`id` text PRIMARY KEY NOT NULL,
 	`location_id` text NOT NULL,
@@ -306,7 +308,7 @@ CREATE TABLE `sales` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `sales_business_date` ON `sales` (`business_date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `sales_business_date` ON `sales` (`business_date`,`created_at`,`location_id`,`total_cents`);--> statement-breakpoint
 CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`member_id` text NOT NULL,

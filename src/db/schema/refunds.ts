@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { booleanColumn } from './columns';
@@ -18,7 +19,7 @@ export const refunds = sqliteTable(
   },
   (table) => [
     index('refunds_sale').on(table.saleId),
-    index('refunds_business_date').on(table.businessDate),
+    index('refunds_business_date').on(table.businessDate, table.createdAt),
   ],
 );
 
@@ -35,6 +36,7 @@ export const refundLines = sqliteTable(
   (table) => [
     index('refund_lines_refund').on(table.refundId),
     index('refund_lines_sale_line').on(table.saleLineId),
+    index('refund_lines_conflict').on(table.conflictStatus).where(isNotNull(table.conflictStatus)),
   ],
 );
 

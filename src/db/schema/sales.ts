@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { VatScheme } from '@/domain/vat';
@@ -24,7 +25,15 @@ export const sales = sqliteTable(
     businessDate: text().notNull(),
     createdAt: text().notNull(),
   },
-  (table) => [index('sales_business_date').on(table.businessDate, table.createdAt)],
+  (table) => [
+    // The last two columns make it a covering index for revenue.
+    index('sales_business_date').on(
+      table.businessDate,
+      table.createdAt,
+      table.locationId,
+      table.totalCents,
+    ),
+  ],
 );
 
 export const saleLines = sqliteTable(
@@ -56,6 +65,7 @@ export const saleLines = sqliteTable(
     index('sale_lines_sale').on(table.saleId),
     index('sale_lines_item').on(table.itemId),
     index('sale_lines_consignor').on(table.consignorId),
+    index('sale_lines_conflict').on(table.conflictStatus).where(isNotNull(table.conflictStatus)),
   ],
 );
 
