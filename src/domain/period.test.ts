@@ -8,6 +8,7 @@ import {
   getBusinessDateStart,
   getBusinessHour,
   getMonthRange,
+  getSameTimeOnDate,
   getWeekRange,
   getYearRange,
   listDates,
@@ -100,5 +101,13 @@ describe('plain dates', () => {
 
   it('spans a calendar year', () => {
     expect(getYearRange('2027-06-15')).toEqual({ from: '2027-01-01', to: '2027-12-31' });
+  });
+});
+
+describe('getSameTimeOnDate', () => {
+  it('keeps the wall clock across a daylight saving change', () => {
+    expect(getSameTimeOnDate(new Date('2027-03-30T12:00Z'), '2027-03-23', 'Europe/Berlin')).toEqual(
+      new Date('2027-03-23T13:00Z'),
+    );
   });
 });

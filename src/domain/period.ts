@@ -76,6 +76,17 @@ export function getBusinessDateStart(date: PlainDate, timeZone: string): Date {
   return new Date(Math.min(...candidatesMs));
 }
 
+/** Returns the instant on `date` at which the wall clock of `timeZone` reads as at `instant`. */
+export function getSameTimeOnDate(instant: Date, date: PlainDate, timeZone: string): Date {
+  const shiftMs =
+    countDaysBetween(getBusinessDate(instant, timeZone), date) * MILLISECONDS_PER_DAY;
+  const shiftedMs = instant.getTime() + shiftMs;
+  const expectedWallClockMs = getWallClock(instant, timeZone).getTime() + shiftMs;
+  const offsetChangeMs =
+    expectedWallClockMs - getWallClock(new Date(shiftedMs), timeZone).getTime();
+  return new Date(shiftedMs + offsetChangeMs);
+}
+
 /** Adds `dayCount`, which may be negative. */
 export function addPlainDays(date: PlainDate, dayCount: number): PlainDate {
   const result = convertToUtcMidnight(date);

@@ -4,7 +4,8 @@ import { sumCents } from '@/domain/money';
 
 import type { Db } from '../localDatabase';
 import { locations, members, refundLines, refunds, saleLines, sales } from '../schema';
-import type { Location, Refund, RefundLine, Sale, SaleLine } from '../schema';
+import type { Refund, RefundLine, SaleLine } from '../schema';
+import { getReceipt, type Receipt } from './receipt';
 
 export interface RefundDetail extends Refund {
   memberName: string;
@@ -13,13 +14,7 @@ export interface RefundDetail extends Refund {
   countedCents: number;
 }
 
-export interface SaleDetail {
-  sale: Sale;
-  /** In the order of the cart. */
-  lines: SaleLine[];
-  /** Null while the location has not been pulled. */
-  location: Location | null;
-  sellerName: string;
+export interface SaleDetail extends Receipt {
   /** Oldest first. */
   refunds: RefundDetail[];
 }
@@ -52,17 +47,6 @@ async function listRefunds(db: Db, saleId: string): Promise<RefundDetail[]> {
 }
 
 export async function getSaleDetail(db: Db, saleId: string): Promise<SaleDetail | null> {
-  const [row, lines, saleRefunds] = await Promise.all([
-    db
-      .select({ sale: sales, location: locations, sellerName: members.displayName })
-      .from(sales)
-      .leftJoin(locations, eq(locations.id, sales.locationId))
-      .leftJoin(members, eq(members.id, sales.memberId))
-      .where(eq(sales.id, saleId))
-      .get(),
-    db.select().from(saleLines).where(eq(saleLines.saleId, saleId)).orderBy(saleLines.lineIndex),
-    listRefunds(db, saleId),
-  ]);
-  if (!row) return null;
-  return { ...row, sellerName: row.sellerName ?? '', lines, refunds: saleRefunds };
+  const receipt = await getReceipt(db, saleId);
+  return receipt && { ...receipt, refunds: await listRefunds(db, saleId) };
 }
