@@ -147,6 +147,12 @@ CREATE TABLE `consignor_adjustments` (
 );
 --> statement-breakpoint
 CREATE INDEX `consignor_adjustments_consignor` ON `consignor_adjustments` (`consignor_id`);--> statement-breakpoint
+CREATE INDEX `consignor_adjustments_payout` ON `consignor_adjustments` (`payout_id`);--> statement-breakpoint
+CREATE TABLE `consignor_balances` (
+	`consignor_id` text PRIMARY KEY NOT NULL,
+	`balance_cents` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `payouts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`consignor_id` text NOT NULL,
@@ -168,7 +174,10 @@ CREATE TABLE `payouts` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `payouts_consignor` ON `payouts` (`consignor_id`);--> statement-breakpoint
+CREATE INDEX `payouts_consignor` ON `payouts` (`consignor_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `payouts_created` ON `payouts` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `payouts_batch` ON `payouts` (`batch_id`) WHERE "payouts"."batch_id" is not null;--> statement-breakpoint
+CREATE INDEX `payouts_duplicate` ON `payouts` (`duplicate_of_payout_id`) WHERE "payouts"."duplicate_of_payout_id" is not null;--> statement-breakpoint
 CREATE TABLE `photo_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`item_id` text,

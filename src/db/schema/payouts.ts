@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { PulledRow } from '@/api/types';
@@ -26,7 +27,14 @@ export const payouts = sqliteTable(
     businessDate: text().notNull(),
     createdAt: text().notNull(),
   },
-  (table) => [index('payouts_consignor').on(table.consignorId)],
+  (table) => [
+    index('payouts_consignor').on(table.consignorId, table.createdAt),
+    index('payouts_created').on(table.createdAt, table.id),
+    index('payouts_batch').on(table.batchId).where(isNotNull(table.batchId)),
+    index('payouts_duplicate')
+      .on(table.duplicateOfPayoutId)
+      .where(isNotNull(table.duplicateOfPayoutId)),
+  ],
 );
 
 export const consignorAdjustments = sqliteTable(
@@ -44,8 +52,17 @@ export const consignorAdjustments = sqliteTable(
     createdAt: text().notNull(),
     deletedAt: text(),
   },
-  (table) => [index('consignor_adjustments_consignor').on(table.consignorId)],
+  (table) => [
+    index('consignor_adjustments_consignor').on(table.consignorId),
+    index('consignor_adjustments_payout').on(table.payoutId),
+  ],
 );
+
+/** Local only. Triggers derive it from sale lines, adjustments and payouts; never write to it. */
+export const consignorBalances = sqliteTable('consignor_balances', {
+  consignorId: text().primaryKey(),
+  balanceCents: integer().notNull(),
+});
 
 export type Payout = typeof payouts.$inferSelect;
 export type ConsignorAdjustment = typeof consignorAdjustments.$inferSelect;
