@@ -5,6 +5,8 @@ import type { IconName } from './Icon';
 export interface Option<TValue extends string = string> {
   value: TValue;
   label: string;
+  /** Replaces `label` in the closed field. */
+  shortLabel?: string;
   caption?: string;
   icon?: IconName;
 }
@@ -13,7 +15,8 @@ export function findOptionLabel(
   options: readonly Option[],
   value: string | null,
 ): string | undefined {
-  return options.find((option) => option.value === value)?.label;
+  const option = options.find((candidate) => candidate.value === value);
+  return option?.shortLabel ?? option?.label;
 }
 
 /** Keeps the options that contain every word of `query`, ignoring case and accents. */
