@@ -1,1 +1,3 @@
-export const consignorsMessages = {} as const;
+export const consignorsMessages = {
+  field: { label: 'Consignor', none: 'Shop’s own item' },
+} as const;
