@@ -8,6 +8,7 @@ import { STACK_OPTIONS } from '@/components/navigation/stackOptions';
 import { SessionProvider } from '@/components/providers/SessionProvider';
 import { ShopProvider } from '@/components/providers/ShopProvider';
 import { LoadingState, Screen } from '@/components/ui';
+import { useSearchIndexUpdates } from '@/hooks/useItemSearch';
 import { useDeviceLocationId } from '@/hooks/useLocations';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -22,6 +23,7 @@ const loadingScreen = (
 
 function ShopStack(): ReactElement {
   const deviceLocationId = useDeviceLocationId();
+  useSearchIndexUpdates();
   if (deviceLocationId === null) return <DeviceLocationScreen />;
   return (
     <Stack screenOptions={STACK_OPTIONS}>

@@ -10,11 +10,51 @@ const TOLERANCE_MM = 0.5;
 
 // The manufacturers' figures, and where the template puts the centre of the code in a label.
 const SHEETS = [
-  { id: 'averyL7651', page: [210, 297], size: [38.1, 21.2], grid: [5, 13], origin: [4.7, 10.7], pitch: 40.6, codeX: 9.36 },
-  { id: 'averyL7160', page: [210, 297], size: [63.5, 38.1], grid: [3, 7], origin: [7.2, 15.15], pitch: 66.04, codeX: 13.93 },
-  { id: 'avery5160', page: [215.9, 279.4], size: [66.675, 25.4], grid: [3, 10], origin: [4.7625, 12.7], pitch: 69.85, codeX: 12.7 },
-  { id: 'dymo11354', page: [57, 32], size: [57, 32], grid: [1, 1], origin: [0, 0], pitch: 0, codeX: 12.76 },
-  { id: 'brotherDk11209', page: [62, 29], size: [62, 29], grid: [1, 1], origin: [0, 0], pitch: 0, codeX: 13.66 },
+  {
+    id: 'averyL7651',
+    page: [210, 297],
+    size: [38.1, 21.2],
+    grid: [5, 13],
+    origin: [4.7, 10.7],
+    pitch: 40.6,
+    codeX: 9.36,
+  },
+  {
+    id: 'averyL7160',
+    page: [210, 297],
+    size: [63.5, 38.1],
+    grid: [3, 7],
+    origin: [7.2, 15.15],
+    pitch: 66.04,
+    codeX: 13.93,
+  },
+  {
+    id: 'avery5160',
+    page: [215.9, 279.4],
+    size: [66.675, 25.4],
+    grid: [3, 10],
+    origin: [4.7625, 12.7],
+    pitch: 69.85,
+    codeX: 12.7,
+  },
+  {
+    id: 'dymo11354',
+    page: [57, 32],
+    size: [57, 32],
+    grid: [1, 1],
+    origin: [0, 0],
+    pitch: 0,
+    codeX: 12.76,
+  },
+  {
+    id: 'brotherDk11209',
+    page: [62, 29],
+    size: [62, 29],
+    grid: [1, 1],
+    origin: [0, 0],
+    pitch: 0,
+    codeX: 13.66,
+  },
 ] as const;
 
 function buildLabels(labelCount: number) {
@@ -44,7 +84,10 @@ describe.each(SHEETS)('a full page of $id, and one more label', (sheet) => {
     const layout = { stock: LABEL_STOCKS[sheet.id], startIndex: 0, offset: NO_OFFSET };
     pages = await rasterizePdf(await renderPdf(renderLabels(labels, layout)));
     codes = labels.map((_, index) =>
-      decodeQrCode(pages[Math.floor(index / labelsPerPage)]!, getLabelArea(sheet, index % labelsPerPage)),
+      decodeQrCode(
+        pages[Math.floor(index / labelsPerPage)]!,
+        getLabelArea(sheet, index % labelsPerPage),
+      ),
     );
   });
 

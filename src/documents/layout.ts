@@ -30,8 +30,8 @@ function renderShopHeader({ name, address, taxNumber }: DocumentShop): SafeHtml 
   </header>`;
 }
 
-/** Returns an A4 document with the shop's header, ready for `Printer`. */
-export function renderDocument({ shop, title, body, styles }: DocumentOptions): PrintJob {
+/** Returns a complete HTML file that loads nothing from the network. */
+export function renderHtmlPage({ title, body, styles }: Omit<DocumentOptions, 'shop'>): string {
   const markup = html`<!doctype html>
     <html>
       <head>
@@ -42,13 +42,21 @@ export function renderDocument({ shop, title, body, styles }: DocumentOptions): 
           content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"
         />
         <title>${title}</title>
-        ${DOCUMENT_STYLES} ${styles}
+        ${styles}
       </head>
       <body>
-        ${renderShopHeader(shop)}
-        <h1>${title}</h1>
         ${body}
       </body>
     </html>`;
-  return { html: markup.toString(), page: A4_PAGE };
+  return markup.toString();
+}
+
+/** Returns an A4 document with the shop's header, ready for `Printer`. */
+export function renderDocument({ shop, title, body, styles }: DocumentOptions): PrintJob {
+  const markup = renderHtmlPage({
+    title,
+    styles: html`${DOCUMENT_STYLES} ${styles}`,
+    body: [renderShopHeader(shop), html`<h1>${title}</h1>`, body],
+  });
+  return { html: markup, page: A4_PAGE };
 }

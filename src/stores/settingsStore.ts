@@ -2,14 +2,20 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from '@/constants/theme';
+import type { LabelOffset, LabelStockId } from '@/domain/labelStock';
 import type { KeyValueStorage } from '@/platform/storage';
 
 export type ThemePreference = ColorScheme | 'system';
 
 export interface SettingsState {
   themePreference: ThemePreference;
+  labelStockId: LabelStockId;
+  labelOffsets: Partial<Record<LabelStockId, LabelOffset>>;
   isLoaded: boolean;
   setThemePreference: (themePreference: ThemePreference) => void;
+  setLabelStockId: (labelStockId: LabelStockId) => void;
+  /** Applies to the selected label stock. */
+  setLabelOffset: (offset: LabelOffset) => void;
 }
 
 /** Creates the store of the settings that belong to the device, whoever is signed in. */
@@ -18,13 +24,24 @@ export function createSettingsStore(storage: KeyValueStorage): StoreApi<Settings
     persist(
       (set) => ({
         themePreference: 'system',
+        labelStockId: 'averyL7160',
+        labelOffsets: {},
         isLoaded: false,
         setThemePreference: (themePreference) => set({ themePreference }),
+        setLabelStockId: (labelStockId) => set({ labelStockId }),
+        setLabelOffset: (offset) =>
+          set(({ labelOffsets, labelStockId }) => ({
+            labelOffsets: { ...labelOffsets, [labelStockId]: offset },
+          })),
       }),
       {
         name: 'settings',
         storage: createJSONStorage(() => storage),
-        partialize: ({ themePreference }) => ({ themePreference }),
+        partialize: ({ themePreference, labelStockId, labelOffsets }) => ({
+          themePreference,
+          labelStockId,
+          labelOffsets,
+        }),
         // Also called when reading fails, in which case the defaults apply.
         onRehydrateStorage: () => (): void => {
           store.setState({ isLoaded: true });

@@ -40,7 +40,9 @@ export async function rasterizePdf(pdf: Buffer): Promise<RasterPage[]> {
   const pages: RasterPage[] = [];
   let { stdout: output } = await execution;
   while (output.length > 0) {
-    const [header, width, height] = /^P5\n(\d+) (\d+)\n255\n/.exec(output.toString('latin1', 0, 32))!;
+    const [header, width, height] = /^P5\n(\d+) (\d+)\n255\n/.exec(
+      output.toString('latin1', 0, 32),
+    )!;
     const pageEnd = header.length + Number(width) * Number(height);
     pages.push({
       widthMm: Number(width) / PIXELS_PER_MILLIMETRE,
@@ -55,7 +57,8 @@ export async function rasterizePdf(pdf: Buffer): Promise<RasterPage[]> {
 
 /** Returns the QR code inside `area`, or null when it holds none. */
 export function decodeQrCode(page: RasterPage, area: Area): DecodedQrCode | null {
-  const convertToPixels = (lengthMm: number): number => Math.round(lengthMm * PIXELS_PER_MILLIMETRE);
+  const convertToPixels = (lengthMm: number): number =>
+    Math.round(lengthMm * PIXELS_PER_MILLIMETRE);
   const width = convertToPixels(area.widthMm);
   const height = convertToPixels(area.heightMm);
   const firstIndex = convertToPixels(area.topMm) * page.widthPixels + convertToPixels(area.leftMm);
@@ -64,7 +67,9 @@ export function decodeQrCode(page: RasterPage, area: Area): DecodedQrCode | null
     return (page.luminances[sourceIndex] ?? 255) * 0x01010101;
   });
 
-  const code = jsQR(new Uint8ClampedArray(pixels.buffer), width, height, { inversionAttempts: 'dontInvert' });
+  const code = jsQR(new Uint8ClampedArray(pixels.buffer), width, height, {
+    inversionAttempts: 'dontInvert',
+  });
   if (!code) return null;
   const { topRightCorner, bottomLeftCorner } = code.location;
   return {

@@ -52,7 +52,10 @@ function Camera({ onScan, isPaused }: Omit<ScanAreaProps, 'className'>): ReactEl
       <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
         <View className="h-3/5 max-h-60 w-3/5 max-w-72">
           {CORNER_CLASSES.map((cornerClass) => (
-            <View key={cornerClass} className={clsx('absolute h-6 w-6 border-primary', cornerClass)} />
+            <View
+              key={cornerClass}
+              className={clsx('absolute h-6 w-6 border-primary', cornerClass)}
+            />
           ))}
         </View>
       </View>
@@ -82,7 +85,11 @@ function CameraDenied(): ReactElement {
       <Text variant="caption" className="max-w-80 text-center">
         {t('scanner.denied.message')}
       </Text>
-      <Button isCompact label={t('scanner.denied.action')} onPress={() => void links.openSettings()} />
+      <Button
+        isCompact
+        label={t('scanner.denied.action')}
+        onPress={() => void links.openSettings()}
+      />
     </ScrollView>
   );
 }

@@ -31,7 +31,12 @@ it('keeps the name of a deleted category', async () => {
 
 it('lists creation, edits, sales and refunds, newest first', async () => {
   const sale = buildSale({ createdAt: '2027-03-03T10:00:00.000Z' });
-  const line = buildSaleLine({ saleId: sale.id, itemId: item.id, priceCents: 2500, discountCents: 500 });
+  const line = buildSaleLine({
+    saleId: sale.id,
+    itemId: item.id,
+    priceCents: 2500,
+    discountCents: 500,
+  });
   const refund = buildRefund({ saleId: sale.id, createdAt: '2027-03-04T10:00:00.000Z' });
   const { db } = await createTestDatabase({
     items: [item],
@@ -63,7 +68,10 @@ it('lists an edit that has not synced yet', async () => {
   const fields = { consignorId: consignor.id, title: 'Untracked' };
   await mutate((context) => context.updateRow('item', item.id, fields), undefined);
   expect((await getItemDetail(db, item.id))?.history).toMatchObject({
-    events: [{ field: 'consignorId', newValue: consignor.id, memberId: MEMBER_ID }, { kind: 'creation' }],
+    events: [
+      { field: 'consignorId', newValue: consignor.id, memberId: MEMBER_ID },
+      { kind: 'creation' },
+    ],
     namesById: { [MEMBER_ID]: 'Olivia', [consignor.id]: 'Anna Weber' },
   });
 });

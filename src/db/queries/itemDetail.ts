@@ -1,7 +1,15 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Db } from '../localDatabase';
-import { categories, consignors, containers, devices, items, locations, type Item } from '../schema';
+import {
+  categories,
+  consignors,
+  containers,
+  devices,
+  items,
+  locations,
+  type Item,
+} from '../schema';
 import { getItemHistory, ITEM_HISTORY_TABLES, type ItemHistory } from './itemHistory';
 
 /** Deleted categories, locations, containers and consignors keep their names here. */
@@ -16,7 +24,14 @@ export interface ItemDetail {
   history: ItemHistory;
 }
 
-export const ITEM_DETAIL_TABLES = [items, categories, locations, containers, devices, ...ITEM_HISTORY_TABLES];
+export const ITEM_DETAIL_TABLES = [
+  items,
+  categories,
+  locations,
+  containers,
+  devices,
+  ...ITEM_HISTORY_TABLES,
+];
 
 export async function getItemDetail(db: Db, itemId: string): Promise<ItemDetail | null> {
   const row = await db

@@ -27,7 +27,14 @@ export interface ItemHistory {
   namesById: Record<string, string>;
 }
 
-export const ITEM_HISTORY_TABLES = [itemEvents, pendingChanges, sales, refundLines, members, consignors];
+export const ITEM_HISTORY_TABLES = [
+  itemEvents,
+  pendingChanges,
+  sales,
+  refundLines,
+  members,
+  consignors,
+];
 
 function listUnsyncedChanges(db: Db, itemId: string): Promise<{ change: PendingChange }[]> {
   // The cross join reads the item's changes first, and not the whole queue.
@@ -46,11 +53,22 @@ function listUnsyncedChanges(db: Db, itemId: string): Promise<{ change: PendingC
     );
 }
 
-function convertToEdits({ id, createdAt, payload }: PendingChange, memberId: string): HistoryEvent[] {
+function convertToEdits(
+  { id, createdAt, payload }: PendingChange,
+  memberId: string,
+): HistoryEvent[] {
   return TRACKED_FIELDS.filter((field) => payload[field] !== undefined).map((field) => {
     const value = payload[field];
     const newValue = typeof value === 'string' || typeof value === 'number' ? String(value) : null;
-    return { id: `${id}:${field}`, kind: 'edit', createdAt, memberId, field, oldValue: null, newValue };
+    return {
+      id: `${id}:${field}`,
+      kind: 'edit',
+      createdAt,
+      memberId,
+      field,
+      oldValue: null,
+      newValue,
+    };
   });
 }
 
@@ -70,7 +88,9 @@ async function listEdits(db: Db, item: Item): Promise<HistoryEvent[]> {
   return [
     { id, kind: 'creation', createdAt, memberId: createdBy, isDraft: initialStatus === 'draft' },
     ...syncedEdits.map((edit) => ({ ...edit, kind: 'edit' as const })),
-    ...changes.filter(({ op }) => op === 'update').flatMap((change) => convertToEdits(change, memberId)),
+    ...changes
+      .filter(({ op }) => op === 'update')
+      .flatMap((change) => convertToEdits(change, memberId)),
   ];
 }
 

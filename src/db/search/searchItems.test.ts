@@ -37,7 +37,12 @@ async function createShop(rows: SyncedRows) {
 describe('text', () => {
   const consignor = buildConsignor({ name: 'Søren Weiß' });
   const scarf = buildItem({ title: 'Silk scarf', brand: 'Hermès', sku: 'VIN-A0412' });
-  const jeans = buildItem({ title: 'Jeans', sku: 'VIN-B7', barcode: '884912129741', consignorId: consignor.id });
+  const jeans = buildItem({
+    title: 'Jeans',
+    sku: 'VIN-B7',
+    barcode: '884912129741',
+    consignorId: consignor.id,
+  });
   const record = buildItem({ title: '12" single, 100% *rare*', sku: 'VIN-C8' });
   const rows = { consignors: [consignor], items: [scarf, jeans, record] };
 
@@ -127,7 +132,11 @@ describe('filters', () => {
     items: [
       buildItem({ title: 'Red coat', categoryId: coats.id, containerId: rail.id }),
       buildItem({ title: 'Red hat', categoryId: clothing.id, status: 'sold' }),
-      buildItem({ title: 'Lamp', locationId: warehouse.id, reservedUntil: '2027-03-15T10:05:00.000Z' }),
+      buildItem({
+        title: 'Lamp',
+        locationId: warehouse.id,
+        reservedUntil: '2027-03-15T10:05:00.000Z',
+      }),
       buildItem({ title: 'Vase', reservedUntil: '2027-03-15T09:55:00.000Z' }),
     ],
   };
