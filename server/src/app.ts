@@ -27,7 +27,8 @@ export function createApp(context: AppContext, routes: Route[] = apiRoutes): Exp
     }),
   );
   app.use(helmet());
-  app.use(compression());
+  // Pull pages are large and repetitive, so the fastest level already compresses them well.
+  app.use(compression({ level: 1 }));
   app.use((request, response, next) => {
     response.set('Cache-Control', 'no-store');
     // A load balancer probes /health directly, without TLS.

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { AppContext } from '../context.js';
+import type { Database } from '../db/client.js';
 import { members, sessions } from '../db/schema/index.js';
 import { ApiError } from '../errors.js';
 import { assertMembershipNotEnded, createMemberRemovedError } from '../modules/auth/sessions.js';
@@ -30,6 +31,24 @@ export interface CallerByAccess {
 }
 export type Access = keyof CallerByAccess;
 
+interface IdentityQuery {
+  execute(values: {
+    sessionId: string;
+  }): Promise<{ revokedAt: Date | null; member: MemberRow | null }[]>;
+}
+
+/** Every request runs this query, so it is built and planned once. */
+const identityQueries = new WeakMap<Database, IdentityQuery>();
+
+function prepareIdentityQuery(db: Database): IdentityQuery {
+  return db
+    .select({ revokedAt: sessions.revokedAt, member: members })
+    .from(sessions)
+    .leftJoin(members, and(eq(members.shopId, sessions.shopId), eq(members.id, sessions.memberId)))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('load_identity');
+}
+
 /** Reads the session and the member from the database, so that a revocation acts at once. */
 async function loadIdentity(
   context: AppContext,
@@ -37,11 +56,9 @@ async function loadIdentity(
   allowRemovedMember: boolean,
 ): Promise<{ claims: TokenClaims; member: MemberRow | null }> {
   const claims = await verifyToken(context, 'access', accessToken);
-  const [row] = await context.db
-    .select({ revokedAt: sessions.revokedAt, member: members })
-    .from(sessions)
-    .leftJoin(members, and(eq(members.shopId, sessions.shopId), eq(members.id, sessions.memberId)))
-    .where(eq(sessions.id, claims.sessionId));
+  const query = identityQueries.get(context.db) ?? prepareIdentityQuery(context.db);
+  identityQueries.set(context.db, query);
+  const [row] = await query.execute({ sessionId: claims.sessionId });
 
   if (!row) await assertMembershipNotEnded(context.db, claims);
   if (!row || row.revokedAt) throw createTokenError('access', 'belongs to an ended session');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import {
   signInOnNewDevice,
@@ -124,7 +124,22 @@ it('announces a change after it has reconnected to the database, and listens aga
   expect(messages).toEqual([CHANGED, CHANGED, CHANGED]);
 });
 
-it('refuses a plain connection when HTTPS is required', async () => {
-  const { url } = await startSecondServer({ requireHttps: true });
-  await expect(openSocket(owner.accessToken, url)).rejects.toThrow('401');
+describe('when HTTPS is required', () => {
+  async function openProxiedSocket(trustedProxies: string[], protocol: string) {
+    const { url } = await startSecondServer({ requireHttps: true, trustedProxies });
+    return openSocket(owner.accessToken, url, { headers: { 'X-Forwarded-Proto': protocol } });
+  }
+
+  it('accepts HTTPS from a trusted proxy', async () => {
+    const { socket } = await openProxiedSocket(['127.0.0.1'], 'https');
+    expect(socket.readyState).toBe(WebSocket.OPEN);
+  });
+
+  it('refuses HTTP from a trusted proxy', async () => {
+    await expect(openProxiedSocket(['127.0.0.1'], 'http')).rejects.toThrow('401');
+  });
+
+  it('ignores X-Forwarded-Proto from any other address', async () => {
+    await expect(openProxiedSocket([], 'https')).rejects.toThrow('401');
+  });
 });

@@ -1,4 +1,5 @@
 import type { IncomingMessage, Server } from 'node:http';
+import proxyAddress from 'proxy-addr';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { AppContext } from '../../context.js';
 import { CHANNELS } from './channel.js';
@@ -7,6 +8,15 @@ import { Subscriptions } from './subscriptions.js';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const MAX_MESSAGE_BYTES = 4096;
+
+/** An upgrade bypasses Express, so this applies the trust rule of its `request.secure`. */
+function isForwardedOverTls(request: IncomingMessage, trustedProxies: string[]): boolean {
+  const isTrustedProxy = proxyAddress.compile(trustedProxies);
+  const [protocol = ''] = String(request.headers['x-forwarded-proto']).split(',');
+  // Some proxies report an upgrade over TLS as `wss`.
+  const isTlsProtocol = ['https', 'wss'].includes(protocol.trim());
+  return isTlsProtocol && isTrustedProxy(request.socket.remoteAddress ?? '', 0);
+}
 
 /** Terminates each socket that has not answered the previous ping. */
 function startHeartbeat(socketServer: WebSocketServer): NodeJS.Timeout {
@@ -43,9 +53,7 @@ export async function attachLiveServer(
     path: '/live',
     maxPayload: MAX_MESSAGE_BYTES,
     verifyClient: ({ req, secure }: { req: IncomingMessage; secure: boolean }) =>
-      !context.requireHttps ||
-      secure ||
-      /^(https|wss)/.test(String(req.headers['x-forwarded-proto'])),
+      !context.requireHttps || secure || isForwardedOverTls(req, context.trustedProxies),
   });
   httpServer.on('upgrade', (request, stream, head) => {
     socketServer.handleUpgrade(request, stream, head, (socket) => {
