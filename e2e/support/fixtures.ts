@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import path from 'node:path';
 
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
@@ -16,12 +15,6 @@ interface Fixtures {
   openDevice: (account?: Account) => Promise<Device>;
 }
 
-function getSetupVariable(name: string): string {
-  const value = process.env[name];
-  assert(value, `globalSetup did not set ${name}`);
-  return value;
-}
-
 async function resolveLogin(apiUrl: string, account: Account): Promise<Login> {
   if (typeof account === 'object') return account;
   if (account === 'emptyShop') return createShopAccount(apiUrl);
@@ -31,6 +24,7 @@ async function resolveLogin(apiUrl: string, account: Account): Promise<Login> {
 
 export const test = baseTest.extend<Fixtures>({
   apiUrl: process.env.E2E_API_URL,
+  baseURL: process.env.E2E_PREVIEW_URL,
 
   openDevice: async ({ browser, apiUrl }, use, testInfo) => {
     const featureName = path.basename(testInfo.file, '.screenshots.ts');
@@ -43,7 +37,7 @@ export const test = baseTest.extend<Fixtures>({
       await context.addInitScript((url) => (globalThis.relotApiUrl = url), apiUrl);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
-      await page.goto(getSetupVariable('E2E_PREVIEW_URL'));
+      await page.goto('/');
       const device = new Device(page, path.join('screenshots', featureName));
       if (account) await device.signIn(await resolveLogin(apiUrl, account));
       return device;
