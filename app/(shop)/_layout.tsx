@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { UpgradePromptProvider } from '@/components/access/UpgradePromptProvider';
 import { DeviceLocationScreen } from '@/components/auth/DeviceLocationScreen';
 import { FirstSyncScreen } from '@/components/auth/FirstSyncScreen';
 import { SessionErrorScreen } from '@/components/auth/SessionErrorScreen';
@@ -39,7 +40,9 @@ function SyncedShop(): ReactElement {
   if (!isFirstSyncComplete) return <FirstSyncScreen />;
   return (
     <ShopProvider fallback={loadingScreen}>
-      <ShopStack />
+      <UpgradePromptProvider>
+        <ShopStack />
+      </UpgradePromptProvider>
     </ShopProvider>
   );
 }

@@ -24,7 +24,7 @@ export const commonMessages = {
     sales: 'Sales',
     more: 'More',
   },
-  moreSections: { account: 'Account' },
+  moreSections: { consignment: 'Consignment', stock: 'Stock', business: 'Business' },
   roles: { owner: 'Owner', staff: 'Staff' },
   backTo: 'Back to {{screen}}',
   closeScreen: 'Close {{screen}}',

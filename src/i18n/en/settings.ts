@@ -1,1 +1,4 @@
-export const settingsMessages = {} as const;
+export const settingsMessages = {
+  title: 'Settings',
+  sections: { shop: 'Shop', device: 'This device', account: 'Account' },
+} as const;

@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow, SectionHeader } from '@/components/ui';
+import { useAccess } from '@/hooks/useAccess';
+
+function ConsignmentSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('common.moreSections.consignment')} />
+    </>
+  );
+}
+
+function StockSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('common.moreSections.stock')} />
+    </>
+  );
+}
+
+function BusinessSection(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <>
+      <SectionHeader title={t('common.moreSections.business')} />
+      <MenuRow icon="settings" title={t('settings.title')} onPress={() => router.push('/settings')} />
+    </>
+  );
+}
+
+export function MoreMenu(): ReactElement {
+  const access = useAccess();
+  return (
+    <>
+      {access.isAllowedForRole('viewConsignors') ? <ConsignmentSection /> : null}
+      <StockSection />
+      <BusinessSection />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow, SectionHeader } from '@/components/ui';
+import { useAccess } from '@/hooks/useAccess';
+
+/** The owner's rows of the Settings menu. */
+export function ShopSection(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { plan } = useAccess();
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.shop')} />
+      <MenuRow
+        icon="award"
+        title={t('plan.title')}
+        detail={t(`plan.names.${plan}`)}
+        onPress={() => router.push('/plan')}
+      />
+    </>
+  );
+}
