@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { sumCents } from '@/domain/money';
+import { draftPayout } from '@/domain/payout';
 import { addPlainDays, addPlainMonths, getMonthRange, type PlainDate } from '@/domain/period';
 
 import { buildParties } from './consignors';
@@ -9,8 +9,6 @@ import { getElement } from './SeededRandom';
 
 /** A month is paid this many days after its last day. */
 const PAYOUT_DELAY_DAYS = 3;
-
-type Entry = Schemas['PayoutEntry'];
 
 interface PayoutRun {
   periodTo: PlainDate;
@@ -56,48 +54,6 @@ function listPayoutRuns(context: GeneratorContext): PayoutRun[] {
     .filter(({ businessDate }) => businessDate < context.today);
 }
 
-function buildLineEntry(line: Schemas['SaleLine']): Entry {
-  return {
-    kind: 'sale',
-    sourceId: line.id,
-    date: line.businessDate,
-    title: line.titleSnapshot,
-    sku: line.skuSnapshot,
-    netCents: line.priceCents - line.discountCents,
-    commissionPct: line.commissionPct,
-    amountCents: line.consignorShareCents,
-  };
-}
-
-/** Returns the entries of `ledger` that are open at `run`, given the earlier payouts' entries. */
-function listOpenEntries(ledger: ConsignorLedger, run: PayoutRun, paidEntries: Entry[]): Entry[] {
-  const isPaid = (kind: Entry['kind'], sourceId: string): boolean =>
-    paidEntries.some((entry) => entry.kind === kind && entry.sourceId === sourceId);
-
-  const lineEntries = ledger.lines.flatMap((line): Entry[] => {
-    const refundDate = ledger.refundDatesByLineId.get(line.id);
-    if (refundDate === undefined || refundDate >= run.businessDate) return [buildLineEntry(line)];
-    if (!isPaid('sale', line.id)) return [];
-    const amountCents = -line.consignorShareCents;
-    return [{ ...buildLineEntry(line), kind: 'reversal', date: refundDate, amountCents }];
-  });
-  const adjustmentEntries = ledger.adjustments.map(
-    ({ id, businessDate, reason, amountCents }): Entry => ({
-      kind: 'adjustment',
-      sourceId: id,
-      date: businessDate,
-      title: reason,
-      sku: null,
-      netCents: null,
-      commissionPct: null,
-      amountCents,
-    }),
-  );
-  return [...lineEntries, ...adjustmentEntries].filter(
-    (entry) => entry.date <= run.periodTo && !isPaid(entry.kind, entry.sourceId),
-  );
-}
-
 function generateConsignorPayouts(
   context: GeneratorContext,
   ledger: ConsignorLedger,
@@ -106,23 +62,19 @@ function generateConsignorPayouts(
   const { consignor } = ledger;
   const payouts: Schemas['Payout'][] = [];
   for (const run of runs) {
-    const entries = listOpenEntries(
-      ledger,
-      run,
-      payouts.flatMap((payout) => payout.entries),
-    );
-    const amountCents = sumCents(entries.map((entry) => entry.amountCents));
-    if (amountCents <= 0) continue;
+    const lines = ledger.lines.map((line) => {
+      const refundDate = ledger.refundDatesByLineId.get(line.id);
+      return { ...line, refunded: refundDate !== undefined && refundDate < run.businessDate };
+    });
+    const draft = draftPayout({ lines, adjustments: ledger.adjustments, payouts }, run.periodTo);
+    if (draft.amountCents <= 0) continue;
     payouts.push({
+      ...draft,
       id: context.random.nextUuid(),
       consignorId: consignor.id,
       locationId: context.ownerRegister.locationId,
       memberId: context.ownerRegister.memberId,
-      amountCents,
-      periodFrom: getMonthRange(getElement(entries.map((entry) => entry.date).sort(), 0)).from,
       method: consignor.iban ? 'transfer' : 'cash',
-      lineIds: entries.filter((entry) => entry.kind === 'sale').map((entry) => entry.sourceId),
-      entries,
       parties: buildParties(consignor),
       iban: consignor.iban,
       batchId: null,

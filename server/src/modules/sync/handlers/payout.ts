@@ -13,21 +13,27 @@ import { rejectInvalid, type ConflictCode } from '../outcomes.js';
 import { assertCents, sumCents } from '../rules/amounts.js';
 import { restoreReference } from '../rules/references.js';
 import { payoutCreateSchema, payoutUpdateSchema } from '../schemas/consignment.js';
-import type { Parties, PayoutEntry } from '../schemas/embedded.js';
+import type { Parties } from '../schemas/embedded.js';
 import type { Row, ShopStore } from '../shopStore.js';
 
 type PayoutInput = z.output<typeof payoutCreateSchema>;
 
-function getSettledSources({
+/** Maps each source id to the number of times that the payout settles it; a reversal counts -1. */
+function countSettlements({
   entries = [],
   lineIds,
-}: Pick<PayoutInput, 'entries' | 'lineIds'>): Pick<PayoutEntry, 'kind' | 'sourceId'>[] {
-  return entries.length > 0 ? entries : lineIds.map((sourceId) => ({ kind: 'sale', sourceId }));
+}: Pick<PayoutInput, 'entries' | 'lineIds'>): Map<string, number> {
+  if (entries.length === 0) return new Map(lineIds.map((lineId) => [lineId, 1]));
+  const counts = new Map<string, number>();
+  for (const { kind, sourceId } of entries) {
+    counts.set(sourceId, (counts.get(sourceId) ?? 0) + (kind === 'reversal' ? -1 : 1));
+  }
+  return counts;
 }
 
 /**
- * Finds a payout, not voided, that already settled one of the same entries. Only the latest entry
- * of each source counts, since a line that was paid and then reversed can be paid again.
+ * Finds the first payout, not voided, that `payload` repeats: together they settle a source more
+ * than once, or reverse it more often than it was paid.
  */
 async function findDuplicatedPayoutId(
   store: ShopStore,
@@ -40,16 +46,15 @@ async function findDuplicatedPayoutId(
     .filter(({ id }) => !voidedIds.has(id))
     .sort((left, right) => left.createdAt.getTime() - right.createdAt.getTime());
 
-  const latestBySourceId = new Map<string, { kind: PayoutEntry['kind']; payoutId: string }>();
-  for (const payout of earlierPayouts) {
-    for (const { kind, sourceId } of getSettledSources(payout)) {
-      latestBySourceId.set(sourceId, { kind, payoutId: payout.id });
+  const history = earlierPayouts.map((payout) => ({ ...payout, counts: countSettlements(payout) }));
+  for (const [sourceId, count] of countSettlements(payload)) {
+    const totalCount = history.reduce((sum, { counts }) => sum + (counts.get(sourceId) ?? 0), count);
+    if ((count > 0 && totalCount > 1) || (count < 0 && totalCount < 0)) {
+      const repeated = history.find(({ counts }) => (counts.get(sourceId) ?? 0) * count > 0);
+      if (repeated) return repeated.id;
     }
   }
-  const duplicate = getSettledSources(payload).find(
-    ({ kind, sourceId }) => latestBySourceId.get(sourceId)?.kind === kind,
-  );
-  return duplicate && latestBySourceId.get(duplicate.sourceId)?.payoutId;
+  return undefined;
 }
 
 function buildParties({ shop }: ChangeContext, consignor: Row<typeof consignors>): Parties {

@@ -55,6 +55,10 @@ export const payoutEntrySchema = z
     netCents: field.signedCents.nullable().default(null),
     commissionPct: field.percentage.nullable().default(null),
     amountCents: field.signedCents,
+    reason: z
+      .enum(['refunded', 'conflict', 'duplicate', 'restored'])
+      .optional()
+      .meta({ description: 'Why the entry corrects an earlier payout.' }),
   })
   .meta({ id: 'PayoutEntry' });
 export type PayoutEntry = z.infer<typeof payoutEntrySchema>;

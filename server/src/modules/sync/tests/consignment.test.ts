@@ -148,6 +148,27 @@ describe('a payout', () => {
     );
   });
 
+  it('is no duplicate when it replaces the share of a reassigned line', async () => {
+    const lineId = randomUUID();
+    await pushAccepted(owner, buildPayout(consignorId, [lineId]));
+    const entries = [buildEntry('reversal', lineId, -6000), buildEntry('sale', lineId, 12000)];
+    expect(await pushChange(owner, buildPayout(consignorId, [lineId], { entries }))).toBe(
+      'accepted',
+    );
+  });
+
+  it('is no duplicate when it reverses a line that was paid twice for the second time', async () => {
+    const lineId = randomUUID();
+    const buildReversingPayout = () => {
+      const entries = [buildEntry('reversal', lineId, -6000), buildEntry('sale', randomUUID(), 12000)];
+      return buildPayout(consignorId, [], { entries });
+    };
+    await pushAccepted(owner, buildPayout(consignorId, [lineId]));
+    await pushChange(owner, buildPayout(consignorId, [lineId]));
+    await pushAccepted(owner, buildReversingPayout());
+    expect(await pushChange(owner, buildReversingPayout())).toBe('accepted');
+  });
+
   it('must equal the sum of its entries', async () => {
     const entries = [buildEntry('sale', randomUUID(), 5999)];
     expect(await pushChange(owner, buildPayout(consignorId, [], { entries }))).toBe(

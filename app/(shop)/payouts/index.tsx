@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConsignorPayoutList } from '@/components/payouts/ConsignorPayoutList';
+import { DueList } from '@/components/payouts/DueList';
+import { HeroCard, Notice, Screen, Section, SegmentedControl, StackHeader } from '@/components/ui';
+import { usePayoutsDue } from '@/hooks/useBalances';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useDuplicatePayouts } from '@/hooks/usePayouts';
+
+const TABS = ['due', 'paid'] as const;
+
+export default function PayoutsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatMoney } = useFormatters();
+  const due = usePayoutsDue().data;
+  const duplicate = useDuplicatePayouts().data?.[0];
+  const [tab, setTab] = useState<(typeof TABS)[number]>('due');
+
+  const dueCaption = due?.consignorCount
+    ? t('payouts.list.consignorCount', { count: due.consignorCount })
+    : t('payouts.list.nobodyWaiting');
+  const header = (
+    <Section className="pb-1">
+      {duplicate ? (
+        <Notice
+          tone="danger"
+          title={t('payouts.duplicate.title')}
+          message={t('payouts.duplicate.summary', {
+            name: duplicate.consignorName,
+            amount: formatMoney(duplicate.amountCents),
+          })}
+          onPress={() => router.push(`/payouts/${duplicate.id}`)}
+        />
+      ) : null}
+      <HeroCard
+        label={t('payouts.list.totalDue')}
+        value={due ? formatMoney(due.dueCents) : '–'}
+        caption={due ? dueCaption : t('common.loading')}
+      />
+      <SegmentedControl
+        label={t('payouts.list.tabs.label')}
+        options={TABS.map((value) => ({ value, label: t(`payouts.list.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </Section>
+  );
+
+  return (
+    <Screen layout="fixed" header={<StackHeader title={t('payouts.title')} />}>
+      {tab === 'due' ? <DueList header={header} /> : <ConsignorPayoutList header={header} />}
+    </Screen>
+  );
+}

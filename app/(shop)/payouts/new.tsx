@@ -1,0 +1,96 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AdjustmentSheet } from '@/components/payouts/AdjustmentSheet';
+import { getPayoutErrorMessage } from '@/components/payouts/getPayoutErrorMessage';
+import { PayoutForm } from '@/components/payouts/PayoutForm';
+import { StatementEntryList } from '@/components/payouts/StatementEntryList';
+import { usePlatform } from '@/components/providers/PlatformProvider';
+import {
+  Button,
+  Chip,
+  QueryState,
+  Screen,
+  StackHeader,
+  useDisclosure,
+  useToast,
+} from '@/components/ui';
+import type { PayoutPreview } from '@/db/queries/ledger';
+import type { Payout } from '@/db/schema';
+import { createPayoutSelection } from '@/domain/payout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePayoutPreview, useRecordPayout } from '@/hooks/usePayouts';
+import { useToday } from '@/hooks/useToday';
+
+export default function RecordPayoutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { consignorId = '' } = useLocalSearchParams<{ consignorId?: string }>();
+  const { random } = usePlatform();
+  const { formatMoney } = useFormatters();
+  const showToast = useToast();
+  const adjustmentSheet = useDisclosure();
+  const [payoutId] = useState(() => random.createUuid());
+  const [periodTo, setPeriodTo] = useState(useToday());
+  const [chosenMethod, setChosenMethod] = useState<Payout['method']>();
+  const query = usePayoutPreview(consignorId, periodTo);
+  const recordPayout = useRecordPayout();
+  const preview = query.data;
+  const method = chosenMethod ?? (preview?.consignor.iban ? 'transfer' : 'cash');
+
+  function record(draft: PayoutPreview): void {
+    const selection = createPayoutSelection(consignorId, draft);
+    const onSuccess = (): void => {
+      router.replace(`/payouts/${payoutId}`);
+      showToast(t('payouts.record.recorded'));
+    };
+    recordPayout.mutate({ ...selection, payoutId, method, periodTo: draft.periodTo }, { onSuccess });
+  }
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <StackHeader
+          variant="close"
+          backLabel={t('payouts.record.title')}
+          actions={
+            preview ? (
+              <Chip icon="edit-3" label={t('payouts.record.adjust')} onPress={adjustmentSheet.open} />
+            ) : null
+          }
+        />
+      }
+      error={getPayoutErrorMessage(recordPayout.error)}
+      actions={
+        preview && preview.amountCents > 0 ? (
+          <Button
+            label={t('payouts.record.title')}
+            amount={formatMoney(preview.amountCents)}
+            isLoading={recordPayout.isPending || recordPayout.isSuccess}
+            onPress={() => record(preview)}
+          />
+        ) : null
+      }
+    >
+      <QueryState query={query}>
+        {(draft) => (
+          <StatementEntryList
+            query={query}
+            entries={draft.entries}
+            header={
+              <PayoutForm
+                preview={draft}
+                method={method}
+                onChangeMethod={setChosenMethod}
+                onChangePeriodTo={setPeriodTo}
+              />
+            }
+          />
+        )}
+      </QueryState>
+      <AdjustmentSheet {...adjustmentSheet.sheetProps} consignorId={consignorId} />
+    </Screen>
+  );
+}
