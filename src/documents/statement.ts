@@ -3,7 +3,12 @@ import type { Payout } from '@/db/schema';
 import type { Formatter } from '@/domain/format';
 import { formatIban } from '@/domain/iban';
 import type { LedgerEntry } from '@/domain/ledger';
-import { formatPayoutReference, groupEntries, listGroupTotals, type EntryGroup } from '@/domain/payout';
+import {
+  formatPayoutReference,
+  groupEntries,
+  listGroupTotals,
+  type EntryGroup,
+} from '@/domain/payout';
 import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
@@ -63,7 +68,11 @@ function createColumns({
     corrections: [
       date,
       item,
-      createColumn('reason', 'code', ({ reason }) => reason && t(`payouts.entry.reasons.${reason}`)),
+      createColumn(
+        'reason',
+        'code',
+        ({ reason }) => reason && t(`payouts.entry.reasons.${reason}`),
+      ),
       amount,
     ],
   };
@@ -107,7 +116,9 @@ export function renderStatement(
   const voidNotice =
     voidAdjustment &&
     html`<p class="void">
-      <strong>${t('payouts.void.notice', { date: formatDate(voidAdjustment.businessDate) })}</strong>
+      <strong
+        >${t('payouts.void.notice', { date: formatDate(voidAdjustment.businessDate) })}</strong
+      >
       <br />${t('payouts.void.explanation')}
     </p>`;
   const totals = renderTotals([

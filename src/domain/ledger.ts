@@ -11,9 +11,10 @@ export interface LedgerEntry {
   /** The business date of the source, also for a correction. */
   date: PlainDate;
   title: string;
-  sku: string | null;
-  netCents: number | null;
-  commissionPct: number | null;
+  sku?: string | null;
+  /** The price after discounts. Only the entries of a sale line have one. */
+  netCents?: number | null;
+  commissionPct?: number | null;
   amountCents: number;
   reason?: CorrectionReason;
 }
@@ -91,7 +92,7 @@ function buildAdjustmentEntry(adjustment: Omit<LedgerAdjustment, 'payoutId'>): L
 /** Returns the sale or adjustment entry that `entry` is, reverses or restores. */
 function getOriginalEntry({ reason: _reason, ...entry }: LedgerEntry): LedgerEntry {
   if (entry.kind !== 'reversal') return entry;
-  const kind = entry.netCents === null ? 'adjustment' : 'sale';
+  const kind = typeof entry.netCents === 'number' ? 'sale' : 'adjustment';
   return { ...entry, kind, amountCents: 0 - entry.amountCents };
 }
 
@@ -118,7 +119,7 @@ function listSettlements(ledger: Ledger): Settlement[] {
   const settlementsByKey = new Map<string, Settlement>();
   const getSettlement = (entry: LedgerEntry): Settlement => {
     // Reassigning a line changes its item and share, which makes it another entry.
-    const key = `${entry.sourceId} ${entry.amountCents} ${entry.sku}`;
+    const key = `${entry.sourceId} ${entry.amountCents} ${entry.sku ?? ''}`;
     const settlement = settlementsByKey.get(key) ?? { entry, settledCount: 0, expectedCount: 0 };
     settlementsByKey.set(key, settlement);
     return settlement;

@@ -45,7 +45,10 @@ export default function RecordPayoutScreen(): ReactElement {
       router.replace(`/payouts/${payoutId}`);
       showToast(t('payouts.record.recorded'));
     };
-    recordPayout.mutate({ ...selection, payoutId, method, periodTo: draft.periodTo }, { onSuccess });
+    recordPayout.mutate(
+      { ...selection, payoutId, method, periodTo: draft.periodTo },
+      { onSuccess },
+    );
   }
 
   return (
@@ -57,7 +60,11 @@ export default function RecordPayoutScreen(): ReactElement {
           backLabel={t('payouts.record.title')}
           actions={
             preview ? (
-              <Chip icon="edit-3" label={t('payouts.record.adjust')} onPress={adjustmentSheet.open} />
+              <Chip
+                icon="edit-3"
+                label={t('payouts.record.adjust')}
+                onPress={adjustmentSheet.open}
+              />
             ) : null
           }
         />

@@ -16,7 +16,7 @@ export function EntryRow({ entry }: { entry: LinkedEntry }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDate, formatMoney, formatPercentage, formatSignedMoney } = useFormatters();
-  const { reason, netCents, saleId } = entry;
+  const { reason, netCents = null, saleId } = entry;
 
   function getCaption(): string {
     if (reason) return t(`payouts.entry.reasons.${reason}`);
@@ -29,7 +29,11 @@ export function EntryRow({ entry }: { entry: LinkedEntry }): ReactElement {
   return (
     <ListRow
       leading={
-        netCents === null ? <IconTile icon="edit-3" size="medium" /> : <ItemThumbnail item={entry} />
+        netCents === null ? (
+          <IconTile icon="edit-3" size="medium" />
+        ) : (
+          <ItemThumbnail item={entry} />
+        )
       }
       title={entry.title || t('payouts.entry.untitled')}
       caption={getCaption()}

@@ -32,7 +32,9 @@ export function StatementSummary({ statement, onVoid }: StatementSummaryProps): 
           value={formatMoney(payout.amountCents)}
           tone={voidAdjustment ? 'muted' : undefined}
           accessory={voidAdjustment ? <Badge label={t('payouts.void.badge')} /> : null}
-          caption={[formatDate(payout.businessDate), method, memberName].filter(Boolean).join(' · ')}
+          caption={[formatDate(payout.businessDate), method, memberName]
+            .filter(Boolean)
+            .join(' · ')}
         />
         {voidAdjustment ? (
           <Notice

@@ -48,7 +48,14 @@ function buildCashMovement(
   { member, businessDate, now }: MutationContext,
   movement: Pick<CashMovement, 'id' | 'locationId' | 'amountCents'>,
 ): CashMovement {
-  return { ...movement, kind: 'payout', reason: '', memberId: member.id, businessDate, createdAt: now };
+  return {
+    ...movement,
+    kind: 'payout',
+    reason: '',
+    memberId: member.id,
+    businessDate,
+    createdAt: now,
+  };
 }
 
 async function getConsignorsById(

@@ -105,7 +105,7 @@ export async function linkEntries(db: Db, entries: LedgerEntry[]): Promise<Linke
   return entries.map((entry) => {
     const link = linksById.get(entry.sourceId);
     // A line that was reassigned since points to another item.
-    const photoIds = link?.sku === entry.sku ? link.photoIds : null;
+    const photoIds = link?.sku === entry.sku ? link?.photoIds : null;
     return { ...entry, saleId: link?.saleId ?? null, photoIds: photoIds ?? [] };
   });
 }

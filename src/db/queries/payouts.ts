@@ -1,7 +1,13 @@
 import { and, desc, eq, isNotNull, ne, not, sql } from 'drizzle-orm';
 
 import type { Db } from '../localDatabase';
-import { consignorAdjustments, consignorBalances, consignors, payouts, type Payout } from '../schema';
+import {
+  consignorAdjustments,
+  consignorBalances,
+  consignors,
+  payouts,
+  type Payout,
+} from '../schema';
 import { createPage, PAGE_SIZE, type Page } from './page';
 
 export const PAYOUT_TABLES = [payouts, consignorAdjustments];

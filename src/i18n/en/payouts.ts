@@ -63,7 +63,8 @@ export const payoutsMessages = {
     method: 'Paid by',
     cashHint: 'Taken from the cash drawer of this location.',
     transferHint: 'To {{iban}}. You send the transfer from your bank.',
-    transferWithoutIban: 'No IBAN is saved for this consignor. You send the transfer from your bank.',
+    transferWithoutIban:
+      'No IBAN is saved for this consignor. You send the transfer from your bank.',
     periodTo: 'Sales up to and including',
     remainder: '{{amount}} from after this date stays for the next payout.',
     entries: 'On the statement',

@@ -48,7 +48,10 @@ async function findDuplicatedPayoutId(
 
   const history = earlierPayouts.map((payout) => ({ ...payout, counts: countSettlements(payout) }));
   for (const [sourceId, count] of countSettlements(payload)) {
-    const totalCount = history.reduce((sum, { counts }) => sum + (counts.get(sourceId) ?? 0), count);
+    const totalCount = history.reduce(
+      (sum, { counts }) => sum + (counts.get(sourceId) ?? 0),
+      count,
+    );
     if ((count > 0 && totalCount > 1) || (count < 0 && totalCount < 0)) {
       const repeated = history.find(({ counts }) => (counts.get(sourceId) ?? 0) * count > 0);
       if (repeated) return repeated.id;

@@ -160,7 +160,10 @@ describe('a payout', () => {
   it('is no duplicate when it reverses a line that was paid twice for the second time', async () => {
     const lineId = randomUUID();
     const buildReversingPayout = () => {
-      const entries = [buildEntry('reversal', lineId, -6000), buildEntry('sale', randomUUID(), 12000)];
+      const entries = [
+        buildEntry('reversal', lineId, -6000),
+        buildEntry('sale', randomUUID(), 12000),
+      ];
       return buildPayout(consignorId, [], { entries });
     };
     await pushAccepted(owner, buildPayout(consignorId, [lineId]));
