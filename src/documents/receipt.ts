@@ -6,8 +6,13 @@ import { calculateChangeCents } from '@/domain/payment';
 import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
-import { renderFacts, renderParagraph, renderTable, renderTotals } from './blocks';
-import type { TableColumn } from './blocks';
+import {
+  renderFacts,
+  renderParagraph,
+  renderTable,
+  renderTotals,
+  type TableColumn,
+} from './blocks';
 import { html } from './html';
 import { renderDocument, type DocumentShop } from './layout';
 

@@ -19,8 +19,9 @@ export interface PaymentAmounts {
 export type PaymentProblem = 'split_out_of_range' | 'insufficient_cash';
 
 const SUGGESTION_COUNT = 3;
-/** In major units. The large steps serve currencies such as the yen and the krona. */
-const ROUNDING_STEPS = [1, 5, 10, 20, 50, 100, 500, 1_000, 5_000, 10_000];
+// In major units. The large values serve currencies such as the yen and the krona.
+const ROUNDING_STEPS = [1, 5, 10, 50, 100, 500, 1_000, 5_000, 10_000];
+const BANKNOTES = [5, 10, 20, 50, 100, 200, 500, 1_000, 5_000, 10_000];
 
 /** Returns the payment fields of a sale. The three parts sum to `totalCents`. */
 export function allocatePayment(totalCents: number, payment: Payment): PaymentAmounts {
@@ -68,12 +69,14 @@ export function suggestCashAmounts(dueCents: number, fractionDigits: number): nu
   const minorUnitsPerMajor = 10 ** fractionDigits;
   const dueMajorUnits = dueCents / minorUnitsPerMajor;
   // Nobody rounds 42.50 up to 43, or pays it with 500.
-  const amountsCents = ROUNDING_STEPS.filter(
-    (step) => step >= dueMajorUnits / 10 && step <= Math.max(20, dueMajorUnits * 5),
-  )
-    .map((step) => Math.ceil(dueMajorUnits / step) * step * minorUnitsPerMajor)
-    .filter((amountCents) => amountCents > dueCents);
-  return [...new Set(amountsCents)]
+  const steps = ROUNDING_STEPS.filter(
+    (step) => step >= dueMajorUnits / 10 && step <= dueMajorUnits,
+  );
+  const banknotes = BANKNOTES.filter((value) => value <= Math.max(20, dueMajorUnits * 5));
+  const roundedAmounts = steps.map((step) => Math.ceil(dueMajorUnits / step) * step);
+  return [...new Set([...roundedAmounts, ...banknotes])]
+    .filter((amount) => amount > dueMajorUnits)
     .sort((first, second) => first - second)
-    .slice(0, SUGGESTION_COUNT);
+    .slice(0, SUGGESTION_COUNT)
+    .map((amount) => amount * minorUnitsPerMajor);
 }

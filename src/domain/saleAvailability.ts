@@ -24,3 +24,9 @@ export function findUnavailableReason(
   const isReserved = isReservedByOtherDevice(item, deviceId, now);
   return isReserved && item.reservedUntil !== overriddenLease ? 'reserved' : null;
 }
+
+export function isCartPayable(cart: {
+  lines: readonly { unavailableReason: UnavailableReason | null }[];
+}): boolean {
+  return cart.lines.every(({ unavailableReason }) => unavailableReason === null);
+}

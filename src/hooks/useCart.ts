@@ -1,20 +1,32 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { getDenialText } from '@/components/access/denial';
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { useSession } from '@/components/providers/SessionProvider';
 import { useToast } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
-import { addCustomSaleLine, addItemToCart, clearCart } from '@/db/mutations/cart';
-import { removeCartLines, setDiscount } from '@/db/mutations/cart';
-import type { AddItemInput, AddItemResult, CustomSaleLine } from '@/db/mutations/cart';
-import { createSale, type CreateSaleInput } from '@/db/mutations/createSale';
+import {
+  addCustomSaleLine,
+  addItemToCart,
+  clearCart,
+  removeCartLine,
+  setDiscount,
+} from '@/db/mutations/cart';
+import { createSale } from '@/db/mutations/createSale';
 import { getCart, getItemClaim, type Cart, type ItemClaim } from '@/db/queries/cart';
 import { carts, devices, items, members, sales } from '@/db/schema';
 
 import { useFormatters } from './useFormatters';
 import { useGetNow } from './useGetNow';
-import { AccessDeniedError, LimitExceededError, useLocalMutation } from './useLocalMutation';
+import {
+  AccessDeniedError,
+  LimitExceededError,
+  useLocalMutation,
+  type LocalMutationResult,
+} from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
+import { useMember } from './useShop';
 
 export { CartChangedError } from '@/db/mutations/createSale';
 
@@ -38,44 +50,48 @@ export function useItemClaim(itemId: string): UseQueryResult<ItemClaim> {
 }
 
 /** Returns a function that words the failure of a cart mutation. */
-export function useCartErrorMessage(): (error: Error) => string {
+export function useCartErrorMessage(): (error: unknown, defaultMessage?: string) => string {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  return (error) => {
-    if (error instanceof AccessDeniedError) return t('checkout.errors.notAllowed');
-    if (!(error instanceof LimitExceededError)) return t('checkout.errors.cartNotSaved');
+  const member = useMember();
+  return (error, defaultMessage = t('checkout.errors.cartNotSaved')) => {
+    if (error instanceof AccessDeniedError) return getDenialText(error, member).message;
+    if (!(error instanceof LimitExceededError)) return defaultMessage;
     return error.limitName === 'maxSaleLineCount'
       ? t('checkout.errors.tooManyLines', { limit: error.limit })
       : t('checkout.errors.totalTooLarge', { limit: formatMoney(LIMITS.maxAmountCents) });
   };
 }
 
-export function useShowCartError(): (error: Error) => void {
+export function useShowCartError(): (error: unknown) => void {
   const showToast = useToast();
   const getMessage = useCartErrorMessage();
-  return (error) => showToast(getMessage(error), { isError: true });
+  const { promptForError } = useUpgradePrompt();
+  return (error) => {
+    if (!promptForError(error)) showToast(getMessage(error), { isError: true });
+  };
 }
 
-export function useAddItemToCart(): UseMutationResult<AddItemResult, Error, AddItemInput> {
+export function useAddItemToCart(): LocalMutationResult<typeof addItemToCart> {
   return useLocalMutation(addItemToCart);
 }
 
-export function useAddCustomSaleLine(): UseMutationResult<void, Error, CustomSaleLine> {
+export function useAddCustomSaleLine(): LocalMutationResult<typeof addCustomSaleLine> {
   return useLocalMutation(addCustomSaleLine);
 }
 
-export function useRemoveCartLines(): UseMutationResult<void, Error, string[]> {
-  return useLocalMutation(removeCartLines);
+export function useRemoveCartLine(): LocalMutationResult<typeof removeCartLine> {
+  return useLocalMutation(removeCartLine);
 }
 
-export function useSetDiscount(): UseMutationResult<void, Error, Parameters<typeof setDiscount>[1]> {
+export function useSetDiscount(): LocalMutationResult<typeof setDiscount> {
   return useLocalMutation(setDiscount);
 }
 
-export function useClearCart(): UseMutationResult<void, Error, void> {
+export function useClearCart(): LocalMutationResult<typeof clearCart> {
   return useLocalMutation(clearCart);
 }
 
-export function useCreateSale(): UseMutationResult<void, Error, CreateSaleInput> {
+export function useCreateSale(): LocalMutationResult<typeof createSale> {
   return useLocalMutation(createSale);
 }

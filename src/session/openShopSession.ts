@@ -14,6 +14,7 @@ import {
 } from '@/stores/syncStatusStore';
 import { deleteCursor } from '@/sync/cursor';
 import { createPhotoStore, type PhotoStore } from '@/sync/photoStore';
+import { startReservationUpdates } from '@/sync/reservations';
 import { createSyncEngine } from '@/sync/syncEngine';
 
 import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
@@ -104,6 +105,7 @@ export async function openShopSession(
     start() {
       syncEngine.start();
       photoStore.start();
+      startReservationUpdates(syncContext, deviceId);
     },
     close,
   };

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen, StackHeader } from '@/components/ui';
+import { AccessGuard } from '@/components/access/AccessGuard';
+import { CheckoutView } from '@/components/checkout/CheckoutView';
 
 export default function CheckoutScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Screen
-      layout="fixed"
-      header={<StackHeader variant="close" backLabel={t('common.tabs.checkout')} />}
-    />
+    <AccessGuard action="createSale">
+      <CheckoutView />
+    </AccessGuard>
   );
 }

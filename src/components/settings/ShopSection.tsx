@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow, SectionHeader } from '@/components/ui';
+import { VatMenuRow } from '@/components/vat/VatMenuRow';
 import { useAccess } from '@/hooks/useAccess';
 
 /** The owner's rows of the Settings menu. */
@@ -19,6 +20,7 @@ export function ShopSection(): ReactElement {
         detail={t(`plan.names.${plan}`)}
         onPress={() => router.push('/plan')}
       />
+      <VatMenuRow />
     </>
   );
 }

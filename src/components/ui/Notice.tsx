@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -24,6 +26,8 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
   /** Makes the whole notice a button with a chevron; an alternative to `action`. */
   onPress?: () => void;
+  /** Adds a close button; not together with `onPress`. */
+  onDismiss?: () => void;
 }
 
 export function Notice({
@@ -33,7 +37,9 @@ export function Notice({
   icon,
   action,
   onPress,
+  onDismiss,
 }: NoticeProps): ReactElement {
+  const { t } = useTranslation();
   const { fillClass, textTone, captionTone } = STATUS_STYLES[tone];
   return (
     <PressableArea
@@ -61,6 +67,16 @@ export function Notice({
         ) : null}
       </View>
       {onPress ? <Icon name="chevron-right" size={18} tone={textTone} /> : null}
+      {onDismiss ? (
+        <View className="-m-3">
+          <IconButton
+            variant="plain"
+            icon="x"
+            label={t('common.actions.close')}
+            onPress={onDismiss}
+          />
+        </View>
+      ) : null}
     </PressableArea>
   );
 }

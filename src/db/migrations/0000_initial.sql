@@ -244,6 +244,7 @@ CREATE TABLE `held_carts` (
 	`deleted_at` text
 );
 --> statement-breakpoint
+CREATE INDEX `held_carts_location` ON `held_carts` (`location_id`,`deleted_at`,`created_at`);--> statement-breakpoint
 CREATE TABLE `register_closings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`location_id` text NOT NULL,

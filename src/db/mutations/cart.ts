@@ -27,7 +27,7 @@ export interface AddItemResult {
   title: string;
 }
 
-export type CustomSaleLine = Pick<StoredCartLine, 'title' | 'priceCents' | 'categoryId'>;
+type CustomSaleLine = Pick<StoredCartLine, 'title' | 'priceCents' | 'categoryId'>;
 
 export function getAvailabilityContext({ deviceId, now }: MutationContext): AvailabilityContext {
   return { deviceId, now: new Date(now) };
@@ -92,8 +92,8 @@ export async function addCustomSaleLine(
   await updateLines(context, (lines) => [...lines, newLine]);
 }
 
-export function removeCartLines(context: MutationContext, lineIds: string[]): Promise<void> {
-  return updateLines(context, (lines) => lines.filter(({ id }) => !lineIds.includes(id)));
+export function removeCartLine(context: MutationContext, lineId: string): Promise<void> {
+  return updateLines(context, (lines) => lines.filter(({ id }) => id !== lineId));
 }
 
 /** Sets the discount of a line or, with a null `lineId`, that of the cart. */

@@ -14,7 +14,7 @@ import { assertWithinLimit, type MutationContext } from './context';
 
 type LinePayload = Required<Schemas['SaleLineCreatePayload']>;
 
-export interface CreateSaleInput {
+interface CreateSaleInput {
   /** `Cart.saleId`. */
   saleId: string;
   /** The total that the customer was asked for. */
@@ -51,7 +51,8 @@ function assertPayable(cart: Cart, { totalCents, payment }: CreateSaleInput): vo
     assertWithinLimit('maxNameLength', payment.cardPaymentRef?.length ?? 0);
   }
   const problem = findPaymentProblem(totalCents, payment);
-  if (problem) throw new RangeError(`payment for totalCents (${totalCents}) is invalid: ${problem}`);
+  if (problem)
+    throw new RangeError(`payment for totalCents (${totalCents}) is invalid: ${problem}`);
 }
 
 async function buildLine({ db, shop }: MutationContext, line: CartLine): Promise<LinePayload> {

@@ -5,17 +5,21 @@ import type { Discount } from '@/domain/cart';
 
 import { idListColumn, jsonColumn } from './columns';
 
-export const heldCarts = sqliteTable('held_carts', {
-  id: text().primaryKey(),
-  locationId: text().notNull(),
-  name: text(),
-  lines: jsonColumn<PulledRow<'heldCarts'>['lines']>().notNull(),
-  cartDiscount: jsonColumn<Discount>(),
-  memberId: text().notNull(),
-  deviceId: text().notNull(),
-  createdAt: text().notNull(),
-  deletedAt: text(),
-});
+export const heldCarts = sqliteTable(
+  'held_carts',
+  {
+    id: text().primaryKey(),
+    locationId: text().notNull(),
+    name: text(),
+    lines: jsonColumn<PulledRow<'heldCarts'>['lines']>().notNull(),
+    cartDiscount: jsonColumn<Discount>(),
+    memberId: text().notNull(),
+    deviceId: text().notNull(),
+    createdAt: text().notNull(),
+    deletedAt: text(),
+  },
+  (table) => [index('held_carts_location').on(table.locationId, table.deletedAt, table.createdAt)],
+);
 
 export const cashMovements = sqliteTable(
   'cash_movements',

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import {
+  Button,
+  Chip,
+  ChipRow,
+  FormMoneyField,
+  FormTextField,
+  Notice,
+  Sheet,
+  Text,
+  type SheetControlProps,
+} from '@/components/ui';
+import { createMoneySchema, createTextSchema } from '@/components/ui/fieldSchemas';
+import { useAddCustomSaleLine, useCartErrorMessage } from '@/hooks/useCart';
+import { useCategories } from '@/hooks/useCategories';
+import { useFormatters } from '@/hooks/useFormatters';
+
+function CustomLineForm({ onAdded }: { onAdded: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const getErrorMessage = useCartErrorMessage();
+  const categories = useCategories().data ?? [];
+  const { mutate, isPending, isSuccess, error } = useAddCustomSaleLine();
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const schema = z.object({
+    priceCents: createMoneySchema(formatters, t('checkout.customLine.priceRequired')),
+    title: createTextSchema(),
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { priceCents: '', title: '' },
+  });
+  const defaultTitle =
+    categories.find(({ id }) => id === categoryId)?.name ?? t('checkout.customLine.defaultTitle');
+  const addLine = handleSubmit(({ priceCents, title }) =>
+    mutate({ priceCents, title: title || defaultTitle, categoryId }, { onSuccess: onAdded }),
+  );
+  const submit = (): void => void addLine();
+
+  return (
+    <>
+      <FormMoneyField
+        autoFocus
+        control={control}
+        name="priceCents"
+        label={t('checkout.customLine.price')}
+        onSubmit={submit}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('checkout.customLine.name')}
+        placeholder={t('common.fields.optional')}
+        onSubmit={submit}
+      />
+      {categories.length > 0 ? (
+        <View className="-mx-gutter -mb-1.5">
+          <Text variant="label" className="px-gutter">
+            {t('checkout.customLine.category')}
+          </Text>
+          <ChipRow>
+            {categories.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="checkbox"
+                label={name}
+                isSelected={id === categoryId}
+                onPress={() => setCategoryId(id === categoryId ? null : id)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      ) : null}
+      {error ? <Notice tone="danger" title={getErrorMessage(error)} /> : null}
+      <Button
+        label={t('checkout.customLine.add')}
+        isLoading={isPending || isSuccess}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+export function CustomLineSheet(sheetProps: SheetControlProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t('checkout.customLine.title')}>
+      <CustomLineForm onAdded={sheetProps.onClose} />
+    </Sheet>
+  );
+}

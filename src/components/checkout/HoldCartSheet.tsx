@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet, TextField, useToast, type SheetControlProps } from '@/components/ui';
+import { LIMITS } from '@/constants/limits';
+import { useCartErrorMessage } from '@/hooks/useCart';
+import { useHoldCart } from '@/hooks/useHeldCarts';
+
+function HoldCartForm({ onHeld }: { onHeld: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useCartErrorMessage();
+  const { mutate, isPending, error } = useHoldCart();
+  const [name, setName] = useState('');
+  const submit = (): void =>
+    mutate(name.trim() || null, {
+      onSuccess: () => {
+        onHeld();
+        showToast(t('checkout.held.holdDone'));
+      },
+    });
+  return (
+    <>
+      <TextField
+        label={t('checkout.held.name')}
+        placeholder={t('common.fields.optional')}
+        hint={t('checkout.held.nameHint')}
+        error={error ? getErrorMessage(error) : undefined}
+        maxLength={LIMITS.maxNameLength}
+        value={name}
+        onChangeText={setName}
+        onSubmit={submit}
+      />
+      <Button label={t('checkout.held.holdConfirm')} isLoading={isPending} onPress={submit} />
+    </>
+  );
+}
+
+export function HoldCartSheet(sheetProps: SheetControlProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t('checkout.held.holdTitle')}>
+      <HoldCartForm onHeld={sheetProps.onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { useRouter } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import { useItemClaim } from '@/hooks/useCart';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { ItemRefusal } from './useCartEntry';
+
+const MAX_TITLE_LENGTH = 40;
+
+interface UnavailableItemNoticeProps extends Omit<ItemRefusal, 'kind'> {
+  onTakeOver: () => void;
+  /** For an item in the cart, where removing it is the next step. */
+  onRemove?: () => void;
+  onDismiss?: () => void;
+}
+
+function shortenTitle(title: string): string {
+  const characters = [...title];
+  if (characters.length <= MAX_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MAX_TITLE_LENGTH).join('').trim()}…`;
+}
+
+/** Says why an item cannot be sold, and offers the next step. */
+export function UnavailableItemNotice({
+  outcome,
+  itemId,
+  title,
+  onTakeOver,
+  onRemove,
+  onDismiss,
+}: UnavailableItemNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDateTime } = useFormatters();
+  const { sale, holder } = useItemClaim(itemId).data ?? {};
+
+  function getDetails(): Omit<ComponentProps<typeof Notice>, 'title'> {
+    switch (outcome) {
+      case 'already_in_cart':
+        return { tone: 'neutral' };
+      case 'deleted':
+        return { tone: 'danger' };
+      case 'reserved':
+        return {
+          tone: 'warning',
+          message: holder && t('checkout.answers.heldBy', holder),
+          action: { label: t('checkout.takeOver'), onPress: onTakeOver },
+        };
+      case 'sold':
+        if (!sale) return { tone: 'danger' };
+        return {
+          tone: 'danger',
+          message: t('checkout.answers.soldIn', {
+            number: sale.number,
+            date: formatDateTime(sale.createdAt),
+          }),
+          action: {
+            label: t('checkout.answers.viewSale'),
+            onPress: () => router.push(`/sales/${sale.id}`),
+          },
+        };
+      case 'draft':
+        return {
+          tone: 'warning',
+          message: t('checkout.answers.draft'),
+          action: {
+            label: t('checkout.answers.setPrice'),
+            onPress: () => router.push(`/items/${itemId}/edit`),
+          },
+        };
+      case 'removed':
+      case 'returned_to_consignor':
+        return {
+          tone: 'danger',
+          action: {
+            label: t('checkout.answers.openItem'),
+            onPress: () => router.push(`/items/${itemId}`),
+          },
+        };
+    }
+  }
+
+  const details = getDetails();
+  const removeAction = onRemove && { label: t('checkout.answers.removeLine'), onPress: onRemove };
+  return (
+    <Notice
+      {...details}
+      title={t(`checkout.answers.titles.${outcome}`, { title: shortenTitle(title) })}
+      action={outcome === 'reserved' ? details.action : (removeAction ?? details.action)}
+      onDismiss={onDismiss}
+    />
+  );
+}
