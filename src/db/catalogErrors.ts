@@ -19,10 +19,10 @@ export class ItemStatusError extends Error {
 /** A category, location or container cannot be deleted while it holds items. */
 export class RowInUseError extends Error {
   constructor(
-    id: string,
+    ids: string[],
     readonly itemCount: number,
   ) {
-    super(`row ${id} is referenced by ${itemCount} active items`);
+    super(`rows ${ids.join(', ')} are referenced by ${itemCount} active items`);
     this.name = 'RowInUseError';
   }
 }

@@ -51,3 +51,15 @@ export function listSubtreeIds(categories: readonly CategoryRow[], rootId: strin
   for (const id of ids) for (const child of childrenByParentId.get(id) ?? []) ids.add(child.id);
   return [...ids];
 }
+
+/** Adds the counts of all descendants to each category's. `nodes` must be in tree order. */
+export function sumSubtreeCounts(
+  nodes: readonly CategoryNode[],
+  countsById: Record<string, number>,
+): Record<string, number> {
+  const totals = { ...countsById };
+  for (const { id, parentId, depth } of [...nodes].reverse()) {
+    if (depth > 0 && parentId) totals[parentId] = (totals[parentId] ?? 0) + (totals[id] ?? 0);
+  }
+  return totals;
+}

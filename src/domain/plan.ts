@@ -92,3 +92,11 @@ export function canLocationTakeItems(
 ): boolean {
   return shop.plan !== 'single' || (shop.primaryLocationId ?? locationId) === locationId;
 }
+
+/** Returns the device's location if it takes new items, else the primary one. */
+export function getDefaultLocationId(
+  shop: { plan: Plan; primaryLocationId: string | null },
+  deviceLocationId: string,
+): string {
+  return shop.plan === 'single' ? (shop.primaryLocationId ?? deviceLocationId) : deviceLocationId;
+}

@@ -13,7 +13,7 @@ const MAX_CONCURRENT_DOWNLOADS = 6;
 
 /** The member's photo files: originals that wait for upload, and every photo seen so far. */
 export interface PhotoStore extends PhotoUploader {
-  /** Copies a temporary file into the document directory. `linkPhotos` then queues its upload. */
+  /** Copies a temporary file into the document directory. Saving its item queues the upload. */
   importPhoto(photoId: string, sourceUri: string): Promise<void>;
   /** Downloads the file once. Resolves to null while it is unavailable, as when offline. */
   getUri(photoId: string, variant: PhotoVariant): Promise<string | null>;

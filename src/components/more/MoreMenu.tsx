@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CatalogMenuRows } from '@/components/catalog/CatalogMenuRows';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { useAccess } from '@/hooks/useAccess';
 
@@ -19,6 +20,7 @@ function StockSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('common.moreSections.stock')} />
+      <CatalogMenuRows />
     </>
   );
 }

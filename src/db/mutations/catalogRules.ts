@@ -47,9 +47,9 @@ export async function assertRowsExist(
   if (missingId !== undefined) throw new RowNotFoundError(getTableName(table), missingId);
 }
 
-export async function assertNoActiveItems(db: Db, field: CatalogField, id: string): Promise<void> {
-  const itemCount = await countActiveItems(db, field, id);
-  if (itemCount > 0) throw new RowInUseError(id, itemCount);
+export async function assertNoActiveItems(db: Db, field: CatalogField, ids: string[]): Promise<void> {
+  const itemCount = await countActiveItems(db, field, ids);
+  if (itemCount > 0) throw new RowInUseError(ids, itemCount);
 }
 
 export function assertLocationTakesItems({ shop }: MutationContext, locationId: string): void {

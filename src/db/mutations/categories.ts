@@ -5,6 +5,7 @@ import { pickChangedFields } from '@/domain/changedFields';
 
 import { RowNotFoundError } from '../errors';
 import type { Db } from '../localDatabase';
+import { listCategories } from '../queries/catalog';
 import { categories, type Category } from '../schema';
 import {
   assertNoActiveItems,
@@ -63,12 +64,12 @@ export async function updateCategory(
   await context.updateRow('category', id, edits);
 }
 
-/** Its subcategories move up one level. */
+/** Blocked while it or a subcategory holds items. Its subcategories move up one level. */
 export async function deleteCategory(context: MutationContext, id: string): Promise<void> {
   const { db } = context;
   context.assertAllowed('manageCategories');
   const { parentId } = await getCategory(db, id);
-  await assertNoActiveItems(db, 'categoryId', id);
+  await assertNoActiveItems(db, 'categoryId', listSubtreeIds(await listCategories(db), id));
   const children = await db
     .update(categories)
     .set({ parentId })

@@ -75,6 +75,6 @@ export async function updateContainer(
 
 export async function deleteContainer(context: MutationContext, id: string): Promise<void> {
   context.assertAllowed('manageContainers');
-  await assertNoActiveItems(context.db, 'containerId', id);
+  await assertNoActiveItems(context.db, 'containerId', [id]);
   await context.deleteRow('container', id);
 }

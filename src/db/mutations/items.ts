@@ -1,7 +1,7 @@
 import { and, isNull } from 'drizzle-orm';
 
 import { pickChangedFields } from '@/domain/changedFields';
-import { canLocationTakeItems } from '@/domain/plan';
+import { getDefaultLocationId } from '@/domain/plan';
 
 import { inList, insertRows, upsertRows } from '../bulk';
 import { ItemStatusError } from '../catalogErrors';
@@ -58,14 +58,6 @@ type GeneratedFields = Pick<
   'id' | 'sku' | 'status' | 'intakeDate' | 'createdAt' | 'createdBy' | 'updatedAt' | 'updatedBy'
 >;
 
-async function getDefaultLocationId(context: MutationContext): Promise<string> {
-  const locationId = await context.getLocationId();
-  const { shop } = context;
-  return canLocationTakeItems(shop, locationId)
-    ? locationId
-    : (shop.primaryLocationId ?? locationId);
-}
-
 /** Queues one change per item. The caller guarantees that a given `id` or `sku` is unused. */
 export async function createItems(
   context: MutationContext,
@@ -76,7 +68,8 @@ export async function createItems(
   const inputs = newItems.map(normalizeItemFields);
   await assertReferencesExist(db, inputs);
   const resolvePlacement = await loadPlacementResolver(db);
-  const defaultPlacement = { locationId: await getDefaultLocationId(context), containerId: null };
+  const locationId = getDefaultLocationId(context.shop, await context.getLocationId());
+  const defaultPlacement = { locationId, containerId: null };
   const givenCodes = inputs.flatMap(({ sku, barcode }) => [sku, barcode]);
   const skus = await allocateSkus(context, inputs.filter(({ sku }) => !sku).length, givenCodes);
   skus.reverse();

@@ -48,7 +48,7 @@ export async function deleteLocation(context: MutationContext, id: string): Prom
   context.assertAllowed('manageLocations');
   const remainingLocation = (await listLocations(db)).find((location) => location.id !== id);
   if (!remainingLocation) throw new Error(`location ${id} is the shop's last location`);
-  await assertNoActiveItems(db, 'locationId', id);
+  await assertNoActiveItems(db, 'locationId', [id]);
 
   const deletedContainers = await db
     .update(containers)

@@ -1,8 +1,9 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, isNull, sql } from 'drizzle-orm';
 
 import { flattenCategoryTree, type CategoryNode } from '@/domain/categoryTree';
 import { compareNames } from '@/domain/names';
 
+import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
 import { categories, containers, items, type Container } from '../schema';
 
@@ -23,8 +24,8 @@ export async function listContainers(db: Db): Promise<Container[]> {
   return rows.sort(compareNames);
 }
 
-export function countActiveItems(db: Db, field: CatalogField, id: string): Promise<number> {
-  return db.$count(items, and(eq(items[field], id), isActiveItem));
+export function countActiveItems(db: Db, field: CatalogField, ids: string[]): Promise<number> {
+  return db.$count(items, and(inList(items[field], ids), isActiveItem));
 }
 
 /** Resolves to the number of active items for each value of `field` that has any. */

@@ -1,0 +1,86 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContainerLabelSheet } from '@/components/catalog/ContainerLabelSheet';
+import { ItemRow } from '@/components/inventory/ItemRow';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  QueryState,
+  Screen,
+  SectionHeader,
+  StackHeader,
+  useDisclosure,
+} from '@/components/ui';
+import type { ContainerSummary } from '@/db/queries/containerContents';
+import { useContainerItems, useContainerSummary } from '@/hooks/useContainers';
+import { useFormatters } from '@/hooks/useFormatters';
+
+function ContainerContents({
+  container,
+  locationName,
+  itemCount,
+  valueCents,
+}: ContainerSummary): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatMoney } = useFormatters();
+  const query = useContainerItems(container.id);
+  const labelSheet = useDisclosure();
+  const params = { containerId: container.id };
+  return (
+    <Screen
+      layout="fixed"
+      header={<StackHeader title={container.name} />}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            icon="printer"
+            label={t('catalog.containers.showLabel')}
+            onPress={labelSheet.open}
+          />
+          <Button
+            icon="plus"
+            label={t('catalog.containers.addItem')}
+            onPress={() => router.push({ pathname: '/items/new', params })}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        rows={query.data}
+        keyExtractor={({ id }) => id}
+        header={
+          <SectionHeader
+            title={`${locationName} · ${t('catalog.itemCount', { count: itemCount })}`}
+            value={itemCount > 0 ? formatMoney(valueCents) : undefined}
+          />
+        }
+        renderRow={(item) => <ItemRow item={item} onPress={() => router.push(`/items/${item.id}`)} />}
+        empty={
+          <EmptyState
+            icon="box"
+            title={t('catalog.containers.noItemsTitle')}
+            message={t('catalog.containers.noItemsMessage')}
+          />
+        }
+      />
+      <ContainerLabelSheet {...labelSheet.sheetProps} container={container} />
+    </Screen>
+  );
+}
+
+export default function ContainerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useContainerSummary(id);
+  if (query.data) return <ContainerContents {...query.data} />;
+  return (
+    <Screen header={<StackHeader />}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

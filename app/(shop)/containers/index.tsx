@@ -1,0 +1,83 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatalogRow } from '@/components/catalog/CatalogRow';
+import { ContainerMenu } from '@/components/catalog/ContainerMenu';
+import { ContainerSheet, type ContainerDraft } from '@/components/catalog/ContainerSheet';
+import { useDefaultLocationId } from '@/components/catalog/useDefaultLocationId';
+import { useTargetSheet } from '@/components/catalog/useTargetSheet';
+import { Button, EmptyState, PagedList, Screen, SectionHeader, StackHeader } from '@/components/ui';
+import type { Container } from '@/db/schema';
+import { useActiveItemCounts } from '@/hooks/useCatalog';
+import { useContainers } from '@/hooks/useContainers';
+import { useLocations } from '@/hooks/useLocations';
+
+export default function ContainersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const query = useContainers();
+  const { data: locations } = useLocations();
+  const itemCounts = useActiveItemCounts('containerId').data;
+  const locationId = useDefaultLocationId();
+  const menu = useTargetSheet<Container>();
+  const newSheet = useTargetSheet<ContainerDraft>();
+  const openContainer = (id: string): void => router.push(`/containers/${id}`);
+  const menuContainer = menu.target;
+  const rows = locations?.flatMap((location) =>
+    (query.data ?? [])
+      .filter((container) => container.locationId === location.id)
+      .map((container, index) => ({ container, heading: index === 0 ? location.name : null })),
+  );
+
+  return (
+    <Screen
+      layout="fixed"
+      header={<StackHeader title={t('catalog.containers.title')} />}
+      actions={
+        <Button
+          icon="plus"
+          label={t('catalog.containers.new')}
+          onPress={() => newSheet.open({ name: '', locationId })}
+        />
+      }
+    >
+      <PagedList
+        query={{ ...query, data: locations && query.data }}
+        rows={rows}
+        keyExtractor={({ container }) => container.id}
+        renderRow={({ container, heading }) => (
+          <>
+            {heading ? <SectionHeader title={heading} /> : null}
+            <CatalogRow
+              icon="box"
+              title={container.name}
+              caption={container.code}
+              itemCount={itemCounts && (itemCounts[container.id] ?? 0)}
+              onPress={() => openContainer(container.id)}
+              onOpenMenu={() => menu.open(container)}
+            />
+          </>
+        )}
+        empty={
+          <EmptyState
+            icon="box"
+            title={t('catalog.containers.emptyTitle')}
+            message={t('catalog.containers.emptyMessage')}
+          />
+        }
+      />
+      {newSheet.target ? (
+        <ContainerSheet key={newSheet.key} {...newSheet.sheetProps} container={newSheet.target} />
+      ) : null}
+      {menuContainer ? (
+        <ContainerMenu
+          {...menu.sheetProps}
+          container={menuContainer}
+          itemCount={itemCounts?.[menuContainer.id] ?? 0}
+          onShowItems={() => openContainer(menuContainer.id)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDefaultLocationId } from '@/components/catalog/useDefaultLocationId';
+import { createFormValues } from '@/components/item-editor/itemForm';
+import { NewItemForm } from '@/components/item-editor/NewItemForm';
+import { AccessGuard } from '@/components/access/AccessGuard';
+import { QueryState, Screen, StackHeader } from '@/components/ui';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNewItemDefaults } from '@/hooks/useItemEditor';
+
+type Params = Partial<Record<'barcode' | 'consignorId' | 'containerId' | 'copyOf' | 'intake', string>>;
+
+function NewItem(): ReactElement {
+  const { t } = useTranslation();
+  const { intake, ...source } = useLocalSearchParams<Params>();
+  const formatters = useFormatters();
+  const locationId = useDefaultLocationId();
+  const query = useNewItemDefaults(source);
+  const title = t(source.copyOf ? 'itemEditor.copyTitle' : 'itemEditor.newTitle');
+
+  if (!query.data) {
+    return (
+      <Screen header={<StackHeader variant="close" title={title} />}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <NewItemForm
+      title={title}
+      initialValues={createFormValues({ locationId, ...query.data.fields }, formatters)}
+      isIntake={intake === '1'}
+      barcodeHint={query.data.isBarcodeTaken ? t('itemEditor.barcodeStays') : undefined}
+    />
+  );
+}
+
+export default function NewItemScreen(): ReactElement {
+  return (
+    <AccessGuard action="createItem">
+      <NewItem />
+    </AccessGuard>
+  );
+}

@@ -1,0 +1,117 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Button, Screen, StackHeader, TextLink, useGoBack, useToast } from '@/components/ui';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSaveItem } from '@/hooks/useSaveItem';
+
+import { createNextFormValues, type ItemFormValues } from './itemForm';
+import { ItemFormFields } from './ItemFormFields';
+import { useItemForm } from './useItemForm';
+
+interface NewItemFormProps {
+  initialValues: ItemFormValues;
+  title: string;
+  /** One consignor's items are added in a row, and finishing returns to the previous screen. */
+  isIntake: boolean;
+  barcodeHint?: string;
+}
+
+interface SingleItemFormProps extends NewItemFormProps {
+  addedCount: number;
+  onNext: (nextValues: ItemFormValues) => void;
+}
+
+function SingleItemForm({
+  initialValues,
+  title,
+  isIntake,
+  barcodeHint,
+  addedCount,
+  onNext,
+}: SingleItemFormProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const showToast = useToast();
+  const formatters = useFormatters();
+  const { saveNewItem } = useSaveItem();
+
+  const controller = useItemForm(initialValues, async ({ fields, photos }, intent) => {
+    const isDraft = intent === 'draft';
+    const item = await saveNewItem({ ...fields, status: isDraft ? 'draft' : 'in_stock' }, photos);
+    showToast(t(isDraft ? 'itemEditor.draftSaved' : 'itemEditor.saved', { sku: item.sku }));
+    if (intent === 'next' || (isDraft && isIntake)) {
+      onNext(createNextFormValues(controller.form.getValues(), formatters));
+      return;
+    }
+    controller.allowLeaving();
+    if (isIntake) goBack();
+    else router.replace(`/items/${item.id}`);
+  });
+  const { form, getButtonProps } = controller;
+  const nextButtonProps = { ...getButtonProps('next'), label: t('itemEditor.saveAndAddNext') };
+  const finishButtonProps = form.formState.isDirty
+    ? { ...getButtonProps('save'), label: t('itemEditor.saveAndFinish') }
+    : { onPress: goBack, label: t('common.actions.done') };
+
+  return (
+    <Screen
+      layout="form"
+      header={
+        <StackHeader
+          variant="close"
+          title={title}
+         
+          actions={
+            <>
+              {addedCount > 0 ? (
+                <Badge tone="success" label={t('itemEditor.addedCount', { count: addedCount })} />
+              ) : null}
+              <TextLink
+                variant="label"
+                label={t('itemEditor.saveDraft')}
+                onPress={() => controller.submit('draft')}
+              />
+            </>
+          }
+        />
+      }
+      error={controller.saveError}
+      actions={
+        isIntake ? (
+          <>
+            <Button variant="secondary" {...finishButtonProps} />
+            <Button {...nextButtonProps} />
+          </>
+        ) : (
+          <>
+            <Button variant="secondary" {...nextButtonProps} />
+            <Button {...getButtonProps('save')} label={t('common.actions.save')} />
+          </>
+        )
+      }
+    >
+      <ItemFormFields
+        controller={controller}
+        focusesTitle={addedCount > 0}
+        isConsignorFixed={isIntake}
+        barcodeHint={addedCount === 0 ? barcodeHint : undefined}
+      />
+    </Screen>
+  );
+}
+
+/** Adds one item, or several in a row: each gets a new form, scrolled to the top. */
+export function NewItemForm(props: NewItemFormProps): ReactElement {
+  const [series, setSeries] = useState({ initialValues: props.initialValues, addedCount: 0 });
+  return (
+    <SingleItemForm
+      key={series.addedCount}
+      {...props}
+      {...series}
+      onNext={(initialValues) => setSeries({ initialValues, addedCount: series.addedCount + 1 })}
+    />
+  );
+}
