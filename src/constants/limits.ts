@@ -11,6 +11,8 @@ export const LIMITS = {
   maxNotesLength: 10_000,
   maxSaleLineCount: 500,
   maxContractItemCount: 1_000,
+  /** Items in one bulk action; checked by the app only. */
+  maxSelectedItemCount: 1_000,
   maxPushChangeCount: 500,
   maxPushBytes: 5 * MEGABYTE,
   maxPhotoBytes: 10 * MEGABYTE,

@@ -21,3 +21,8 @@ export function isReservedByOtherDevice(
 ): boolean {
   return getItemStatus(item, now) === 'reserved' && item.reservedByDeviceId !== deviceId;
 }
+
+/** Tells whether an item with `status` is physically in the shop. */
+export function isActiveStatus(status: ItemStatus): boolean {
+  return status === 'draft' || status === 'in_stock' || status === 'reserved';
+}

@@ -3,10 +3,15 @@ import { useCallback, useEffect } from 'react';
 
 import { useSession } from '@/components/providers/SessionProvider';
 import { lookUpCode, type CodeMatch } from '@/db/queries/codes';
-import { listItemEntries, type ItemEntry } from '@/db/queries/itemEntries';
+import {
+  getStockSummary,
+  listItemEntries,
+  type ItemEntry,
+  type StockSummary,
+} from '@/db/queries/itemEntries';
 import { categories, consignors, containers, items } from '@/db/schema';
 import type { ItemCriteria } from '@/db/search/criteria';
-import { searchItems, type ItemCursor } from '@/db/search/searchItems';
+import { searchItemIds, searchItems, type ItemCursor } from '@/db/search/searchItems';
 import { updateSearchIndex } from '@/db/search/updateSearchIndex';
 
 import { useGetNow } from './useGetNow';
@@ -26,6 +31,17 @@ export function useItemSearch(
     keepsPreviousData: true,
     query: (_db, cursor) => searchItems(database, criteria, { now: getNow(), cursor }),
   });
+}
+
+/** Returns a function that resolves to the ids of the first `limit` matches. */
+export function useFindItemIds(): (criteria: ItemCriteria, limit: number) => Promise<string[]> {
+  const { database } = useSession();
+  const getNow = useGetNow();
+  return (criteria, limit) => searchItemIds(database, criteria, { now: getNow(), limit });
+}
+
+export function useStockSummary(): UseQueryResult<StockSummary> {
+  return useLocalQuery({ key: ['stockSummary'], tables: [items], query: getStockSummary });
 }
 
 /** The items that are not deleted, in the order of `itemIds`. */

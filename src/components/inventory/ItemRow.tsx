@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
-import { IconTile, ListRow } from '@/components/ui';
+import { ItemThumbnail } from '@/components/photos/ItemThumbnail';
+import { ListRow } from '@/components/ui';
 import type { Item } from '@/db/schema';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -30,7 +31,7 @@ export const ItemRow = memo(function ItemRow({
   return (
     <ListRow
       {...rowProps}
-      leading={<IconTile icon="image" size="medium" />}
+      leading={<ItemThumbnail item={item} />}
       title={item.title}
       caption={caption ?? (particulars || item.sku)}
       amount={item.priceCents === null ? undefined : formatMoney(item.priceCents)}

@@ -24,11 +24,13 @@ interface ScanAreaProps {
   onScan: (code: string) => HapticFeedback | Promise<HapticFeedback>;
   /** Keeps the image but ignores codes, for example while a sheet is open. */
   isPaused?: boolean;
+  /** Shown below the frame. */
+  hint?: string;
   /** Sets the height, such as `h-48` or `flex-1`. */
   className: string;
 }
 
-function Camera({ onScan, isPaused }: Omit<ScanAreaProps, 'className'>): ReactElement {
+function Camera({ onScan, isPaused, hint }: Omit<ScanAreaProps, 'className'>): ReactElement {
   const { t } = useTranslation();
   const { scanner, haptics, clock } = usePlatform();
   const showToast = useToast();
@@ -58,6 +60,9 @@ function Camera({ onScan, isPaused }: Omit<ScanAreaProps, 'className'>): ReactEl
             />
           ))}
         </View>
+        {hint ? (
+          <Text className="mx-gutter mt-6 max-w-72 bg-surface px-3 py-2 text-center">{hint}</Text>
+        ) : null}
       </View>
       <View className="absolute right-3 top-3">
         <IconButton

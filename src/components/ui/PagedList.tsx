@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ErrorState } from './EmptyState';
@@ -23,6 +23,7 @@ interface PagedListProps<TRow> extends Omit<
   FlashListProps<TRow>,
   'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
+  ref?: Ref<FlashListRef<TRow>>;
   query: ListQuery;
   /** The rows of all loaded pages. */
   rows: readonly TRow[] | undefined;

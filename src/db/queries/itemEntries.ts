@@ -20,3 +20,16 @@ export async function listItemEntries(db: Db, itemIds: readonly string[]): Promi
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   return itemIds.flatMap((itemId) => entriesById.get(itemId) ?? []);
 }
+
+export interface StockSummary {
+  /** Includes the reserved items. */
+  inStockCount: number;
+  hasItems: boolean;
+}
+
+export async function getStockSummary(db: Db): Promise<StockSummary> {
+  const isListed = isNull(items.deletedAt);
+  const inStockCount = await db.$count(items, and(eq(items.status, 'in_stock'), isListed));
+  const firstItem = await db.select({ id: items.id }).from(items).where(isListed).limit(1).get();
+  return { inStockCount, hasItems: firstItem !== undefined };
+}

@@ -7,6 +7,8 @@ export interface ItemCriteria {
   text?: string;
   /** `in_stock` includes the reserved items. */
   status?: ItemStatus | null;
+  /** Omits the items that have left the shop. */
+  isActiveOnly?: boolean;
   /** Includes the subcategories. */
   categoryId?: string | null;
   locationId?: string | null;

@@ -26,10 +26,14 @@ function createCategoryFilter(categoryId: string): Filter {
   return createFilter(items.categoryId, sql`in (${subtree})`);
 }
 
-function createStatusFilter({ status, sort }: ItemCriteria): Filter | null {
-  if (!status && sort !== 'longestInStock') return null;
+function createStatusFilter({ status, sort, isActiveOnly }: ItemCriteria): Filter | null {
+  const hasSingleStatus = Boolean(status) || sort === 'longestInStock';
+  if (!hasSingleStatus && !isActiveOnly) return null;
   const storedStatus = !status || status === 'reserved' ? 'in_stock' : status;
-  const filter = createFilter(items.status, sql`= ${storedStatus}`);
+  const filter = createFilter(
+    items.status,
+    hasSingleStatus ? sql`= ${storedStatus}` : sql`in ('draft', 'in_stock')`,
+  );
   // items_status_intake is a partial index, and also gives the order of `longestInStock`.
   const indexedCondition = sql`${filter.indexedCondition} and ${isNull(items.deletedAt)}`;
   const residualCondition = sort === 'longestInStock' ? indexedCondition : filter.residualCondition;

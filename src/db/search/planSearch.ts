@@ -71,7 +71,10 @@ export async function planSearch(db: Db, criteria: ItemCriteria, now: Date): Pro
   const conditions = [
     isNull(items.deletedAt),
     ...filters.map((filter) =>
-      filter === selectiveFilter ? filter.indexedCondition : filter.residualCondition,
+      // Without the subquery, SQLite prefers the sort index to a range of the filter's.
+      filter === selectiveFilter
+        ? sql`${ITEM_ROWID} in (select rowid from ${items} where ${filter.indexedCondition})`
+        : filter.residualCondition,
     ),
   ];
   if (!match) return planItemScan(sort, conditions, null);

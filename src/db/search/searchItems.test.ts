@@ -147,6 +147,7 @@ describe('filters', () => {
     ['a location', { locationId: warehouse.id }, ['Lamp']],
     ['running leases', { status: 'reserved' }, ['Lamp']],
     ['stock, reserved or not', { status: 'in_stock' }, ['Lamp', 'Red coat', 'Vase']],
+    ['active items', { text: 'red', isActiveOnly: true }, ['Red coat']],
     ['text and two filters', { text: 'red', categoryId: clothing.id, status: 'sold' }, ['Red hat']],
     ['only stock when sorted by age', { text: 'red', sort: 'longestInStock' }, ['Red coat']],
   ])('selects %s', async (_name, criteria, expectedTitles) => {

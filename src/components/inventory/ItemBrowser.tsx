@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, PagedList } from '@/components/ui';
+import type { ItemEntry } from '@/db/queries/itemEntries';
+import { useItemSearch } from '@/hooks/useItemSearch';
+
+import { CodeSearchField } from './CodeSearchField';
+import { hasFilters, NO_FILTERS } from './criteriaParams';
+import { ItemFilters } from './ItemFilters';
+import { ListToolbar } from './ListToolbar';
+import { useCriteriaParams } from './useCriteriaParams';
+
+interface ItemBrowserProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmitCode: (code: string) => Promise<boolean>;
+  isActiveOnly?: boolean;
+  toolbarAction: ReactNode;
+  renderRow: (item: ItemEntry) => ReactElement;
+}
+
+/** Search field, filters and paged results. The filters and the sort are route parameters. */
+export function ItemBrowser({
+  text,
+  onChangeText,
+  onSubmitCode,
+  isActiveOnly,
+  toolbarAction,
+  renderRow,
+}: ItemBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const [params, setParams] = useCriteriaParams();
+  const criteria = { ...params, text, isActiveOnly };
+  const search = useItemSearch(criteria);
+  const listRef = useRef<FlashListRef<ItemEntry>>(null);
+  const isFiltered = hasFilters(params);
+
+  const criteriaKey = JSON.stringify(criteria);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteriaKey]);
+
+  const showAllItems = (): void => {
+    onChangeText('');
+    setParams({ ...NO_FILTERS, sort: undefined });
+  };
+
+  return (
+    <>
+      <CodeSearchField
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitCode={onSubmitCode}
+        placeholder={t('inventory.searchPlaceholder')}
+      />
+      <ItemFilters isActiveOnly={isActiveOnly} />
+      <PagedList
+        ref={listRef}
+        query={search}
+        rows={search.data}
+        keyExtractor={({ id }) => id}
+        renderRow={renderRow}
+        header={search.data?.length ? <ListToolbar action={toolbarAction} /> : undefined}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('inventory.noResults.title')}
+            message={t(
+              `inventory.noResults.${text && !isFiltered ? 'message' : 'filteredMessage'}`,
+            )}
+            actions={
+              <Button
+                variant="secondary"
+                label={t('inventory.noResults.showAll')}
+                onPress={showAllItems}
+              />
+            }
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLocationOptions } from '@/components/catalog/useLocationOptions';
+import { OptionSheet, type Option, type SheetControlProps } from '@/components/ui';
+import type { Item } from '@/db/schema';
+import { useContainers } from '@/hooks/useContainers';
+import { useMoveItems } from '@/hooks/useItemMutations';
+
+import { useOutcomeToasts } from './useOutcomeToasts';
+
+type Placement = Pick<Item, 'locationId' | 'containerId'>;
+
+interface MoveSheetProps extends SheetControlProps {
+  itemIds: string[];
+  /** Where a single item is now. */
+  current?: Placement;
+}
+
+/** Lists each location followed by its containers, and moves the items to the chosen one. */
+export function MoveSheet({ itemIds, current, ...sheetProps }: MoveSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const locationOptions = useLocationOptions(current?.locationId ?? null);
+  const { data: containers = [] } = useContainers();
+  const { mutate: moveItems } = useMoveItems();
+  const reportOutcome = useOutcomeToasts();
+
+  const destinations = locationOptions.flatMap((location): (Option & Placement)[] => [
+    {
+      ...location,
+      caption: t('inventory.move.noContainer'),
+      icon: 'map-pin',
+      locationId: location.value,
+      containerId: null,
+    },
+    ...containers
+      .filter(({ locationId }) => locationId === location.value)
+      .map(({ id, name, locationId }) => ({
+        value: id,
+        label: name,
+        caption: location.label,
+        icon: 'archive' as const,
+        locationId,
+        containerId: id,
+      })),
+  ]);
+
+  function moveTo(value: string): void {
+    const destination = destinations.find((option) => option.value === value);
+    if (!destination) return;
+    const { locationId, containerId, label } = destination;
+    const message = t('inventory.move.done', { count: itemIds.length, name: label });
+    moveItems({ itemIds, locationId, containerId }, reportOutcome(message));
+  }
+
+  return (
+    <OptionSheet
+      {...sheetProps}
+      title={t('inventory.move.title')}
+      options={destinations}
+      value={current?.containerId ?? current?.locationId ?? null}
+      onChange={moveTo}
+    />
+  );
+}

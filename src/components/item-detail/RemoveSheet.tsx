@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChips } from '@/components/catalog/ChoiceChips';
+import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
+import { ConfirmSheet, type SheetControlProps } from '@/components/ui';
+import type { RemovalReason } from '@/db/mutations/items';
+import type { Item } from '@/db/schema';
+import { useRemoveItems } from '@/hooks/useItemMutations';
+
+const REASONS: RemovalReason[] = ['damaged', 'lost', 'donated', 'other'];
+
+interface RemoveSheetProps extends SheetControlProps {
+  item: Item;
+  onRemoved: (reason: RemovalReason) => void;
+}
+
+export function RemoveSheet({ item, onRemoved, ...sheetProps }: RemoveSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useSaveErrorMessage();
+  const removal = useRemoveItems();
+  const [reason, setReason] = useState<RemovalReason | null>(null);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  function removeItem(): void {
+    setWasSubmitted(true);
+    if (reason === null) return;
+    const onSuccess = (): void => {
+      sheetProps.onClose();
+      onRemoved(reason);
+    };
+    removal.mutate({ itemIds: [item.id], reason }, { onSuccess });
+  }
+
+  function resetForm(): void {
+    setReason(null);
+    setWasSubmitted(false);
+    removal.reset();
+  }
+
+  const saveError = removal.error ? getErrorMessage(removal.error) : undefined;
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isDestructive
+      title={t('inventory.remove.title')}
+      message={t('inventory.remove.message', { title: item.title })}
+      confirmLabel={t('inventory.remove.confirm')}
+      isLoading={removal.isPending}
+      error={wasSubmitted && reason === null ? t('inventory.remove.reasonRequired') : saveError}
+      onConfirm={removeItem}
+      onClosed={resetForm}
+    >
+      <ChoiceChips
+        label={t('inventory.remove.reason')}
+        options={REASONS.map((value) => ({ value, label: t(`inventory.remove.reasons.${value}`) }))}
+        value={reason}
+        onChange={setReason}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
+import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
+import type { ItemDetail } from '@/db/queries/itemDetail';
+import { useReturnItems } from '@/hooks/useItemMutations';
+
+export function ReturnSheet({
+  detail,
+  ...sheetProps
+}: SheetControlProps & { detail: ItemDetail }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useSaveErrorMessage();
+  const { mutate, reset, isPending, error } = useReturnItems();
+  const name = detail.consignorName ?? '';
+
+  const onSuccess = (): void => {
+    sheetProps.onClose();
+    showToast(t('inventory.return.done', { name }));
+  };
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('inventory.return.title', { name })}
+      message={t('inventory.return.message', { title: detail.item.title })}
+      confirmLabel={t('inventory.return.confirm')}
+      isLoading={isPending}
+      error={error ? getErrorMessage(error) : undefined}
+      onConfirm={() => mutate({ itemIds: [detail.item.id] }, { onSuccess })}
+      onClosed={reset}
+    />
+  );
+}

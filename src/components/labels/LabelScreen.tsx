@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen, StackHeader } from '@/components/ui';
+import { renderLabels, type Label } from '@/documents/labels';
+import { useDocumentActions } from '@/hooks/useDocumentActions';
+import type { PrintJob } from '@/platform/printer';
+
+import { LabelPreview } from './LabelPreview';
+import { OffsetField } from './OffsetField';
+import { StartPositionField } from './StartPositionField';
+import { StockField } from './StockField';
+import { useLabelLayout } from './useLabelLayout';
+
+/** Shows the first of `labels`, and prints all of them on the chosen stock. */
+export function LabelScreen({ title, labels }: { title: string; labels: Label[] }): ReactElement {
+  const { t } = useTranslation();
+  const { layout, setStartIndex } = useLabelLayout();
+  const { print, sharePdf, isPrinting, isSharing } = useDocumentActions();
+  const source = {
+    name: t('labels.documentTitle'),
+    render: (): PrintJob => renderLabels(labels, layout),
+  };
+  return (
+    <Screen
+      layout="form"
+      header={<StackHeader title={title} />}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label={t('documents.sharePdf')}
+            isLoading={isSharing}
+            onPress={() => sharePdf(source)}
+          />
+          <Button
+            icon="printer"
+            label={t('labels.print', { count: labels.length })}
+            isLoading={isPrinting}
+            onPress={() => print(source)}
+          />
+        </>
+      }
+    >
+      {labels[0] ? <LabelPreview label={labels[0]} /> : null}
+      <StockField />
+      {layout.stock.medium === 'roll' ? null : (
+        <StartPositionField
+          layout={layout}
+          setStartIndex={setStartIndex}
+          labelCount={labels.length}
+        />
+      )}
+      <OffsetField offset={layout.offset} />
+    </Screen>
+  );
+}
