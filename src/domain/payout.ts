@@ -14,7 +14,8 @@ export interface PayoutDraft {
 /** What the owner saw and confirmed for one consignor. */
 export interface PayoutSelection {
   consignorId: string;
-  sourceIds: string[];
+  /** The entries that were on screen; without it, all that are open. */
+  sourceIds?: string[];
   amountCents: number;
 }
 
@@ -23,8 +24,8 @@ const ENTRY_GROUPS = ['sales', 'adjustments', 'corrections'] as const;
 
 export type EntryGroup = (typeof ENTRY_GROUPS)[number];
 
-export function sumEntries(entries: readonly LedgerEntry[]): number {
-  return sumCents(entries.map((entry) => entry.amountCents));
+export function sumAmounts(rows: readonly { amountCents: number }[]): number {
+  return sumCents(rows.map((row) => row.amountCents));
 }
 
 function isCorrection(entry: LedgerEntry): boolean {
@@ -46,7 +47,7 @@ export function listGroupTotals(
   const groups = groupEntries(entries);
   return ENTRY_GROUPS.filter((group) => groups[group].length > 0).map((group) => ({
     group,
-    amountCents: sumEntries(groups[group]),
+    amountCents: sumAmounts(groups[group]),
   }));
 }
 
@@ -69,15 +70,16 @@ function getPeriodFrom(ledger: Ledger, entries: LedgerEntry[], periodTo: PlainDa
 export function draftPayout(
   ledger: Ledger,
   periodTo: PlainDate,
-  sourceIds?: ReadonlySet<string>,
+  sourceIds?: readonly string[],
 ): PayoutDraft {
+  const chosenIds = sourceIds && new Set(sourceIds);
   const entries = listOpenEntries(ledger).filter(
     (entry) =>
-      isCorrection(entry) || (entry.date <= periodTo && (sourceIds?.has(entry.sourceId) ?? true)),
+      isCorrection(entry) || (entry.date <= periodTo && (chosenIds?.has(entry.sourceId) ?? true)),
   );
   return {
     entries,
-    amountCents: sumEntries(entries),
+    amountCents: sumAmounts(entries),
     lineIds: groupEntries(entries).sales.map((entry) => entry.sourceId),
     periodFrom: getPeriodFrom(ledger, entries, periodTo),
     periodTo,

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessGuard } from '@/components/access/AccessGuard';
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
 import { StatementEntryList } from '@/components/payouts/StatementEntryList';
 import { StatementSummary } from '@/components/payouts/StatementSummary';
@@ -18,7 +19,7 @@ import { renderStatement } from '@/documents/statement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStatement } from '@/hooks/usePayouts';
 
-export default function StatementScreen(): ReactElement {
+function StatementScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -83,5 +84,13 @@ export default function StatementScreen(): ReactElement {
       />
       <VoidPayoutSheet {...voidSheet.sheetProps} payout={payout} />
     </Screen>
+  );
+}
+
+export default function StatementRoute(): ReactElement {
+  return (
+    <AccessGuard action="viewConsignors">
+      <StatementScreen />
+    </AccessGuard>
   );
 }

@@ -2,19 +2,23 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessGuard } from '@/components/access/AccessGuard';
 import { ConsignorPayoutList } from '@/components/payouts/ConsignorPayoutList';
 import { DueList } from '@/components/payouts/DueList';
-import { HeroCard, Notice, Screen, Section, SegmentedControl, StackHeader } from '@/components/ui';
+import { Button, HeroCard, Notice, Screen, Section, SegmentedControl, StackHeader } from '@/components/ui';
+import { SEPA_CURRENCY } from '@/domain/sepa';
 import { usePayoutsDue } from '@/hooks/useBalances';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDuplicatePayouts } from '@/hooks/usePayouts';
+import { useShop } from '@/hooks/useShop';
 
 const TABS = ['due', 'paid'] as const;
 
-export default function PayoutsScreen(): ReactElement {
+function PayoutsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatMoney } = useFormatters();
+  const { currency } = useShop();
   const due = usePayoutsDue().data;
   const duplicate = useDuplicatePayouts().data?.[0];
   const [tab, setTab] = useState<(typeof TABS)[number]>('due');
@@ -50,8 +54,17 @@ export default function PayoutsScreen(): ReactElement {
   );
 
   return (
-    <Screen layout="fixed" header={<StackHeader title={t('payouts.title')} />}>
+    <Screen layout="fixed" header={<StackHeader title={t('payouts.title')} />}
+ actions={currency === SEPA_CURRENCY && due?.consignorCount ? <Button icon="file-text" label={t('payouts.bank.open')} onPress={() => router.push('/payouts/bank')} /> : null}>
       {tab === 'due' ? <DueList header={header} /> : <ConsignorPayoutList header={header} />}
     </Screen>
+  );
+}
+
+export default function PayoutsRoute(): ReactElement {
+  return (
+    <AccessGuard action="viewConsignors">
+      <PayoutsScreen />
+    </AccessGuard>
   );
 }

@@ -2,8 +2,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessGuard } from '@/components/access/AccessGuard';
 import { AdjustmentSheet } from '@/components/payouts/AdjustmentSheet';
-import { getPayoutErrorMessage } from '@/components/payouts/getPayoutErrorMessage';
+import { usePayoutErrorMessage } from '@/components/payouts/usePayoutErrorMessage';
 import { PayoutForm } from '@/components/payouts/PayoutForm';
 import { StatementEntryList } from '@/components/payouts/StatementEntryList';
 import { usePlatform } from '@/components/providers/PlatformProvider';
@@ -23,7 +24,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePayoutPreview, useRecordPayout } from '@/hooks/usePayouts';
 import { useToday } from '@/hooks/useToday';
 
-export default function RecordPayoutScreen(): ReactElement {
+function RecordPayoutScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { consignorId = '' } = useLocalSearchParams<{ consignorId?: string }>();
@@ -36,6 +37,7 @@ export default function RecordPayoutScreen(): ReactElement {
   const [chosenMethod, setChosenMethod] = useState<Payout['method']>();
   const query = usePayoutPreview(consignorId, periodTo);
   const recordPayout = useRecordPayout();
+  const errorMessage = usePayoutErrorMessage(recordPayout.error);
   const preview = query.data;
   const method = chosenMethod ?? (preview?.consignor.iban ? 'transfer' : 'cash');
 
@@ -69,7 +71,7 @@ export default function RecordPayoutScreen(): ReactElement {
           }
         />
       }
-      error={getPayoutErrorMessage(recordPayout.error)}
+      error={errorMessage}
       actions={
         preview && preview.amountCents > 0 ? (
           <Button
@@ -99,5 +101,13 @@ export default function RecordPayoutScreen(): ReactElement {
       </QueryState>
       <AdjustmentSheet {...adjustmentSheet.sheetProps} consignorId={consignorId} />
     </Screen>
+  );
+}
+
+export default function RecordPayoutRoute(): ReactElement {
+  return (
+    <AccessGuard action="recordPayout">
+      <RecordPayoutScreen />
+    </AccessGuard>
   );
 }

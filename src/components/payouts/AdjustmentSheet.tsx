@@ -19,7 +19,7 @@ import { createMoneySchema, createNameSchema } from '@/components/ui/fieldSchema
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAddAdjustment } from '@/hooks/usePayouts';
 
-import { getPayoutErrorMessage } from './getPayoutErrorMessage';
+import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 const DIRECTIONS = ['add', 'deduct'] as const;
 
@@ -76,7 +76,7 @@ export function AdjustmentSheet({
     addAdjustment.reset();
   }
 
-  const errorMessage = getPayoutErrorMessage(addAdjustment.error);
+  const errorMessage = usePayoutErrorMessage(addAdjustment.error);
   return (
     <Sheet
       {...sheetProps}

@@ -6,7 +6,7 @@ import { Button, ButtonRow, Notice, useToast } from '@/components/ui';
 import type { Payout } from '@/db/schema';
 import { useKeepDuplicatePayout } from '@/hooks/usePayouts';
 
-import { getPayoutErrorMessage } from './getPayoutErrorMessage';
+import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 interface DuplicateNoticeProps {
   payout: Payout;
@@ -19,7 +19,7 @@ export function DuplicateNotice({ payout, onVoid }: DuplicateNoticeProps): React
   const router = useRouter();
   const showToast = useToast();
   const keepDuplicate = useKeepDuplicatePayout();
-  const errorMessage = getPayoutErrorMessage(keepDuplicate.error);
+  const errorMessage = usePayoutErrorMessage(keepDuplicate.error);
   return (
     <>
       <Notice

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { KeyValueRow } from '@/components/ui';
 import type { LedgerEntry } from '@/domain/ledger';
-import { listGroupTotals, sumEntries } from '@/domain/payout';
+import { listGroupTotals, sumAmounts } from '@/domain/payout';
 import { useFormatters } from '@/hooks/useFormatters';
 
 /** The sum below a list of entries, by group when there are several. */
@@ -26,7 +26,7 @@ export function EntryTotals({ entries }: { entries: LedgerEntry[] }): ReactEleme
       <KeyValueRow
         isTotal
         label={t('payouts.statement.total')}
-        value={formatMoney(sumEntries(entries))}
+        value={formatMoney(sumAmounts(entries))}
       />
     </View>
   );

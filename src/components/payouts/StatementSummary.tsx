@@ -10,6 +10,7 @@ import { formatPayoutReference } from '@/domain/payout';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { DuplicateNotice } from './DuplicateNotice';
+import { TransferNotice } from './TransferNotice';
 
 interface StatementSummaryProps {
   statement: Statement;
@@ -44,6 +45,7 @@ export function StatementSummary({ statement, onVoid }: StatementSummaryProps): 
           />
         ) : null}
         {statement.isOpenDuplicate ? <DuplicateNotice payout={payout} onVoid={onVoid} /> : null}
+        {voidAdjustment || statement.isOpenDuplicate ? null : <TransferNotice payout={payout} />}
         <View>
           <KeyValueRow
             label={t('payouts.statement.period')}

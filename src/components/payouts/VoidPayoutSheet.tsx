@@ -7,7 +7,7 @@ import type { Payout } from '@/db/schema';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useVoidPayout } from '@/hooks/usePayouts';
 
-import { getPayoutErrorMessage } from './getPayoutErrorMessage';
+import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 export function VoidPayoutSheet({
   payout,
@@ -17,6 +17,7 @@ export function VoidPayoutSheet({
   const { formatMoney } = useFormatters();
   const showToast = useToast();
   const voidPayout = useVoidPayout();
+  const errorMessage = usePayoutErrorMessage(voidPayout.error);
   const [reason, setReason] = useState('');
 
   function confirm(): void {
@@ -39,7 +40,7 @@ export function VoidPayoutSheet({
       message={`${effect} ${t(`payouts.void.${payout.method}Message`)}`}
       confirmLabel={t('payouts.void.action')}
       isLoading={voidPayout.isPending}
-      error={getPayoutErrorMessage(voidPayout.error)}
+      error={errorMessage}
       onConfirm={confirm}
     >
       <TextField

@@ -84,7 +84,7 @@ export async function createPayouts(
     const consignor = consignorsById.get(consignorId);
     const ledger = ledgers.get(consignorId);
     if (!consignor || !ledger) throw new RowNotFoundError('consignors', consignorId);
-    const draft = draftPayout(ledger, input.periodTo, new Set(input.sourceIds));
+    const draft = draftPayout(ledger, input.periodTo, input.sourceIds);
     if (draft.amountCents <= 0 || draft.amountCents !== input.amountCents) {
       throw new PayoutChangedError(input, draft.amountCents);
     }

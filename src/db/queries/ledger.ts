@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull, not } from 'drizzle-orm';
 
 import { listOpenEntries, type Ledger, type LedgerEntry } from '@/domain/ledger';
-import { draftPayout, sumEntries, type PayoutDraft } from '@/domain/payout';
+import { draftPayout, sumAmounts, type PayoutDraft } from '@/domain/payout';
 import type { PlainDate } from '@/domain/period';
 
 import { inList } from '../bulk';
@@ -119,7 +119,7 @@ export async function getOpenBalance(db: Db, consignorId: string): Promise<OpenB
     .orderBy(desc(payouts.createdAt))
     .limit(1);
   return {
-    balanceCents: sumEntries(entries),
+    balanceCents: sumAmounts(entries),
     entries: await linkEntries(db, entries),
     lastPayoutDate: lastPayout?.businessDate ?? null,
   };
@@ -133,7 +133,7 @@ export async function getPayoutPreview(
 ): Promise<PayoutPreview | null> {
   const consignor = await db.select().from(consignors).where(eq(consignors.id, consignorId)).get();
   const ledger = await getLedger(db, consignorId);
-  const balanceCents = sumEntries(listOpenEntries(ledger));
+  const balanceCents = sumAmounts(listOpenEntries(ledger));
   if (!consignor || (consignor.deletedAt && balanceCents === 0)) return null;
   const draft = draftPayout(ledger, periodTo);
   return { ...draft, entries: await linkEntries(db, draft.entries), consignor, balanceCents };

@@ -1,0 +1,58 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import { usePlatform } from '@/components/providers/PlatformProvider';
+import {
+  recordBankPayouts,
+  setBankAccount,
+  type BankAccount,
+  type BankPayoutsInput,
+} from '@/db/mutations/bankPayouts';
+import { BALANCE_TABLES } from '@/db/queries/balances';
+import {
+  listBankCandidates,
+  listBatchPayouts,
+  type BankCandidate,
+  type BatchPayout,
+} from '@/db/queries/bankPayouts';
+import { PAYOUT_TABLES } from '@/db/queries/payouts';
+import { consignors, sales } from '@/db/schema';
+import { renderSepaFile, type SepaFileInput } from '@/documents/sepaFile';
+import type { PlainDate } from '@/domain/period';
+
+import { useLocalMutation } from './useLocalMutation';
+import { useLocalQuery } from './useLocalQuery';
+
+export function useBankCandidates(periodTo: PlainDate): UseQueryResult<BankCandidate[]> {
+  return useLocalQuery({
+    key: ['bankCandidates', periodTo],
+    tables: [...BALANCE_TABLES, consignors, sales],
+    query: (db) => listBankCandidates(db, periodTo),
+  });
+}
+
+export function useBatchPayouts(batchId: string): UseQueryResult<BatchPayout[]> {
+  return useLocalQuery({
+    key: ['batchPayouts', batchId],
+    tables: PAYOUT_TABLES,
+    query: (db) => listBatchPayouts(db, batchId),
+  });
+}
+
+export function useRecordBankPayouts(): UseMutationResult<void, Error, BankPayoutsInput> {
+  return useLocalMutation(recordBankPayouts);
+}
+
+export function useSetBankAccount(): UseMutationResult<void, Error, BankAccount> {
+  return useLocalMutation(setBankAccount);
+}
+
+export function useShareSepaFile(): UseMutationResult<void, Error, SepaFileInput> {
+  const { files, sharing } = usePlatform();
+  return useMutation({
+    async mutationFn(input: SepaFileInput) {
+      const uri = await files.writeTemporaryText([renderSepaFile(input)]);
+      const fileName = `SEPA-${input.businessDate}-${input.batchId.slice(-8)}.xml`;
+      await sharing.shareFile({ uri, fileName, mimeType: 'application/xml' });
+    },
+  });
+}
