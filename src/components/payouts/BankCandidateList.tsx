@@ -62,7 +62,7 @@ export function BankCandidateList({
     ) : (
       <ListRow
         title={name}
-        caption={t('payouts.list.ibanEnding', { digits: iban?.slice(-4) })}
+        caption={t('payouts.list.ibanEnding', { digits: iban?.slice(-4) ?? '' })}
         amount={amount}
         isSelected={selection.isSelected(consignorId)}
         onPress={() => selection.toggle(consignorId)}
