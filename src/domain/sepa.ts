@@ -35,7 +35,12 @@ export function isBicOfIban(bic: string, iban: string): boolean {
 
 /** Reduces `text` to the basic Latin character set of SEPA. */
 export function convertToSepaText(text: string, maxLength: number): string {
-  const sepaText = transliterate(text, { customReplacements: [['&', '+'], ['’', "'"]] })
+  const sepaText = transliterate(text, {
+    customReplacements: [
+      ['&', '+'],
+      ['’', "'"],
+    ],
+  })
     .replace(/[^A-Za-z0-9/?:().,'+-]+/g, ' ')
     .trim()
     .slice(0, maxLength)
@@ -62,5 +67,7 @@ export function formatEpcPayload({ name, iban, amountCents, remittance }: SepaTr
   const [bic, purposeCode, creditorReference] = ['', '', ''];
   const amount = SEPA_CURRENCY + formatScaledDecimal(amountCents, 2, '.');
   const header = ['BCD', '002', '1', 'SCT'];
-  return [...header, bic, name, iban, amount, purposeCode, creditorReference, remittance].join('\n');
+  return [...header, bic, name, iban, amount, purposeCode, creditorReference, remittance].join(
+    '\n',
+  );
 }

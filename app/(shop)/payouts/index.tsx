@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { AccessGuard } from '@/components/access/AccessGuard';
 import { ConsignorPayoutList } from '@/components/payouts/ConsignorPayoutList';
 import { DueList } from '@/components/payouts/DueList';
-import { Button, HeroCard, Notice, Screen, Section, SegmentedControl, StackHeader } from '@/components/ui';
+import {
+  Button,
+  HeroCard,
+  Notice,
+  Screen,
+  Section,
+  SegmentedControl,
+  StackHeader,
+} from '@/components/ui';
 import { SEPA_CURRENCY } from '@/domain/sepa';
 import { usePayoutsDue } from '@/hooks/useBalances';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -54,8 +62,19 @@ function PayoutsScreen(): ReactElement {
   );
 
   return (
-    <Screen layout="fixed" header={<StackHeader title={t('payouts.title')} />}
- actions={currency === SEPA_CURRENCY && due?.consignorCount ? <Button icon="file-text" label={t('payouts.bank.open')} onPress={() => router.push('/payouts/bank')} /> : null}>
+    <Screen
+      layout="fixed"
+      header={<StackHeader title={t('payouts.title')} />}
+      actions={
+        currency === SEPA_CURRENCY && due?.consignorCount ? (
+          <Button
+            icon="file-text"
+            label={t('payouts.bank.open')}
+            onPress={() => router.push('/payouts/bank')}
+          />
+        ) : null
+      }
+    >
       {tab === 'due' ? <DueList header={header} /> : <ConsignorPayoutList header={header} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogMenuRows } from '@/components/catalog/CatalogMenuRows';
+import { PayoutsMenuRow } from '@/components/payouts/PayoutsMenuRow';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { useAccess } from '@/hooks/useAccess';
 
@@ -11,6 +12,7 @@ function ConsignmentSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('common.moreSections.consignment')} />
+      <PayoutsMenuRow />
     </>
   );
 }
@@ -31,7 +33,11 @@ function BusinessSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('common.moreSections.business')} />
-      <MenuRow icon="settings" title={t('settings.title')} onPress={() => router.push('/settings')} />
+      <MenuRow
+        icon="settings"
+        title={t('settings.title')}
+        onPress={() => router.push('/settings')}
+      />
     </>
   );
 }

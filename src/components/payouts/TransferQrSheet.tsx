@@ -37,8 +37,18 @@ export function TransferQrSheet({
     <Sheet {...sheetProps} layout="scroll" title={t('payouts.qr.title')}>
       <Section className="pb-2">
         <Text tone="muted">{t('payouts.qr.message')}</Text>
-        <View accessible role="img" aria-label={t('payouts.qr.label', { name })} className="self-center">
-          <QRCode value={formatEpcPayload(transfer)} ecl="M" size={QR_SIZE} quietZone={QUIET_ZONE} />
+        <View
+          accessible
+          role="img"
+          aria-label={t('payouts.qr.label', { name })}
+          className="self-center"
+        >
+          <QRCode
+            value={formatEpcPayload(transfer)}
+            ecl="M"
+            size={QR_SIZE}
+            quietZone={QUIET_ZONE}
+          />
         </View>
       </Section>
       {fields.map(({ label, value, copyText }) => (

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BankAccountRow } from '@/components/payouts/BankAccountRow';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { VatMenuRow } from '@/components/vat/VatMenuRow';
 import { useAccess } from '@/hooks/useAccess';
@@ -21,6 +22,7 @@ export function ShopSection(): ReactElement {
         onPress={() => router.push('/plan')}
       />
       <VatMenuRow />
+      <BankAccountRow />
     </>
   );
 }

@@ -43,7 +43,10 @@ export async function recordBankPayouts(
   }
 }
 
-export async function setBankAccount(context: MutationContext, account: BankAccount): Promise<void> {
+export async function setBankAccount(
+  context: MutationContext,
+  account: BankAccount,
+): Promise<void> {
   context.assertAllowed('editShop');
   // Both fields are written together, so that two devices cannot mix two accounts.
   await context.updateRow('shop', context.shop.id, account);

@@ -34,7 +34,11 @@ async function findConsignorIdsWithRecordsAfter(db: Db, date: PlainDate): Promis
     .from(sales)
     .crossJoin(saleLines)
     .where(
-      and(gt(sales.businessDate, date), eq(saleLines.saleId, sales.id), isNotNull(saleLines.consignorId)),
+      and(
+        gt(sales.businessDate, date),
+        eq(saleLines.saleId, sales.id),
+        isNotNull(saleLines.consignorId),
+      ),
     )
     .union(
       db
@@ -49,7 +53,12 @@ async function findConsignorIdsWithRecordsAfter(db: Db, date: PlainDate): Promis
 export async function listBankCandidates(db: Db, periodTo: PlainDate): Promise<BankCandidate[]> {
   const { consignorId, balanceCents } = consignorBalances;
   const rows = await db
-    .select({ consignorId, amountCents: balanceCents, name: consignors.name, iban: consignors.iban })
+    .select({
+      consignorId,
+      amountCents: balanceCents,
+      name: consignors.name,
+      iban: consignors.iban,
+    })
     .from(consignorBalances)
     .innerJoin(consignors, eq(consignors.id, consignorId))
     .where(gt(balanceCents, 0))

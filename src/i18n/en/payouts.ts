@@ -186,7 +186,8 @@ export const payoutsMessages = {
     openMessage: 'Show the QR code for this transfer',
     title: 'Scan to transfer',
     label: 'QR code for the transfer to {{name}}',
-    message: 'Scan with your banking app, or copy the details into it. Send the transfer only once.',
+    message:
+      'Scan with your banking app, or copy the details into it. Send the transfer only once.',
     recipient: 'Recipient',
     amount: 'Amount',
     copy: 'Copy {{label}}',

@@ -29,7 +29,11 @@ interface BatchSummaryProps {
   hasVoidedPayouts: boolean;
 }
 
-function BatchSummary({ businessDate, payouts, hasVoidedPayouts }: BatchSummaryProps): ReactElement {
+function BatchSummary({
+  businessDate,
+  payouts,
+  hasVoidedPayouts,
+}: BatchSummaryProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDate, formatMoney } = useFormatters();
@@ -85,7 +89,13 @@ function TransferFileScreen(): ReactElement {
       isDisabled={payouts.some((payout) => payout.isOpenDuplicate)}
       onPress={() => {
         const { createdAt, businessDate } = firstPayout;
-        shareFile.mutate({ batchId, createdAt, businessDate, debtor: { name, iban, bic }, payouts });
+        shareFile.mutate({
+          batchId,
+          createdAt,
+          businessDate,
+          debtor: { name, iban, bic },
+          payouts,
+        });
       }}
     />
   );
