@@ -57,3 +57,11 @@ export function buildContractItem(item: PricedItem, contractCommissionPct: numbe
   const consignorShareCents = calculateConsignorShare(priceCents, commissionPct);
   return { itemId: id, sku, title, priceCents, commissionPct, consignorShareCents };
 }
+
+/** Returns the commission that all `items` have in common, or null when they differ. */
+export function findCommonCommissionPct(
+  items: readonly Pick<PricedItem, 'commissionPct'>[],
+): number | null {
+  const commissionPct = items[0]?.commissionPct ?? null;
+  return items.every((item) => item.commissionPct === commissionPct) ? commissionPct : null;
+}

@@ -2,13 +2,19 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/components/providers/SessionProvider';
 import { createConsignor, deleteConsignor, updateConsignor } from '@/db/mutations/consignors';
+import { BALANCE_TABLES } from '@/db/queries/balances';
 import {
+  countSoldItems,
+  getConsignorUsage,
+  listConsignorEntries,
+  type ConsignorEntry,
+  type ConsignorUsage,
   findConsignor,
   findContractCommissionPct,
   listConsignorNames,
   type ConsignorName,
 } from '@/db/queries/consignors';
-import { consignors, type Consignor } from '@/db/schema';
+import { consignors, items, type Consignor } from '@/db/schema';
 import { getBusinessDate } from '@/domain/period';
 
 import { useGetNow } from './useGetNow';
@@ -22,6 +28,33 @@ export function useConsignorNames(): UseQueryResult<ConsignorName[]> {
     key: ['consignorNames'],
     tables: [consignors],
     query: listConsignorNames,
+  });
+}
+
+export function useConsignorEntries(): UseQueryResult<ConsignorEntry[]> {
+  return useLocalQuery({
+    key: ['consignorEntries'],
+    tables: [consignors, ...BALANCE_TABLES],
+    query: listConsignorEntries,
+  });
+}
+
+export interface ConsignorDetail extends ConsignorUsage {
+  consignor: Consignor;
+  soldItemCount: number;
+}
+
+/** The data is null for a deleted consignor, unless its balance is still to be settled. */
+export function useConsignorDetail(id: string): UseQueryResult<ConsignorDetail | null> {
+  return useLocalQuery({
+    key: ['consignorDetail', id],
+    tables: [consignors, items, ...BALANCE_TABLES],
+    async query(db) {
+      const consignor = await findConsignor(db, id);
+      const usage = await getConsignorUsage(db, id);
+      if (!consignor || (consignor.deletedAt && usage.balanceCents === 0)) return null;
+      return { ...usage, consignor, soldItemCount: await countSoldItems(db, id) };
+    },
   });
 }
 

@@ -60,6 +60,7 @@ CREATE TABLE `contracts` (
 );
 --> statement-breakpoint
 CREATE INDEX `contracts_consignor` ON `contracts` (`consignor_id`);--> statement-breakpoint
+CREATE INDEX `contracts_created` ON `contracts` (`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `counters` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` integer NOT NULL
@@ -131,6 +132,7 @@ CREATE INDEX `items_container` ON `items` (`container_id`);--> statement-breakpo
 CREATE INDEX `items_created` ON `items` (`created_at`);--> statement-breakpoint
 CREATE INDEX `items_price` ON `items` (`price_cents`);--> statement-breakpoint
 CREATE INDEX `items_status_intake` ON `items` (`status`,`intake_date`) WHERE "items"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX `items_active_contract` ON `items` (`contract_id`,`id`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
 CREATE INDEX `items_reserved` ON `items` (`reserved_until`) WHERE "items"."reserved_until" is not null;--> statement-breakpoint
 CREATE TABLE `consignor_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,

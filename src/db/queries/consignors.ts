@@ -1,11 +1,11 @@
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, ne, or } from 'drizzle-orm';
 
-import { compareNames } from '@/domain/names';
+import { sortByName } from '@/domain/names';
 import type { PlainDate } from '@/domain/period';
 
 import type { Db } from '../localDatabase';
 import { consignors, contracts, items, type Consignor } from '../schema';
-import { getBalanceCents } from './balances';
+import { consignorBalanceCents, getBalanceCents } from './balances';
 import { isActiveItem } from './catalog';
 
 export type ConsignorName = Pick<Consignor, 'id' | 'name'>;
@@ -25,7 +25,17 @@ export async function listConsignorNames(db: Db): Promise<ConsignorName[]> {
     .select({ id: consignors.id, name: consignors.name })
     .from(consignors)
     .where(isNull(consignors.deletedAt));
-  return rows.sort(compareNames);
+  return sortByName(rows);
+}
+
+/** By name. A deleted consignor is included while its balance is not zero. */
+export async function listConsignorEntries(db: Db): Promise<ConsignorEntry[]> {
+  const { id, name, phone, email } = consignors;
+  const rows = await db
+    .select({ id, name, phone, email, balanceCents: consignorBalanceCents })
+    .from(consignors)
+    .where(or(isNull(consignors.deletedAt), ne(consignorBalanceCents, 0)));
+  return sortByName(rows);
 }
 
 /** Also resolves to a deleted consignor, whose name old records still show. */
@@ -38,6 +48,10 @@ export async function getConsignorUsage(db: Db, id: string): Promise<ConsignorUs
     balanceCents: await getBalanceCents(db, id),
     activeItemCount: await db.$count(items, and(eq(items.consignorId, id), isActiveItem)),
   };
+}
+
+export function countSoldItems(db: Db, consignorId: string): Promise<number> {
+  return db.$count(items, and(eq(items.consignorId, consignorId), eq(items.status, 'sold')));
 }
 
 /** Resolves to the commission of the latest signed, unexpired contract, or null without one. */

@@ -24,7 +24,10 @@ export const contracts = sqliteTable(
     createdAt: text().notNull(),
     deletedAt: text(),
   },
-  (table) => [index('contracts_consignor').on(table.consignorId)],
+  (table) => [
+ index('contracts_consignor').on(table.consignorId),
+ index('contracts_created').on(table.createdAt, table.id),
+],
 );
 
 export type Contract = typeof contracts.$inferSelect;

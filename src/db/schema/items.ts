@@ -1,4 +1,4 @@
-import { isNotNull, isNull } from 'drizzle-orm';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { StoredItemStatus } from '@/domain/itemStatus';
@@ -48,6 +48,10 @@ export const items = sqliteTable(
     index('items_created').on(table.createdAt),
     index('items_price').on(table.priceCents),
     index('items_status_intake').on(table.status, table.intakeDate).where(isNull(table.deletedAt)),
+    // The condition repeats `isActiveItem`, so that queries with it can use this index.
+    index('items_active_contract')
+      .on(table.contractId, table.id)
+      .where(sql`status in ('draft', 'in_stock') and deleted_at is null`),
     index('items_reserved').on(table.reservedUntil).where(isNotNull(table.reservedUntil)),
   ],
 );

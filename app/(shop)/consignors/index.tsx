@@ -1,0 +1,96 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConsignorRow } from '@/components/consignors/ConsignorRow';
+import { AccessGuard } from '@/components/access/AccessGuard';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchField,
+  Section,
+  SectionHeader,
+  StackHeader,
+} from '@/components/ui';
+import { filterConsignors } from '@/domain/consignorSearch';
+import { sumCents } from '@/domain/money';
+import { useConsignorEntries } from '@/hooks/useConsignors';
+import { useFormatters } from '@/hooks/useFormatters';
+
+function ConsignorsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatMoney } = useFormatters();
+  const [searchText, setSearchText] = useState('');
+  const query = useConsignorEntries();
+  const hasConsignors = Boolean(query.data?.length);
+  const entries = filterConsignors(query.data ?? [], searchText);
+  const dueCents = sumCents(entries.map(({ balanceCents }) => Math.max(balanceCents, 0)));
+  const openEditor = (): void => router.push('/consignors/new');
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <StackHeader
+          title={t('consignors.title')}
+          actions={
+            <IconButton
+              variant="primary"
+              icon="plus"
+              label={t('consignors.new')}
+              onPress={openEditor}
+            />
+          }
+        />
+      }
+    >
+      {hasConsignors ? (
+        <Section>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('consignors.list.searchPlaceholder')}
+          />
+        </Section>
+      ) : null}
+      <PagedList
+        query={query}
+        rows={entries}
+        keyExtractor={({ id }) => id}
+        renderRow={(entry) => <ConsignorRow entry={entry} />}
+        header={
+          entries.length > 0 ? (
+            <SectionHeader
+              title={t('consignors.list.count', { count: entries.length })}
+              value={t('consignors.list.totalDue', { amount: formatMoney(dueCents) })}
+            />
+          ) : undefined
+        }
+        empty={
+          <EmptyState
+            icon={hasConsignors ? 'search' : 'users'}
+            title={t(`consignors.list.${hasConsignors ? 'noResultsTitle' : 'emptyTitle'}`)}
+            message={
+              hasConsignors
+                ? t('common.fields.noMatches', { query: searchText.trim() })
+                : t('consignors.list.emptyMessage')
+            }
+            actions={<Button icon="plus" label={t('consignors.list.add')} onPress={openEditor} />}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function ConsignorsRoute(): ReactElement {
+  return (
+    <AccessGuard action="viewConsignors">
+      <ConsignorsScreen />
+    </AccessGuard>
+  );
+}

@@ -1,0 +1,44 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordScreen } from '@/components/consignors/RecordScreen';
+import { ContractForm } from '@/components/contracts/ContractForm';
+import { AccessGuard } from '@/components/access/AccessGuard';
+import type { DraftInput } from '@/db/mutations/contracts';
+import { useCreateContract, useNewContractData } from '@/hooks/useContracts';
+
+export default function NewContractRoute(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { consignorId = '' } = useLocalSearchParams<{ consignorId?: string }>();
+  const query = useNewContractData(consignorId);
+  const creation = useCreateContract();
+
+  const save = (input: DraftInput, allowLeaving: () => void): void =>
+    creation.mutate(
+      { ...input, consignorId },
+      {
+        onSuccess(id) {
+          allowLeaving();
+          router.replace(`/contracts/${id}`);
+        },
+      },
+    );
+
+  return (
+    <AccessGuard action="manageContracts">
+      <RecordScreen query={query}>
+        {(data) => (
+          <ContractForm
+            title={t('contracts.new')}
+            data={data}
+            isSaving={creation.isPending || creation.isSuccess}
+            error={creation.error}
+            onSave={save}
+          />
+        )}
+      </RecordScreen>
+    </AccessGuard>
+  );
+}

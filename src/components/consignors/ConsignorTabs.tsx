@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContractList } from '@/components/contracts/ContractList';
+import { ItemRow } from '@/components/inventory/ItemRow';
+import { BalanceEntryList } from '@/components/payouts/BalanceEntryList';
+import { ConsignorPayoutList } from '@/components/payouts/ConsignorPayoutList';
+import { EmptyState, PagedList, Section, SegmentedControl } from '@/components/ui';
+import type { ConsignorDetail } from '@/hooks/useConsignors';
+import { useItemSearch } from '@/hooks/useItemSearch';
+
+import { ConsignorOverview } from './ConsignorOverview';
+
+interface TabProps {
+  consignorId: string;
+  header: ReactElement;
+}
+
+function ConsignorItemList({ consignorId, header }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const query = useItemSearch({ consignorId });
+  return (
+    <PagedList
+      query={query}
+      rows={query.data}
+      keyExtractor={({ id }) => id}
+      renderRow={(item) => <ItemRow item={item} onPress={() => router.push(`/items/${item.id}`)} />}
+      header={header}
+      empty={
+        <EmptyState
+          icon="package"
+          title={t('consignors.detail.noItemsTitle')}
+          message={t('consignors.detail.noItemsMessage')}
+        />
+      }
+    />
+  );
+}
+
+const TABS = ['balance', 'items', 'contracts', 'payouts'] as const;
+
+const TAB_LISTS = {
+  balance: BalanceEntryList,
+  items: ConsignorItemList,
+  contracts: ContractList,
+  payouts: ConsignorPayoutList,
+};
+
+export function ConsignorTabs({ detail }: { detail: ConsignorDetail }): ReactElement {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('balance');
+  const TabList = TAB_LISTS[tab];
+  return (
+    <TabList
+      consignorId={detail.consignor.id}
+      header={
+        <Section className="pb-1">
+          <ConsignorOverview detail={detail} />
+          <SegmentedControl
+            label={t('consignors.detail.tabsLabel')}
+            options={TABS.map((value) => ({ value, label: t(`consignors.detail.tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </Section>
+      }
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import type { ContractDetail } from '@/db/queries/contractDetail';
+import type { ContractItem } from '@/domain/contract';
+import type { Formatter } from '@/domain/format';
+import { sumCents } from '@/domain/money';
+import type { Parties } from '@/domain/parties';
+import { t } from '@/i18n';
+import type { PrintJob } from '@/platform/printer';
+
+import {
+  renderFacts,
+  renderParagraph,
+  renderSection,
+  renderTable,
+  renderTotals,
+  type TableColumn,
+} from './blocks';
+import { html, type SafeHtml } from './html';
+import { renderDocument } from './layout';
+import { getDocumentShop } from './parties';
+
+type ContractRecord = Pick<ContractDetail, 'contract' | 'content'>;
+
+interface TextFact {
+  label: string;
+  value: string;
+}
+
+const STYLES = html`<style>
+  .signing {
+    break-inside: avoid;
+  }
+  .signatures {
+    display: flex;
+    gap: 32pt;
+    padding-top: 48pt;
+  }
+  .signatures > div {
+    flex: 1;
+    min-width: 0;
+    padding-top: 4pt;
+    border-top: 0.75pt solid;
+  }
+</style>`;
+
+function joinLines(lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+export function listPartyFacts(parties: Parties): TextFact[] {
+  const { consignorName, consignorAddress, consignorPhone, consignorEmail } = parties;
+  return [
+    {
+      label: t('contracts.document.consignor'),
+      value: joinLines([consignorName, consignorAddress, consignorPhone, consignorEmail]),
+    },
+    {
+      label: t('contracts.document.shop'),
+      value: joinLines([parties.shopName, parties.shopAddress]),
+    },
+  ];
+}
+
+export function listTermFacts({ contract, content }: ContractRecord, format: Formatter): TextFact[] {
+  const { signedAt } = contract;
+  return [
+    { label: t('contracts.commission'), value: format.formatPercentage(contract.commissionPct) },
+    {
+      label: t('contracts.duration'),
+      value: t('contracts.dayCount', { count: contract.durationDays }),
+    },
+    ...(signedAt
+      ? [{ label: t('contracts.document.signedOn'), value: format.formatDate(signedAt) }]
+      : []),
+    {
+      label: t(signedAt ? 'contracts.document.endsOn' : 'contracts.document.endsIfSignedToday'),
+      value: format.formatDate(content.endDate),
+    },
+  ];
+}
+
+export function listTotalFacts(items: readonly ContractItem[], format: Formatter): TextFact[] {
+  const formatSum = (key: 'priceCents' | 'consignorShareCents'): string =>
+    format.formatMoney(sumCents(items.map((item) => item[key])));
+  return [
+    {
+      label: t('contracts.document.totalPrice', { count: items.length }),
+      value: formatSum('priceCents'),
+    },
+    { label: t('contracts.document.share'), value: formatSum('consignorShareCents') },
+  ];
+}
+
+function renderItems(items: readonly ContractItem[], format: Formatter): SafeHtml {
+  const columns: TableColumn<ContractItem>[] = [
+    { header: t('contracts.document.sku'), kind: 'code', getCell: (item) => item.sku },
+    { header: t('contracts.document.item'), getCell: (item) => item.title },
+    {
+      header: t('contracts.document.price'),
+      kind: 'amount',
+      getCell: (item) => format.formatMoney(item.priceCents),
+    },
+    {
+      header: t('contracts.commission'),
+      kind: 'amount',
+      getCell: (item) => format.formatPercentage(item.commissionPct),
+    },
+    {
+      header: t('contracts.document.share'),
+      kind: 'amount',
+      getCell: (item) => format.formatMoney(item.consignorShareCents),
+    },
+  ];
+  const totals = listTotalFacts(items, format).map((total, index) => ({
+    ...total,
+    isEmphasized: index > 0,
+  }));
+  return html`${renderTable(columns, items)} ${renderTotals(totals)}`;
+}
+
+/** Names the contract, so that signatures on a page of their own still refer to it. */
+function renderSignatures({ contract, content }: ContractRecord): SafeHtml {
+  const lines = [content.parties.consignorName, content.parties.shopName].map(
+    (name) =>
+      html`<div>
+        <p>${name}</p>
+        <p class="muted">${t('contracts.document.signatureLine')}</p>
+      </div>`,
+  );
+  const agreement = t('contracts.document.agreement', {
+    number: contract.number,
+    count: content.items.length,
+  });
+  return html`<div class="signing">
+    ${renderParagraph(agreement)}
+    <div class="signatures">${lines}</div>
+  </div>`;
+}
+
+export function renderContract(record: ContractRecord, format: Formatter): PrintJob {
+  const { contract, content } = record;
+  const unsoldClause = t(`contracts.unsoldClauses.${contract.unsoldRule}`);
+  return renderDocument({
+    shop: getDocumentShop(content.parties),
+    title: t('contracts.document.title', { number: contract.number }),
+    styles: STYLES,
+    body: [
+      renderFacts(listPartyFacts(content.parties)),
+      renderFacts(listTermFacts(record, format)),
+      renderItems(content.items, format),
+      renderSection(t('contracts.unsoldItems'), renderParagraph(unsoldClause)),
+      renderSection(t('contracts.document.terms'), renderParagraph(content.terms)),
+      renderSignatures(record),
+    ],
+  });
+}
