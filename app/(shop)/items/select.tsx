@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { BulkActionSheets } from '@/components/item-selection/BulkActionSheets';
 import { SelectionList } from '@/components/item-selection/SelectionList';
@@ -15,6 +16,7 @@ export default function ItemSelectionScreen(): ReactElement {
   const { itemId, text = '' } = useLocalSearchParams<{ itemId?: string; text?: string }>();
   const selection = useItemSelection(itemId ? [itemId] : []);
   const openLabels = useOpenLabels();
+  const { guardAction } = useUpgradePrompt();
   const menu = useTargetSheet<string[]>();
   const [isScanning, setIsScanning] = useState(false);
   const selectedIds = [...selection.selectedIds];
@@ -58,7 +60,7 @@ export default function ItemSelectionScreen(): ReactElement {
             variant="secondary"
             label={t('inventory.selection.change')}
             isDisabled={isEmpty}
-            onPress={() => menu.open(selectedIds)}
+            onPress={guardAction('editItem', () => menu.open(selectedIds))}
           />
           <Button
             icon="printer"

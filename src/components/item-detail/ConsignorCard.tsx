@@ -8,16 +8,13 @@ import { isActiveStatus } from '@/domain/itemStatus';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { useConsignorShare } from './useConsignorShare';
-
 export function ConsignorCard({ detail }: { detail: ItemDetail }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
   const { isAllowedForRole } = useAccess();
   const { formatMoney, formatPercentage } = useFormatters();
-  const { item, consignorName: name } = detail;
-  const { commissionPct, shareCents } = useConsignorShare(item);
-  if (name === null) return null;
+  const { item, consignorName: name, commissionPct, shareCents } = detail;
+  if (name === null || commissionPct === null) return null;
 
   const openConsignor = (): void => router.push(`/consignors/${item.consignorId}`);
   // Once the item has left, the sale's own amounts count, and they may include a discount.

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { MoveSheet } from '@/components/inventory/MoveSheet';
 import { useOutcomeToasts } from '@/components/inventory/useOutcomeToasts';
@@ -15,7 +16,6 @@ import { useRestockItems } from '@/hooks/useItemMutations';
 
 import { RemoveSheet } from './RemoveSheet';
 import { ReturnSheet } from './ReturnSheet';
-import { useConsignorShare } from './useConsignorShare';
 
 /** The header's edit and menu buttons, with the sheets that the menu opens. */
 export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
@@ -23,6 +23,7 @@ export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
   const router = useRouter();
   const showToast = useToast();
   const reportOutcome = useOutcomeToasts();
+  const { guardAction } = useUpgradePrompt();
   const { isAllowedForRole } = useAccess();
   const { mutate: restockItems } = useRestockItems();
   const menu = useDisclosure();
@@ -31,8 +32,7 @@ export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
   const removeSheet = useDisclosure();
   const adjustmentSheet = useTargetSheet<RemovalReason>();
 
-  const { item } = detail;
-  const { shareCents } = useConsignorShare(item);
+  const { item, shareCents } = detail;
   const isActive = isActiveStatus(item.status);
   const canAdjustBalance = item.consignorId !== null && isAllowedForRole('recordPayout');
 
@@ -65,19 +65,19 @@ export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
           isActive && {
             icon: 'map-pin',
             label: t('inventory.move.action'),
-            onPress: moveSheet.open,
+            onPress: guardAction('editItem', moveSheet.open),
           },
           isActive &&
             item.consignorId !== null && {
               icon: 'corner-up-left',
               label: t('inventory.return.action'),
-              onPress: returnSheet.open,
+              onPress: guardAction('editItem', returnSheet.open),
             },
           isActive && {
             icon: 'minus-circle',
             label: t('inventory.remove.action'),
             isDestructive: true,
-            onPress: removeSheet.open,
+            onPress: guardAction('editItem', removeSheet.open),
           },
           !isActive &&
             item.status !== 'sold' && {

@@ -29,6 +29,15 @@ it('keeps the name of a deleted category', async () => {
   expect(await getItemDetail(db, item.id)).toMatchObject({ categoryName: 'Coats' });
 });
 
+it('gives the consignor’s share of the price', async () => {
+  const consignor = buildConsignor();
+  const { db } = await createTestDatabase({
+    consignors: [consignor],
+    items: [{ ...item, consignorId: consignor.id, priceCents: 12000, commissionPct: 40 }],
+  });
+  expect(await getItemDetail(db, item.id)).toMatchObject({ shareCents: 7200 });
+});
+
 it('lists creation, edits, sales and refunds, newest first', async () => {
   const sale = buildSale({ createdAt: '2027-03-03T10:00:00.000Z' });
   const line = buildSaleLine({

@@ -1,16 +1,21 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { calculateConsignorShare } from '@/domain/commission';
+
 import type { Db } from '../localDatabase';
 import {
   categories,
   consignors,
   containers,
+  contracts,
   devices,
   items,
   locations,
+  shops,
   type Item,
 } from '../schema';
 import { getItemHistory, ITEM_HISTORY_TABLES, type ItemHistory } from './itemHistory';
+import { getItemSnapshot } from './itemSnapshot';
 
 /** Deleted categories, locations, containers and consignors keep their names here. */
 export interface ItemDetail {
@@ -21,6 +26,10 @@ export interface ItemDetail {
   consignorName: string | null;
   /** The register that holds or last held the item's lease. */
   reservingRegisterCode: string | null;
+  /** What a sale would apply now; null without a consignor. */
+  commissionPct: number | null;
+  /** The consignor's share of the full price; null without a consignor or a price. */
+  shareCents: number | null;
   history: ItemHistory;
 }
 
@@ -30,6 +39,8 @@ export const ITEM_DETAIL_TABLES = [
   locations,
   containers,
   devices,
+  contracts,
+  shops,
   ...ITEM_HISTORY_TABLES,
 ];
 
@@ -37,6 +48,7 @@ export async function getItemDetail(db: Db, itemId: string): Promise<ItemDetail 
   const row = await db
     .select({
       item: items,
+      shop: shops,
       categoryName: categories.name,
       locationName: locations.name,
       containerName: containers.name,
@@ -44,6 +56,7 @@ export async function getItemDetail(db: Db, itemId: string): Promise<ItemDetail 
       reservingRegisterCode: devices.registerCode,
     })
     .from(items)
+    .crossJoin(shops)
     .leftJoin(categories, eq(categories.id, items.categoryId))
     .leftJoin(locations, eq(locations.id, items.locationId))
     .leftJoin(containers, eq(containers.id, items.containerId))
@@ -51,5 +64,13 @@ export async function getItemDetail(db: Db, itemId: string): Promise<ItemDetail 
     .leftJoin(devices, eq(devices.id, items.reservedByDeviceId))
     .where(and(eq(items.id, itemId), isNull(items.deletedAt)))
     .get();
-  return row ? { ...row, history: await getItemHistory(db, row.item) } : null;
+  if (!row) return null;
+
+  const { shop, item, ...names } = row;
+  const { commissionPct } = await getItemSnapshot(db, shop, item);
+  const shareCents =
+    commissionPct === null || item.priceCents === null
+      ? null
+      : calculateConsignorShare(item.priceCents, commissionPct);
+  return { item, ...names, commissionPct, shareCents, history: await getItemHistory(db, item) };
 }
