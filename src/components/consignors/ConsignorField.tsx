@@ -7,16 +7,11 @@ import { useConsignor, useConsignorNames } from '@/hooks/useConsignors';
 interface ConsignorFieldProps {
   value: string | null;
   onChange: (consignorId: string | null) => void;
-  /** Omits the "Shop's own item" choice. */
-  isRequired?: boolean;
   isDisabled?: boolean;
   error?: string;
 }
 
-export function ConsignorField({
-  isRequired = false,
-  ...fieldProps
-}: ConsignorFieldProps): ReactElement {
+export function ConsignorField(fieldProps: ConsignorFieldProps): ReactElement {
   const { t } = useTranslation();
   const names = useConsignorNames().data;
   const selected = useConsignor(fieldProps.value).data;
@@ -34,7 +29,7 @@ export function ConsignorField({
       label={t('consignors.field.label')}
       options={options}
       clearLabel={t('consignors.field.none')}
-      onClear={isRequired ? undefined : () => fieldProps.onChange(null)}
+      onClear={() => fieldProps.onChange(null)}
     />
   );
 }

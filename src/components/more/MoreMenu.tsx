@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogMenuRows } from '@/components/catalog/CatalogMenuRows';
+import { ConsignmentMenuRows } from '@/components/consignors/ConsignmentMenuRows';
 import { PayoutsMenuRow } from '@/components/payouts/PayoutsMenuRow';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { useAccess } from '@/hooks/useAccess';
@@ -12,6 +13,7 @@ function ConsignmentSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('common.moreSections.consignment')} />
+      <ConsignmentMenuRows />
       <PayoutsMenuRow />
     </>
   );

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContractTermsMenuRow } from '@/components/contracts/ContractTermsMenuRow';
 import { BankAccountRow } from '@/components/payouts/BankAccountRow';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { VatMenuRow } from '@/components/vat/VatMenuRow';
@@ -23,6 +24,7 @@ export function ShopSection(): ReactElement {
       />
       <VatMenuRow />
       <BankAccountRow />
+      <ContractTermsMenuRow />
     </>
   );
 }
