@@ -11,6 +11,11 @@ export interface DateRange {
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Sorts after every real date. */
+export const LATEST_DATE: PlainDate = '9999-12-31';
+
+const QUARTER_HOUR_MS = 900_000;
+
 const getWallClockFormat = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
@@ -60,6 +65,24 @@ export function getBusinessDate(instant: Date, timeZone: string): PlainDate {
 /** Returns the hour, 0 to 23, in `timeZone` at `instant`. */
 export function getBusinessHour(instant: Date, timeZone: string): number {
   return getWallClock(instant, timeZone).getUTCHours();
+}
+
+/**
+ * Returns a function that writes an ISO instant as `HH:MM:SS` in `timeZone`. Offsets change only at
+ * a full quarter hour, so consecutive instants share one slow Intl call.
+ */
+export function createWallTimeFormatter(timeZone: string): (instant: string) => string {
+  let quarterStartMs = Number.NaN;
+  let offsetMs = 0;
+  return (instant) => {
+    const instantMs = Date.parse(instant);
+    const startMs = instantMs - (instantMs % QUARTER_HOUR_MS);
+    if (startMs !== quarterStartMs) {
+      quarterStartMs = startMs;
+      offsetMs = getWallClock(new Date(startMs), timeZone).getTime() - startMs;
+    }
+    return new Date(instantMs + offsetMs).toISOString().slice(11, 19);
+  };
 }
 
 /** Returns the first instant of `date` in `timeZone`, also where a DST change skips midnight. */
