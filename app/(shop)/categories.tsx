@@ -86,7 +86,11 @@ export default function CategoriesScreen(): ReactElement {
             {...menu.sheetProps}
             title={category.name}
             actions={[
-              { icon: 'list', label: t('catalog.showItems'), onPress: () => showItems(category.id) },
+              {
+                icon: 'list',
+                label: t('catalog.showItems'),
+                onPress: () => showItems(category.id),
+              },
               {
                 icon: 'edit-2',
                 label: t('catalog.renameOrMove'),

@@ -88,7 +88,11 @@ function Locations(): ReactElement {
             {...menu.sheetProps}
             title={location.name}
             actions={[
-              { icon: 'list', label: t('catalog.showItems'), onPress: () => showItems(location.id) },
+              {
+                icon: 'list',
+                label: t('catalog.showItems'),
+                onPress: () => showItems(location.id),
+              },
               {
                 icon: 'edit-2',
                 label: t('catalog.locations.rename'),

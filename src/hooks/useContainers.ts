@@ -2,7 +2,12 @@ import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-que
 
 import { createContainer, deleteContainer, updateContainer } from '@/db/mutations/containers';
 import { listContainers } from '@/db/queries/catalog';
-import { getContainerSummary, listContainerItems, type ContainerItemCursor, type ContainerSummary } from '@/db/queries/containerContents';
+import {
+  getContainerSummary,
+  listContainerItems,
+  type ContainerItemCursor,
+  type ContainerSummary,
+} from '@/db/queries/containerContents';
 import { containers, items, locations, type Container, type Item } from '@/db/schema';
 
 import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';

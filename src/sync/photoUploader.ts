@@ -25,7 +25,10 @@ export function createPhotoUploader(
   let isRequested = false;
   let activeRun: Promise<void> | undefined;
 
-  async function updateFile(id: string, fields: Partial<typeof photoFiles.$inferInsert>): Promise<void> {
+  async function updateFile(
+    id: string,
+    fields: Partial<typeof photoFiles.$inferInsert>,
+  ): Promise<void> {
     await database.runTransaction((db) =>
       db.update(photoFiles).set(fields).where(eq(photoFiles.id, id)),
     );

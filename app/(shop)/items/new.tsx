@@ -6,11 +6,14 @@ import { useDefaultLocationId } from '@/components/catalog/useDefaultLocationId'
 import { createFormValues } from '@/components/item-editor/itemForm';
 import { NewItemForm } from '@/components/item-editor/NewItemForm';
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { QueryState, Screen, StackHeader } from '@/components/ui';
+import { StackHeader } from '@/components/ui';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNewItemDefaults } from '@/hooks/useItemEditor';
 
-type Params = Partial<Record<'barcode' | 'consignorId' | 'containerId' | 'copyOf' | 'intake', string>>;
+type Params = Partial<
+  Record<'barcode' | 'consignorId' | 'containerId' | 'copyOf' | 'intake', string>
+>;
 
 function NewItem(): ReactElement {
   const { t } = useTranslation();
@@ -20,20 +23,17 @@ function NewItem(): ReactElement {
   const query = useNewItemDefaults(source);
   const title = t(source.copyOf ? 'itemEditor.copyTitle' : 'itemEditor.newTitle');
 
-  if (!query.data) {
-    return (
-      <Screen header={<StackHeader variant="close" title={title} />}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
   return (
-    <NewItemForm
-      title={title}
-      initialValues={createFormValues({ locationId, ...query.data.fields }, formatters)}
-      isIntake={intake === '1'}
-      barcodeHint={query.data.isBarcodeTaken ? t('itemEditor.barcodeStays') : undefined}
-    />
+    <QueryScreen query={query} header={<StackHeader variant="close" title={title} />}>
+      {({ fields, isBarcodeTaken }) => (
+        <NewItemForm
+          title={title}
+          initialValues={createFormValues({ locationId, ...fields }, formatters)}
+          isIntake={intake === '1'}
+          barcodeHint={isBarcodeTaken ? t('itemEditor.barcodeStays') : undefined}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

@@ -21,7 +21,11 @@ export function CategoryField({ value, onChange }: CatalogFieldProps): ReactElem
     <>
       <SelectField
         label={t('catalog.categories.field')}
-        options={categories.map(({ id, name, path }) => ({ value: id, label: path, shortLabel: name }))}
+        options={categories.map(({ id, name, path }) => ({
+          value: id,
+          label: path,
+          shortLabel: name,
+        }))}
         value={value}
         onChange={onChange}
         onClear={() => onChange(null)}

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,6 @@ import { ActionSheet, useDisclosure, type SheetControlProps } from '@/components
 import type { Container } from '@/db/schema';
 import { useDeleteContainer } from '@/hooks/useContainers';
 
-import { ContainerLabelSheet } from './ContainerLabelSheet';
 import { ContainerSheet } from './ContainerSheet';
 import { DeleteSheet } from './DeleteSheet';
 import { useTargetSheet } from './useTargetSheet';
@@ -25,7 +25,7 @@ export function ContainerMenu({
 }: ContainerMenuProps): ReactElement {
   const { t } = useTranslation();
   const deleteContainer = useDeleteContainer();
-  const labelSheet = useDisclosure();
+  const router = useRouter();
   const editSheet = useTargetSheet<Container>();
   const deleteSheet = useDisclosure();
   return (
@@ -34,7 +34,11 @@ export function ContainerMenu({
         {...sheetProps}
         title={container.name}
         actions={[
-          { icon: 'printer', label: t('catalog.containers.showLabel'), onPress: labelSheet.open },
+          {
+            icon: 'printer',
+            label: t('catalog.containers.showLabel'),
+            onPress: () => router.push(`/containers/${container.id}/label`),
+          },
           {
             icon: 'edit-2',
             label: t('catalog.renameOrMove'),
@@ -48,9 +52,12 @@ export function ContainerMenu({
           },
         ]}
       />
-      <ContainerLabelSheet {...labelSheet.sheetProps} container={container} />
       {editSheet.target ? (
-        <ContainerSheet key={editSheet.key} {...editSheet.sheetProps} container={editSheet.target} />
+        <ContainerSheet
+          key={editSheet.key}
+          {...editSheet.sheetProps}
+          container={editSheet.target}
+        />
       ) : null}
       <DeleteSheet
         {...deleteSheet.sheetProps}

@@ -51,7 +51,10 @@ function PositionField({ value, onChange }: PositionFieldProps): ReactElement {
       />
     );
   }
-  const settingsAction = { label: t('photos.openSettings'), onPress: () => void links.openSettings() };
+  const settingsAction = {
+    label: t('photos.openSettings'),
+    onPress: () => void links.openSettings(),
+  };
   return (
     <>
       <Button

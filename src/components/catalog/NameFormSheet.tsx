@@ -37,7 +37,8 @@ export function NameFormSheet({
       await onSave(name);
       sheetProps.onClose();
     } catch (error) {
-      if (error instanceof DuplicateNameError) setError('name', { message: t('catalog.nameTaken') });
+      if (error instanceof DuplicateNameError)
+        setError('name', { message: t('catalog.nameTaken') });
       else setError('root', { message: getErrorMessage(error) });
     }
   });

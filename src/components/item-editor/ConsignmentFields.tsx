@@ -40,7 +40,10 @@ interface ConsignmentFieldsProps {
   isConsignorFixed?: boolean;
 }
 
-export function ConsignmentFields({ form, isConsignorFixed }: ConsignmentFieldsProps): ReactElement {
+export function ConsignmentFields({
+  form,
+  isConsignorFixed,
+}: ConsignmentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercentageInput } = useFormatters();
   const getCommission = useGetPrefilledCommission();

@@ -34,14 +34,17 @@ export function EditItemForm({ item }: { item: Item }): ReactElement {
   const isDraft = item.status === 'draft';
   const isSold = item.status === 'sold';
 
-  const controller = useItemForm(createFormValues(openedItem, formatters), async (parsed, intent) => {
-    const edits = pickChangedFields(openedItem, parsed.fields);
-    const status = isDraft && intent === 'save' ? 'in_stock' : undefined;
-    await saveEdits({ id: item.id, fields: { ...edits, status } }, parsed.photos);
-    showToast(t('itemEditor.changesSaved'));
-    controller.allowLeaving();
-    goBack();
-  });
+  const controller = useItemForm(
+    createFormValues(openedItem, formatters),
+    async (parsed, intent) => {
+      const edits = pickChangedFields(openedItem, parsed.fields);
+      const status = isDraft && intent === 'save' ? 'in_stock' : undefined;
+      await saveEdits({ id: item.id, fields: { ...edits, status } }, parsed.photos);
+      showToast(t('itemEditor.changesSaved'));
+      controller.allowLeaving();
+      goBack();
+    },
+  );
   const { getButtonProps } = controller;
 
   return (
@@ -53,7 +56,11 @@ export function EditItemForm({ item }: { item: Item }): ReactElement {
           title={t('itemEditor.editTitle')}
           actions={
             isSold ? null : (
-              <IconButton icon="trash-2" label={t('itemEditor.delete')} onPress={deleteSheet.open} />
+              <IconButton
+                icon="trash-2"
+                label={t('itemEditor.delete')}
+                onPress={deleteSheet.open}
+              />
             )
           }
         />
@@ -76,7 +83,11 @@ export function EditItemForm({ item }: { item: Item }): ReactElement {
         <Notice title={t('itemEditor.soldTitle')} message={t('itemEditor.soldMessage')} />
       ) : null}
       <ItemFormFields controller={controller} />
-      <DeleteItemSheet {...deleteSheet.sheetProps} item={item} onDeleted={controller.allowLeaving} />
+      <DeleteItemSheet
+        {...deleteSheet.sheetProps}
+        item={item}
+        onDeleted={controller.allowLeaving}
+      />
     </Screen>
   );
 }

@@ -63,7 +63,7 @@ function SingleItemForm({
         <StackHeader
           variant="close"
           title={title}
-         
+
           actions={
             <>
               {addedCount > 0 ? (

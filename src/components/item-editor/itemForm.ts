@@ -18,8 +18,10 @@ import { t } from '@/i18n';
 export const CONDITIONS = ['new', 'excellent', 'good', 'fair'] as const;
 
 /** The form's state, with text as it was typed. */
-export interface ItemFormValues
-  extends Pick<Item, 'condition' | 'categoryId' | 'locationId' | 'containerId' | 'consignorId'> {
+export interface ItemFormValues extends Pick<
+  Item,
+  'condition' | 'categoryId' | 'locationId' | 'containerId' | 'consignorId'
+> {
   title: string;
   price: string;
   cost: string;

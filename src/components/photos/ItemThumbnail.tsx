@@ -49,7 +49,10 @@ export function PhotoTile({
           accessible
           role="img"
           aria-label={t(`photos.upload.${uploadStatus}`)}
-          className={clsx('absolute right-0 top-0 p-1', hasFailed ? 'bg-warning-fill' : 'bg-primary')}
+          className={clsx(
+            'absolute right-0 top-0 p-1',
+            hasFailed ? 'bg-warning-fill' : 'bg-primary',
+          )}
         >
           <Icon
             name={hasFailed ? 'alert-circle' : 'upload-cloud'}

@@ -34,7 +34,8 @@ export function PhotoEditor({ photos, source, onChange }: PhotoEditorProps): Rea
   const total = photos.length;
   const shownPhotos = drag ? moveElement(photos, drag.fromIndex, drag.toIndex) : photos;
   const menuIndex = menu.target ?? 0;
-  const moveMenuPhoto = (toIndex: number): void => onChange(moveElement(photos, menuIndex, toIndex));
+  const moveMenuPhoto = (toIndex: number): void =>
+    onChange(moveElement(photos, menuIndex, toIndex));
 
   return (
     <View className="gap-2">

@@ -63,7 +63,11 @@ export function ZoomView({ size, isZoomed, onZoomChange, children }: ZoomViewPro
     .onStart(() => onZoomChange(!isZoomed));
 
   const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
   }));
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction="pan-x">

@@ -47,11 +47,16 @@ export async function assertRowsExist(
   if (missingId !== undefined) throw new RowNotFoundError(getTableName(table), missingId);
 }
 
-export async function assertNoActiveItems(db: Db, field: CatalogField, ids: string[]): Promise<void> {
+export async function assertNoActiveItems(
+  db: Db,
+  field: CatalogField,
+  ids: string[],
+): Promise<void> {
   const itemCount = await countActiveItems(db, field, ids);
   if (itemCount > 0) throw new RowInUseError(ids, itemCount);
 }
 
 export function assertLocationTakesItems({ shop }: MutationContext, locationId: string): void {
-  if (!canLocationTakeItems(shop, locationId)) throw new AccessDeniedError('editItem', 'plan_limit');
+  if (!canLocationTakeItems(shop, locationId))
+    throw new AccessDeniedError('editItem', 'plan_limit');
 }

@@ -91,7 +91,8 @@ export async function loadPlacementResolver(
     const { locationId = current.locationId, containerId = current.containerId } = fields;
     const containerLocationId = locationIds.get(containerId ?? '') ?? locationId;
     if (fields.containerId) return { locationId: containerLocationId, containerId };
-    const hasLeftContainer = locationId !== current.locationId && locationId !== containerLocationId;
+    const hasLeftContainer =
+      locationId !== current.locationId && locationId !== containerLocationId;
     return { locationId, containerId: hasLeftContainer ? null : containerId };
   };
 }

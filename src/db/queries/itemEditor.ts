@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { isActiveStatus } from '@/domain/itemStatus';
 import { canLocationTakeItems } from '@/domain/plan';
 
 import type { Db } from '../localDatabase';
@@ -52,7 +53,7 @@ async function getCopyDefaults(db: Db, original: Item): Promise<NewItemDefaults>
     .from(categories)
     .where(and(eq(categories.id, original.categoryId ?? ''), isNull(categories.deletedAt)))
     .get();
-  const isBarcodeTaken = barcode !== null && (status === 'draft' || status === 'in_stock');
+  const isBarcodeTaken = barcode !== null && isActiveStatus(status);
   const description = { title, brand, size, condition, priceCents, categoryId: category?.id };
   return { fields: { ...description, barcode: isBarcodeTaken ? null : barcode }, isBarcodeTaken };
 }

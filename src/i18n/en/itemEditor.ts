@@ -16,7 +16,8 @@ export const itemEditorMessages = {
   scanBarcode: 'Scan barcode',
   scanHint: 'Hold the barcode inside the frame.',
   barcodeTaken: '“{{title}}” ({{sku}}) already has this barcode.',
-  barcodeStays: 'The first copy is still in stock and keeps its barcode. This one gets its own SKU.',
+  barcodeStays:
+    'The first copy is still in stock and keeps its barcode. This one gets its own SKU.',
   brand: 'Brand',
   size: 'Size',
   notes: 'Notes',

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EditItemForm } from '@/components/item-editor/EditItemForm';
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { QueryState, Screen, StackHeader } from '@/components/ui';
+import { StackHeader } from '@/components/ui';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useEditableItem } from '@/hooks/useItemEditor';
 
 export default function EditItemScreen(): ReactElement {
@@ -13,13 +14,12 @@ export default function EditItemScreen(): ReactElement {
   const query = useEditableItem(id);
   return (
     <AccessGuard action="editItem">
-      {query.data ? (
-        <EditItemForm item={query.data} />
-      ) : (
-        <Screen header={<StackHeader variant="close" title={t('itemEditor.editTitle')} />}>
-          <QueryState query={query}>{() => null}</QueryState>
-        </Screen>
-      )}
+      <QueryScreen
+        query={query}
+        header={<StackHeader variant="close" title={t('itemEditor.editTitle')} />}
+      >
+        {(item) => <EditItemForm item={item} />}
+      </QueryScreen>
     </AccessGuard>
   );
 }

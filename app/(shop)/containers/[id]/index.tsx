@@ -2,18 +2,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContainerLabelSheet } from '@/components/catalog/ContainerLabelSheet';
 import { ItemRow } from '@/components/inventory/ItemRow';
-import {
-  Button,
-  EmptyState,
-  PagedList,
-  QueryState,
-  Screen,
-  SectionHeader,
-  StackHeader,
-  useDisclosure,
-} from '@/components/ui';
+import { Button, EmptyState, PagedList, Screen, SectionHeader, StackHeader } from '@/components/ui';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { ContainerSummary } from '@/db/queries/containerContents';
 import { useContainerItems, useContainerSummary } from '@/hooks/useContainers';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -28,7 +19,6 @@ function ContainerContents({
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const query = useContainerItems(container.id);
-  const labelSheet = useDisclosure();
   const params = { containerId: container.id };
   return (
     <Screen
@@ -40,7 +30,7 @@ function ContainerContents({
             variant="secondary"
             icon="printer"
             label={t('catalog.containers.showLabel')}
-            onPress={labelSheet.open}
+            onPress={() => router.push(`/containers/${container.id}/label`)}
           />
           <Button
             icon="plus"
@@ -60,7 +50,9 @@ function ContainerContents({
             value={itemCount > 0 ? formatMoney(valueCents) : undefined}
           />
         }
-        renderRow={(item) => <ItemRow item={item} onPress={() => router.push(`/items/${item.id}`)} />}
+        renderRow={(item) => (
+          <ItemRow item={item} onPress={() => router.push(`/items/${item.id}`)} />
+        )}
         empty={
           <EmptyState
             icon="box"
@@ -69,18 +61,15 @@ function ContainerContents({
           />
         }
       />
-      <ContainerLabelSheet {...labelSheet.sheetProps} container={container} />
     </Screen>
   );
 }
 
 export default function ContainerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useContainerSummary(id);
-  if (query.data) return <ContainerContents {...query.data} />;
   return (
-    <Screen header={<StackHeader />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <QueryScreen query={useContainerSummary(id)}>
+      {(summary) => <ContainerContents {...summary} />}
+    </QueryScreen>
   );
 }

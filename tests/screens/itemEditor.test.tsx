@@ -1,0 +1,285 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { SyncedRows } from '@/db/syncedTables';
+
+import {
+  buildCategory,
+  buildConsignor,
+  buildContainer,
+  buildContract,
+  buildItem,
+  buildMember,
+  buildShop,
+} from '../helpers/builders';
+import { renderApp } from '../helpers/renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+const MISSING_PHOTO = { uri: 'file:///missing.jpg', width: 800, height: 600 };
+
+async function press({ user }: App, name: string | RegExp) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function fill({ user }: App, textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await user.paste(await screen.findByLabelText(label), text);
+  }
+}
+
+function waitForPayloads({ server }: App, changeCount = 1) {
+  return waitFor(() => {
+    const changes = server.requests.flatMap(({ body }) => body.changes ?? []);
+    expect(changes).toHaveLength(changeCount);
+    return changes.map(({ payload }) => payload);
+  });
+}
+
+function renderNewItem(query = '', rows: SyncedRows = {}) {
+  return renderApp({ url: `/items/new${query}`, rows });
+}
+
+async function renderExistingItem(fields: Parameters<typeof buildItem>[0] = {}) {
+  const item = buildItem(fields);
+  const app = await renderApp({ url: `/items/${item.id}/edit`, rows: { items: [item] } });
+  await screen.findByLabelText('Title');
+  return { ...app, item };
+}
+
+describe('a new item', () => {
+  it('asks for a title and a price', async () => {
+    await press(await renderNewItem(), 'Save');
+
+    expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a price.')).toBeOnTheScreen();
+  });
+
+  it('saves a draft with only a title', async () => {
+    const app = await renderNewItem();
+    await fill(app, { Title: 'Ring' });
+    await press(app, 'Save draft');
+
+    expect(await waitForPayloads(app)).toMatchObject([{ title: 'Ring', status: 'draft' }]);
+  });
+
+  it('keeps the container and the consignor for the next item', async () => {
+    const [container, consignor] = [buildContainer(), buildConsignor()];
+    const app = await renderNewItem(`?containerId=${container.id}&consignorId=${consignor.id}`, {
+      containers: [container],
+      consignors: [consignor],
+    });
+    await fill(app, { Title: 'Coat', Price: '40', Brand: 'COS' });
+    await press(app, 'Save, add next');
+    await screen.findByText('1 added');
+    await fill(app, { Title: 'Scarf', Price: '12,50' });
+    await press(app, 'Save, add next');
+
+    const [, payload] = await waitForPayloads(app, 2);
+    expect(payload).toMatchObject({
+      priceCents: 1250,
+      containerId: container.id,
+      consignorId: consignor.id,
+      commissionPct: 40,
+    });
+    expect(payload).not.toHaveProperty('brand');
+  });
+
+  it('shows the shares at the commission of the chosen consignor’s contract', async () => {
+    const consignor = buildConsignor({ name: 'Anna' });
+    const contract = buildContract({
+      consignorId: consignor.id,
+      commissionPct: 30,
+      status: 'signed',
+      signedAt: '2027-03-01T10:00:00.000Z',
+      endDate: '2027-06-01',
+    });
+    const app = await renderNewItem('', { consignors: [consignor], contracts: [contract] });
+    await fill(app, { Price: '6.45' });
+    await press(app, /^Consignor:/);
+    await app.user.press(await screen.findByRole('radio', { name: 'Anna' }));
+
+    expect(await screen.findByText('Anna gets €4.52, the shop keeps €1.93.')).toBeOnTheScreen();
+  });
+
+  it('fills the barcode from a scan', async () => {
+    const app = await renderNewItem();
+    await press(app, 'Scan barcode');
+    await screen.findByTestId('camera');
+    await act(() => Promise.resolve(app.adapters.scanner.scanCode('0884912129741', 'ean13')));
+
+    expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('884912129741');
+  });
+
+  it('names the item that already has the barcode', async () => {
+    const items = [buildItem({ title: 'Jeans', sku: 'VIN-B0007', barcode: 'X1' })];
+    const app = await renderNewItem('?barcode=x1', { items });
+    await fill(app, { Title: 'Coat', Price: '40' });
+    await press(app, 'Save');
+
+    expect(
+      await screen.findByText('“Jeans” (VIN-B0007) already has this barcode.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('selects a category that is created from the form', async () => {
+    const app = await renderNewItem();
+    await press(app, /^Category:/);
+    await press(app, 'New category');
+    await fill(app, { Name: 'Coats' });
+    await app.user.press(screen.getAllByRole('button', { name: 'Save' })[0]!);
+
+    expect(await screen.findByRole('button', { name: 'Category: Coats' })).toBeOnTheScreen();
+  });
+
+  it('keeps the input when the save fails', async () => {
+    const app = await renderNewItem();
+    await fill(app, { Title: 'Coat', Price: '40' });
+    app.adapters.photos.takePhoto = () =>
+      Promise.resolve({ status: 'taken', photo: MISSING_PHOTO });
+    app.adapters.photos.resizePhoto = (photo) => Promise.resolve(photo);
+    await press(app, /^Add photos/);
+    await press(app, /Take a photo/);
+    await screen.findByRole('button', { name: 'Photo 1 of 1' });
+    await press(app, 'Save');
+
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Coat');
+  });
+
+  it.each([
+    ['sold', 'X1'],
+    ['in_stock', ''],
+  ] as const)('as a copy of an item that is %s has the barcode "%s"', async (status, expected) => {
+    const original = buildItem({ status, barcode: 'X1' });
+    await renderNewItem(`?copyOf=${original.id}`, { items: [original] });
+
+    expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue(expected);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Denim jacket');
+  });
+});
+
+describe('an existing item', () => {
+  it('does not write back a field that another device changed meanwhile', async () => {
+    const app = await renderExistingItem();
+    app.server.shop.putRows({ items: [{ ...app.item, title: 'Renamed', status: 'sold' }] });
+    await screen.findByText('This item is sold');
+    await fill(app, { Price: '20' });
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toEqual([{ priceCents: 2000 }]);
+  });
+
+  it('goes from draft into stock when it is saved with a price', async () => {
+    const app = await renderExistingItem({ status: 'draft', priceCents: null });
+    await fill(app, { Price: '20' });
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toEqual([{ priceCents: 2000, status: 'in_stock' }]);
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const app = await renderExistingItem();
+    await press(app, 'Delete item');
+    await press(app, 'Delete');
+
+    expect(await screen.findByText('No items yet')).toBeOnTheScreen();
+  });
+
+  it('cannot be deleted once it is sold', async () => {
+    await renderExistingItem({ status: 'sold' });
+
+    expect(screen.queryByRole('button', { name: 'Delete item' })).toBeNull();
+  });
+});
+
+describe('photos', () => {
+  it('are reordered from the menu', async () => {
+    const app = await renderExistingItem({ photoIds: ['a', 'b', 'c'] });
+    const lastTile = screen.getByLabelText('Photo 3 of 3');
+    await app.user.press(lastTile);
+    await press(app, /Make it the cover/);
+    await waitFor(() => expect(screen.getByLabelText('Photo 1 of 3')).toBe(lastTile));
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toEqual([{ photoIds: ['c', 'a', 'b'] }]);
+  });
+
+  it('are reordered by dragging', async () => {
+    const app = await renderExistingItem({ photoIds: ['a', 'b', 'c'] });
+    const position = { translationX: 180, translationY: 0 };
+    await act(() =>
+      Promise.resolve(
+        fireGestureHandler(getByGestureTestId('photo-drag-0'), [{}, {}, position, position]),
+      ),
+    );
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toEqual([{ photoIds: ['b', 'c', 'a'] }]);
+  });
+
+  it('are picked only up to the limit', async () => {
+    const app = await renderExistingItem({ photoIds: [...'abcdefgh'] });
+    app.adapters.photos.selectionCount = 5;
+    await press(app, /^Add photos/);
+    await press(app, /Choose from library/);
+
+    expect(await screen.findByRole('button', { name: 'Add photos, 10 of 10' })).toBeOnTheScreen();
+  });
+
+  it('explain a denied camera', async () => {
+    const app = await renderNewItem();
+    app.adapters.photos.cameraResult = 'denied';
+    await press(app, /^Add photos/);
+    await press(app, /Take a photo/);
+
+    expect(await screen.findByText('Relot isn’t allowed to use the camera')).toBeOnTheScreen();
+  });
+});
+
+describe('categories and locations', () => {
+  it('counts the items of subcategories', async () => {
+    const clothing = buildCategory({ name: 'Clothing' });
+    const coats = buildCategory({ name: 'Coats', parentId: clothing.id });
+    const items = [clothing, coats].map(({ id }) => buildItem({ categoryId: id }));
+    await renderApp({ url: '/categories', rows: { categories: [clothing, coats], items } });
+
+    expect(await screen.findByRole('button', { name: /^Clothing.*2 items/ })).toBeOnTheScreen();
+  });
+
+  it('stores the position of a new location', async () => {
+    const app = await renderApp({ url: '/locations' });
+    await press(app, 'New location');
+    await fill(app, { Name: 'Market' });
+    await press(app, 'Use my position');
+    await screen.findByText('Position set');
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toMatchObject([{ latitude: 48.8566, longitude: 2.3522 }]);
+  });
+
+  it('keeps the typed address when the position is refused', async () => {
+    const app = await renderApp({ url: '/locations' });
+    app.adapters.position.getCurrentPosition.mockResolvedValue({ status: 'denied' });
+    await press(app, 'New location');
+    await fill(app, { Name: 'Market', Address: '1 Quay' });
+    await press(app, 'Use my position');
+    await screen.findByText('Relot isn’t allowed to use your position');
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toMatchObject([{ address: '1 Quay', latitude: null }]);
+  });
+
+  it('prompts an upgrade for a second location on the single plan', async () => {
+    const rows = { shops: [buildShop({ plan: 'single' })] };
+    await press(await renderApp({ url: '/locations', rows }), 'New location');
+
+    expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+  });
+
+  it('keeps staff out of the locations', async () => {
+    await renderApp({ url: '/locations', rows: { members: [buildMember({ role: 'staff' })] } });
+
+    expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
+  });
+});
