@@ -60,7 +60,10 @@ export function listPartyFacts(parties: Parties): TextFact[] {
   ];
 }
 
-export function listTermFacts({ contract, content }: ContractRecord, format: Formatter): TextFact[] {
+export function listTermFacts(
+  { contract, content }: ContractRecord,
+  format: Formatter,
+): TextFact[] {
   const { signedAt } = contract;
   return [
     { label: t('contracts.commission'), value: format.formatPercentage(contract.commissionPct) },

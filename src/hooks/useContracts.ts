@@ -21,7 +21,14 @@ import {
   type ContractCursor,
   type ContractEntry,
 } from '@/db/queries/contracts';
-import { consignors, contracts, items, type Consignor, type Contract, type Item } from '@/db/schema';
+import {
+  consignors,
+  contracts,
+  items,
+  type Consignor,
+  type Contract,
+  type Item,
+} from '@/db/schema';
 import { DEFAULT_DURATION_DAYS, findCommonCommissionPct } from '@/domain/contract';
 
 import { useAccess } from './useAccess';

@@ -11,11 +11,19 @@ export function ConsignmentMenuRows(): ReactElement {
   const count = useContractAttention().data?.expiredCount ?? 0;
   return (
     <>
-      <MenuRow icon="users" title={t('consignors.title')} onPress={() => router.push('/consignors')} />
+      <MenuRow
+        icon="users"
+        title={t('consignors.title')}
+        onPress={() => router.push('/consignors')}
+      />
       <MenuRow
         icon="file-text"
         title={t('contracts.title')}
-        badge={count > 0 ? <Badge tone="warning" label={t('contracts.attention.badge', { count })} /> : null}
+        badge={
+          count > 0 ? (
+            <Badge tone="warning" label={t('contracts.attention.badge', { count })} />
+          ) : null
+        }
         onPress={() => router.push('/contracts')}
       />
     </>

@@ -34,7 +34,10 @@ interface ConsignorFormProps {
 }
 
 /** Returns an existing consignor with `name`, unless the edited one already had that name. */
-function useNamesake(name: string, consignor?: Consignor): Pick<Consignor, 'id' | 'name'> | undefined {
+function useNamesake(
+  name: string,
+  consignor?: Consignor,
+): Pick<Consignor, 'id' | 'name'> | undefined {
   const names = useConsignorNames().data;
   if (consignor && isSameName(consignor.name, name)) return undefined;
   return names?.find((other) => other.id !== consignor?.id && isSameName(other.name, name));

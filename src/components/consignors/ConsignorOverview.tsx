@@ -17,11 +17,13 @@ function ContactLines({ consignor }: { consignor: Consignor }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pb-1">
       <View className="min-w-36 flex-1 items-start">
-        {[address?.replace(/,?\s*\n\s*/g, ', '), phone, email].filter(Boolean).map((line, index) => (
-          <Text key={index} variant="caption" numberOfLines={2} selectable className="max-w-full">
-            {line}
-          </Text>
-        ))}
+        {[address?.replace(/,?\s*\n\s*/g, ', '), phone, email]
+          .filter(Boolean)
+          .map((line, index) => (
+            <Text key={index} variant="caption" numberOfLines={2} selectable className="max-w-full">
+              {line}
+            </Text>
+          ))}
         {address || deletedAt ? null : (
           <TextLink
             icon="map-pin"

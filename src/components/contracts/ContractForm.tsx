@@ -101,7 +101,9 @@ export function ContractForm({
 
   const getRowText = (item: PricedItem, isSelected: boolean): ItemRowText => {
     const isOverridden = override.value && isSelected && item.status !== 'sold';
-    const commission = formatPercentage((isOverridden ? null : item.commissionPct) ?? commissionPct);
+    const commission = formatPercentage(
+      (isOverridden ? null : item.commissionPct) ?? commissionPct,
+    );
     return {
       caption: t('contracts.form.itemCaption', { sku: item.sku, commission }),
       amount: formatMoney(item.priceCents),

@@ -75,7 +75,10 @@ export function UnsoldItemsScreen({ detail }: { detail: ContractDetail }): React
 
   const decideItems = (input: DecisionRequest): void => {
     const { itemIds } = input;
-    const reprint = { label: t('contracts.detail.printLabels'), onPress: () => openLabels(itemIds) };
+    const reprint = {
+      label: t('contracts.detail.printLabels'),
+      onPress: () => openLabels(itemIds),
+    };
     const finishDecision = (): void => {
       confirmSheet.sheetProps.onClose();
       selection.setSelectedIds(undecidedIds);
@@ -89,7 +92,8 @@ export function UnsoldItemsScreen({ detail }: { detail: ContractDetail }): React
   const getRowText = ({ sku, priceCents }: Item, isSelected: boolean): ItemRowText => {
     if (priceCents === null) return { caption: sku };
     const price = formatMoney(priceCents);
-    if (!isReduction || !isSelected || reductionPct === null) return { caption: sku, amount: price };
+    if (!isReduction || !isSelected || reductionPct === null)
+      return { caption: sku, amount: price };
     const amount = formatMoney(calculateReducedPrice(priceCents, reductionPct));
     return { caption: sku, amount, previousAmount: price };
   };

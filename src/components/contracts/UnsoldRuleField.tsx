@@ -11,7 +11,11 @@ interface UnsoldRuleFieldProps {
   onChange: (rule: UnsoldRule) => void;
 }
 
-export function UnsoldRuleField({ label, hint, ...choiceProps }: UnsoldRuleFieldProps): ReactElement {
+export function UnsoldRuleField({
+  label,
+  hint,
+  ...choiceProps
+}: UnsoldRuleFieldProps): ReactElement {
   const { t } = useTranslation();
   const options = UNSOLD_RULES.map((value) => ({
     value,

@@ -16,7 +16,9 @@ export const draftSchema = z.object({
     .trim()
     .regex(/^\d+$/, durationMessage)
     .transform(Number)
-    .pipe(z.number(durationMessage).min(1, durationMessage).max(MAX_DURATION_DAYS, durationMessage)),
+    .pipe(
+      z.number(durationMessage).min(1, durationMessage).max(MAX_DURATION_DAYS, durationMessage),
+    ),
   unsoldRule: z.enum(UNSOLD_RULES),
   overridesItemCommissions: z.boolean(),
 });

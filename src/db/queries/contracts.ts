@@ -1,14 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  isNull,
-  lte,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, isNull, lte, sql, type SQL } from 'drizzle-orm';
 
 import { ENDING_SOON_DAYS, type ContractState } from '@/domain/contract';
 import { addPlainDays, type PlainDate } from '@/domain/period';

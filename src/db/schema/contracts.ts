@@ -25,9 +25,9 @@ export const contracts = sqliteTable(
     deletedAt: text(),
   },
   (table) => [
- index('contracts_consignor').on(table.consignorId),
- index('contracts_created').on(table.createdAt, table.id),
-],
+    index('contracts_consignor').on(table.consignorId),
+    index('contracts_created').on(table.createdAt, table.id),
+  ],
 );
 
 export type Contract = typeof contracts.$inferSelect;

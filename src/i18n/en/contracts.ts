@@ -82,7 +82,8 @@ export const contractsMessages = {
   },
   sign: {
     title: 'Mark {{number}} as signed?',
-    message: 'It runs from today until {{date}}. Its terms, items and prices can’t be edited afterwards.',
+    message:
+      'It runs from today until {{date}}. Its terms, items and prices can’t be edited afterwards.',
     confirm: 'Yes, it’s signed',
     done: 'Contract {{number}} signed',
   },
@@ -107,8 +108,10 @@ export const contractsMessages = {
     confirmTitle: '{{action}}?',
     confirmMessages: {
       return: 'What you selected leaves your stock, marked as returned to {{name}}.',
-      donate: 'What you selected leaves your stock, marked as donated. {{name}} earns nothing from it.',
-      reduce_price: 'What you selected stays on sale for {{reduction}} less. {{name}}’s share follows the new price.',
+      donate:
+        'What you selected leaves your stock, marked as donated. {{name}} earns nothing from it.',
+      reduce_price:
+        'What you selected stays on sale for {{reduction}} less. {{name}}’s share follows the new price.',
     },
     done: {
       return_one: '{{count, number}} item returned',
@@ -126,7 +129,8 @@ export const contractsMessages = {
   terms: {
     title: 'Contract terms',
     label: 'Terms',
-    intro: 'These terms are printed on every new contract, below its items. Signed contracts keep the terms they were signed with.',
+    intro:
+      'These terms are printed on every new contract, below its items. Signed contracts keep the terms they were signed with.',
     hint: 'The default text is a starting point, not legal advice.',
     required: 'Enter your terms, or restore the default text.',
     restore: 'Restore default text',
@@ -149,7 +153,8 @@ export const contractsMessages = {
     totalPrice_other: 'Price of {{count, number}} items',
     terms: 'Terms',
     agreement_one: 'Both parties agree to contract {{number}}, which lists {{count, number}} item.',
-    agreement_other: 'Both parties agree to contract {{number}}, which lists {{count, number}} items.',
+    agreement_other:
+      'Both parties agree to contract {{number}}, which lists {{count, number}} items.',
     signatureLine: 'Place, date and signature',
   },
   defaultTerms: [

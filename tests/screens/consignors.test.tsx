@@ -1,0 +1,202 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { SyncedRows } from '@/db/syncedTables';
+
+import {
+  buildConsignor,
+  buildConsignorAdjustment,
+  buildContract,
+  buildItem,
+  buildMember,
+  buildShop,
+  TEST_DATE,
+} from '../helpers/builders';
+import { buildSignedContract } from '../helpers/contracts';
+import { renderApp } from '../helpers/renderApp';
+
+const consignor = buildConsignor({ phone: '+33 4 72 00', email: 'claire@example.com' });
+const consignorId = consignor.id;
+const consignorUrl = `/consignors/${consignorId}`;
+const consignorAdjustments = [buildConsignorAdjustment({ consignorId, amountCents: 6000 })];
+
+async function openRoute(url: string, rows: SyncedRows = {}) {
+  const app = await renderApp({ url, rows: { consignors: [consignor], ...rows } });
+  return {
+    ...app,
+    press: async (name: string | RegExp, role = 'button') =>
+      app.user.press(await screen.findByRole(role, { name })),
+    fill: async (label: string, text: string) =>
+      app.user.paste(await screen.findByLabelText(label), text),
+    expectPushed: (changes: object[]) =>
+      waitFor(() => expect(app.server.pushedChanges).toMatchObject(changes)),
+  };
+}
+
+async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+it.each([
+  '/consignors',
+  '/consignors/new',
+  '/consignors/1',
+  '/consignors/1/edit',
+  '/consignors/1/intake',
+  '/contracts',
+  '/contracts/new',
+  '/contracts/1',
+  '/contracts/1/edit',
+  '/contracts/1/unsold',
+  '/settings/contract-terms',
+])('keeps staff out of %s', async (url) => {
+  await openRoute(url, { members: [buildMember({ role: 'staff' })] });
+  await expectText('Only for owners');
+});
+
+describe('consignors', () => {
+  it('are listed with their balance', async () => {
+    await openRoute('/consignors', { consignorAdjustments });
+    expect(await screen.findByRole('button', { name: /Claire Martin/ })).toHaveTextContent(
+      /€60\.00/,
+    );
+  });
+
+  it('are called from their page', async () => {
+    const { press, adapters } = await openRoute(consignorUrl);
+    await press('Call Claire Martin');
+    expect(adapters.links.openUrl).toHaveBeenCalledWith('tel:+3347200');
+  });
+
+  it('show a message when no app handles the email link', async () => {
+    const { press, adapters } = await openRoute(consignorUrl);
+    adapters.links.openUrl.mockRejectedValue(new Error('no handler for mailto'));
+    await press('Write to Claire Martin');
+    await expectText('No app on this device could open claire@example.com.');
+  });
+
+  it('are duplicated only after a confirmation', async () => {
+    const { press, fill, server, expectPushed } = await openRoute('/consignors/new');
+    await fill('Name', 'claire  MARTIN');
+    await expectText('You already have a consignor called Claire Martin');
+    await press('Save');
+    await screen.findByRole('button', { name: 'Save anyway' });
+    expect(server.pushedChanges).toEqual([]);
+    await press('Save anyway');
+    await expectPushed([{ entity: 'consignor', op: 'create' }]);
+  });
+
+  it('save an IBAN in its electronic form', async () => {
+    const { press, fill, expectPushed } = await openRoute(`${consignorUrl}/edit`);
+    await fill('IBAN', 'de89 3704 0044 0532 0130 00');
+    await press('Save');
+    await expectPushed([{ payload: { iban: 'DE89370400440532013000' } }]);
+  });
+
+  it.each([
+    [{ consignorAdjustments }, '€60.00 is still due', /still in the shop/],
+    [{ items: [buildItem({ consignorId })] }, '1 item is still in the shop', /still due/],
+  ])('name only the reason that blocks a deletion (%#)', async (rows, reason, otherReason) => {
+    const { press } = await openRoute(`${consignorUrl}/edit`, rows);
+    await press('Delete consignor');
+    await expectText(reason);
+    expect(screen.queryByText(otherReason)).toBeNull();
+  });
+
+  it('return to the list after a deletion', async () => {
+    const { press } = await openRoute(`${consignorUrl}/edit`);
+    await press('Delete consignor');
+    await press('Delete');
+    await expectText('No consignors yet');
+  });
+});
+
+it('leads an intake from the first item to the labels', async () => {
+  const { press, fill } = await openRoute(consignorUrl);
+  await press('Drop-off');
+  await press('Add first item');
+  await fill('Title', 'Wool coat');
+  await fill('Price', '100');
+  await press('Save, finish');
+  await press('Make contract');
+  await press('Save and preview');
+  await expectText('Share €60.00');
+  await press('Mark signed');
+  await press('Yes, it’s signed');
+  await press('Print labels');
+  expect(await screen.findByRole('heading', { name: 'Labels' })).toBeOnTheScreen();
+});
+
+describe('a draft contract', () => {
+  const item = buildItem({ consignorId, commissionPct: 40 });
+  const draft = buildContract({ consignorId, itemIds: [item.id] });
+  const rows = { items: [item], contracts: [draft] };
+
+  it('needs at least one item', async () => {
+    const { press } = await openRoute(`/contracts/${draft.id}/edit`, rows);
+    await press('Select none');
+    await press('Save and preview');
+    await expectText('Select at least one item.');
+  });
+
+  it('offers to apply a changed commission to its items', async () => {
+    const { press, fill, expectPushed } = await openRoute(`/contracts/${draft.id}/edit`, rows);
+    await fill('Commission', '35');
+    await press(/Use 35% for every item/, 'checkbox');
+    await press('Save and preview');
+    await expectPushed([
+      { entity: 'item', payload: { commissionPct: 35 } },
+      { entity: 'contract', payload: { commissionPct: 35 } },
+    ]);
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const { press, expectPushed } = await openRoute(`/contracts/${draft.id}`, rows);
+    await press('More actions');
+    await press('Delete draft');
+    await press('Delete');
+    await expectPushed([{ entity: 'contract', op: 'delete' }]);
+  });
+});
+
+describe('an expired contract', () => {
+  const { contract, items } = buildSignedContract(
+    consignor,
+    [{ title: 'Coat' }, { title: 'Hat' }],
+    {
+      endDate: TEST_DATE,
+      unsoldRule: 'donate',
+    },
+  );
+  const rows = { items, contracts: [contract] };
+
+  it('opens from the Dashboard', async () => {
+    const { press } = await openRoute('/', rows);
+    await press('1 contract expired');
+    await press(/C-Z0001/);
+    await expectText('2 items are unsold');
+  });
+
+  it('closes when its rule is applied to all items', async () => {
+    const { press } = await openRoute(`/contracts/${contract.id}/unsold`, rows);
+    await press('Donate 2 items');
+    await press('Donate');
+    await expectText('Contract closed');
+  });
+
+  it('selects the remaining items after a partial decision', async () => {
+    const { press } = await openRoute(`/contracts/${contract.id}/unsold`, rows);
+    await press('Reduce price', 'radio');
+    await press(/Hat/, 'checkbox');
+    await press('Reduce 1 price');
+    await press('Reduce price');
+    await expectText('1 of 1 selected');
+  });
+});
+
+it('restores the default contract terms', async () => {
+  const shops = [buildShop({ contractTerms: 'Our terms' })];
+  const { press, expectPushed } = await openRoute('/settings/contract-terms', { shops });
+  await press('Restore default text');
+  await press('Save');
+  await expectPushed([{ entity: 'shop', payload: { contractTerms: null } }]);
+});

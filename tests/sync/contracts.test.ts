@@ -1,0 +1,67 @@
+import { createConsignor } from '@/db/mutations/consignors';
+import {
+  createContract,
+  setContractTerms,
+  signContract,
+  updateContract,
+} from '@/db/mutations/contracts';
+import { createItem } from '@/db/mutations/items';
+
+import { startServer, type TestServer } from '../helpers/startServer';
+import { createDevice } from './fixtures';
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startServer();
+});
+
+afterAll(() => server.stop());
+
+/** Two devices that both know one draft. */
+async function startDevices() {
+  const [first, second] = [createDevice(server.apiUrl), createDevice(server.apiUrl)];
+  await second.logIn(await first.createShop());
+  const consignorId = await first.mutate(createConsignor, { name: 'Anna', phone: '040 1' });
+  const item = await first.mutate(createItem, { title: 'Coat', priceCents: 10000, consignorId });
+  const draft = {
+    commissionPct: 35,
+    durationDays: 90,
+    unsoldRule: 'return' as const,
+    itemIds: [item.id],
+  };
+  const id = await first.mutate(createContract, { ...draft, consignorId });
+  const syncBoth = async () => {
+    for (const device of [first, second]) await device.sync();
+  };
+  await syncBoth();
+  return { first, second, id, draft, syncBoth };
+}
+
+it('delivers a signed contract and its item links to another device', async () => {
+  const { first, second, id, syncBoth } = await startDevices();
+  await first.mutate(setContractTerms, 'Our terms');
+  await first.mutate(signContract, { id, defaultTerms: '' });
+  await syncBoth();
+  expect(await second.listRows('contracts')).toMatchObject([
+    {
+      terms: 'Our terms',
+      parties: { consignorName: 'Anna' },
+      items: [{ consignorShareCents: 6500 }],
+    },
+  ]);
+  expect(await second.listRows('items')).toMatchObject([{ contractId: id }]);
+});
+
+it('keeps the signed terms against another device’s edit of the draft', async () => {
+  const { first, second, id, draft, syncBoth } = await startDevices();
+  first.adapters.network.setOnline(false);
+  await first.mutate(signContract, { id, defaultTerms: 'Terms' });
+  await second.mutate(updateContract, { ...draft, id, commissionPct: 50 });
+  await second.sync();
+  first.adapters.network.setOnline(true);
+  await syncBoth();
+  expect(await second.listRows('contracts')).toMatchObject([
+    { status: 'signed', commissionPct: 35 },
+  ]);
+});
