@@ -36,6 +36,7 @@ export interface RefundEntry extends EntryBase {
   method: Refund['method'];
   /** Without voided lines. */
   amountCents: number;
+  isVoided: boolean;
 }
 
 export type HistoryEntry = SaleEntry | RefundEntry;
@@ -96,6 +97,7 @@ export async function listRefundEntries(
       lineCount: sql<number>`(select count(*) ${ownLines})`,
       amountCents: sql<number>`(select coalesce(sum(${refundLines.amountCents}), 0)
         ${ownLines} and ${isCountedRefundLine})`,
+      isVoided: sql`not exists (select 1 ${ownLines} and ${isCountedRefundLine})`.mapWith(Boolean),
       hasConflict: sql`(select max(conflict_status = 'open') ${ownLines})`.mapWith(Boolean),
     })
     .from(refunds)

@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow } from '@/components/ui';
+import type { HistoryEntry } from '@/db/queries/saleHistory';
+import { getPaidCents, type PaymentMethod } from '@/domain/refund';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { joinFacts } from './joinFacts';
+
+interface SaleRowProps {
+  entry: HistoryEntry;
+  /** Adds the date, for a row that is not listed under its day. */
+  isDateShown?: boolean;
+  /** Shows only the part of a split sale that was paid with this method. */
+  partMethod?: PaymentMethod | null;
+}
+
+function EntryBadge({ entry }: { entry: HistoryEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  if (entry.hasConflict) return <Badge tone="danger" label={t('sales.badges.conflict')} />;
+  if (entry.kind === 'refund') {
+    return entry.isVoided ? <Badge label={t('sales.badges.voided')} /> : null;
+  }
+  const { status } = entry.sale;
+  return status === 'completed' ? null : <Badge label={t(`sales.badges.${status}`)} />;
+}
+
+/** A sale or a refund in a list. It opens the sale. */
+export const SaleRow = memo(function SaleRow({
+  entry,
+  isDateShown,
+  partMethod,
+}: SaleRowProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatMoney, formatDate, formatTime } = useFormatters();
+  const { sale, lineCount } = entry;
+  const isRefund = entry.kind === 'refund';
+  const isPart = !isRefund && partMethod && sale.method === 'split';
+  const saleCents = isPart ? getPaidCents(sale, partMethod) : sale.totalCents;
+  const title =
+    lineCount > 1
+      ? t('sales.titleWithMore', { title: entry.title, count: lineCount - 1 })
+      : entry.title;
+
+  return (
+    <ListRow
+      title={isRefund ? t('sales.refundOf', { title }) : title}
+      caption={joinFacts(
+        isDateShown && formatDate(entry.businessDate, 'dayMonth'),
+        formatTime(entry.createdAt),
+        t(`checkout.methods.${isRefund ? entry.method : sale.method}`),
+        entry.memberName,
+      )}
+      amount={formatMoney(isRefund ? -entry.amountCents : saleCents)}
+      amountTone={isRefund ? 'danger' : undefined}
+      detail={isPart ? t('sales.partOf', { amount: formatMoney(sale.totalCents) }) : undefined}
+      badge={<EntryBadge entry={entry} />}
+      onPress={() => router.push(`/sales/${sale.id}`)}
+    />
+  );
+});
