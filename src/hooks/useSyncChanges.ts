@@ -2,23 +2,33 @@ import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-
 
 import { discardChange, dismissConflicts } from '@/db/mutations/changes';
 import { dismissDatabaseReset } from '@/db/mutations/device';
-import { listChanges } from '@/db/queries/changes';
-import { pendingChanges, type PendingChange } from '@/db/schema';
+import { listDescribedChanges, type DescribedChange } from '@/db/queries/changeSubjects';
+import { listPendingUploads } from '@/db/queries/photoFiles';
+import { items, pendingChanges, photoFiles, type PendingChange } from '@/db/schema';
 
 import { useLocalMutation } from './useLocalMutation';
-import { usePagedLocalQuery } from './useLocalQuery';
+import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 
 export { canDiscardChange } from '@/db/mutations/changes';
 
 /** This device's changes with `status`, newest first. */
 export function useChanges(
   status: PendingChange['status'],
-): UseInfiniteQueryResult<PendingChange[]> {
+): UseInfiniteQueryResult<DescribedChange[]> {
   return usePagedLocalQuery({
     key: ['changes', status],
     tables: [pendingChanges],
-    query: (db, cursor?: number) => listChanges(db, status, cursor),
+    query: (db, cursor?: number) => listDescribedChanges(db, status, cursor),
   });
+}
+
+export function usePendingUploadCount(): number {
+  const { data = 0 } = useLocalQuery({
+    key: ['pendingUploadCount'],
+    tables: [photoFiles, items],
+    query: async (db) => (await listPendingUploads(db)).length,
+  });
+  return data;
 }
 
 export function useDiscardChange(): UseMutationResult<void, Error, string> {

@@ -1,8 +1,9 @@
+import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, type IconName } from '@/components/ui';
+import { Icon, PressableArea, Text, type IconName } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 // A change that is pushed within this time never shows the banner.
@@ -55,6 +56,7 @@ function useBannerContent(): BannerContent | null {
 }
 
 export function SyncBanner(): ReactElement | null {
+  const router = useRouter();
   const content = useBannerContent();
   if (!content) return null;
   const tone = content.isDanger ? 'danger' : 'warning';
@@ -64,12 +66,13 @@ export function SyncBanner(): ReactElement | null {
       aria-live="polite"
       className={content.isDanger ? 'bg-danger-fill' : 'bg-warning-fill'}
     >
-      <View className="min-h-11 w-full max-w-readable flex-row items-center gap-2 self-center px-gutter py-2">
+      <PressableArea onPress={() => router.push('/sync')} className="min-h-11 w-full max-w-readable flex-row items-center gap-2 self-center px-gutter py-2">
         <Icon name={content.icon} size={16} tone={tone} />
         <Text variant="captionStrong" tone={tone} className="flex-1">
           {content.text}
         </Text>
-      </View>
+        <Icon name="chevron-right" size={16} tone={tone} />
+      </PressableArea>
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function SaleLineRow({ line, item }: SaleLineRowProps): ReactElement {
     if (line.conflictStatus === 'kept') return t('sales.detail.keptLine');
     if (line.itemId === null) return t(`sales.detail.${isLinkable ? 'customLineHint' : 'customLine'}`);
     if (line.conflictStatus === 'reassigned') {
-      return t('sales.detail.reassignedLine', { item: item?.title ?? line.skuSnapshot });
+      return t('sales.detail.reassignedLine', { item: item?.title ?? line.skuSnapshot ?? '' });
     }
     return joinFacts(line.brandSnapshot, line.skuSnapshot);
   }
@@ -51,7 +51,7 @@ export function SaleLineRow({ line, item }: SaleLineRowProps): ReactElement {
       amount={formatMoney(getNetCents(line))}
       previousAmount={line.discountCents > 0 ? formatMoney(line.priceCents) : undefined}
       badge={getBadge()}
-      onPress={href && (() => router.push(href))}
+      onPress={href ? () => router.push(href) : undefined}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
 import {
   addPlainDays,
   getBusinessDate,
@@ -6,6 +8,7 @@ import {
 } from '@/domain/period';
 
 import type { Db } from '../localDatabase';
+import { items } from '../schema';
 import { getRevenueTotals, listDailyRevenue, sumRevenue } from './revenue';
 import type { DailyRevenue, RevenueTotals } from './revenue';
 import { listSaleEntries, type SaleEntry } from './saleHistory';
@@ -20,13 +23,15 @@ export interface Dashboard {
   /** The seven days that end today. */
   days: DailyRevenue[];
   latestSales: SaleEntry[];
+  /** Includes the reserved items. */
+  inStockCount: number;
 }
 
 export async function getDashboard(db: Db, now: Date, timeZone: string): Promise<Dashboard> {
   const today = getBusinessDate(now, timeZone);
   const week: DateRange = { from: addPlainDays(today, 1 - DAYS_PER_WEEK), to: today };
   const lastWeekDate = addPlainDays(today, -DAYS_PER_WEEK);
-  const [days, lastWeek, latestSales] = await Promise.all([
+  const [days, lastWeek, latestSales, inStockCount] = await Promise.all([
     listDailyRevenue(db, week),
     getRevenueTotals(db, {
       from: lastWeekDate,
@@ -34,11 +39,13 @@ export async function getDashboard(db: Db, now: Date, timeZone: string): Promise
       createdUntil: getSameTimeOnDate(now, lastWeekDate, timeZone).toISOString(),
     }),
     listSaleEntries(db, undefined, LATEST_SALE_COUNT),
+    db.$count(items, and(eq(items.status, 'in_stock'), isNull(items.deletedAt))),
   ]);
   return {
     today: sumRevenue(days.slice(-1)),
     lastWeekRevenueCents: lastWeek.revenueCents,
     days,
     latestSales,
+    inStockCount,
   };
 }

@@ -10,7 +10,7 @@ export const dashboardMessages = {
     title: 'Get started',
     addItem: 'Add your first item',
     addItemHint: 'A title and a price are enough.',
-    addItemDone: 'Add another item',
+    addAnotherItem: 'Add another item',
     scan: 'Scan a barcode',
     scanHint: 'A code that Relot doesn’t know starts a new item.',
     sell: 'Make your first sale',

@@ -2,10 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { ItemRow } from '@/components/inventory/ItemRow';
 import { OwnerOnly } from '@/components/sales/OwnerOnly';
 import { SaleLoader } from '@/components/sales/SaleLoader';
-import { ConfirmSheet, EmptyState, PagedList, Screen, SearchField, Section, StackHeader, Text, useDisclosure, useGoBack, useToast } from '@/components/ui';
+import { ConfirmSheet, EmptyState, PagedList, Screen, SearchField, Section, StackHeader, Text, useGoBack, useToast } from '@/components/ui';
 import type { Item, Sale, SaleLine } from '@/db/schema';
 import { getNetCents } from '@/domain/refund';
 import { useAssignSaleLineItem } from '@/hooks/useConflicts';
@@ -18,22 +19,21 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
   const goBack = useGoBack();
   const showToast = useToast();
   const [text, setText] = useState('');
-  const [item, setItem] = useState<Item | null>(null);
   const search = useItemSearch({ text, status: 'in_stock' });
-  const confirmSheet = useDisclosure();
+  const confirmSheet = useTargetSheet<Item>();
+  const item = confirmSheet.target;
   const assignItem = useAssignSaleLineItem();
   const error = useSalesErrorMessage(assignItem.error);
   const amount = useFormatters().formatMoney(getNetCents(line));
 
   function chooseItem(chosenItem: Item): void {
     assignItem.reset();
-    setItem(chosenItem);
-    confirmSheet.open();
+    confirmSheet.open(chosenItem);
   }
 
   function confirmItem(): void {
     if (!item) return;
-    assignItem.mutate({ lineId: line.id, itemId: item.id }, { onSuccess: confirmSheet.close });
+    assignItem.mutate({ lineId: line.id, itemId: item.id }, { onSuccess: confirmSheet.sheetProps.onClose });
   }
 
   function leaveIfLinked(): void {
@@ -75,7 +75,7 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
       <ConfirmSheet
         {...confirmSheet.sheetProps}
         title={t('sales.link.confirmTitle')}
-        message={t('sales.link.confirmMessage', { title: item?.title, amount, number: sale.number })}
+        message={t('sales.link.confirmMessage', { title: item?.title ?? '', amount, number: sale.number })}
         confirmLabel={t('sales.link.confirm')}
         isLoading={assignItem.isPending || assignItem.isSuccess}
         error={error}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ConflictChips } from '@/components/conflicts/ConflictChips';
+
+import { SyncChip } from './SyncChip';
+
+/** Each chip loads its own data, and renders nothing while it needs no attention. */
+export function AttentionChips(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <ConflictChips />
+      <SyncChip />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow, SectionHeader } from '@/components/ui';
+
+/** Takes the place of the latest sales until the shop has one. */
+export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <>
+      <SectionHeader title={t('dashboard.firstSteps.title')} />
+      <MenuRow
+        icon="plus"
+        title={t(`dashboard.firstSteps.${hasItems ? 'addAnotherItem' : 'addItem'}`)}
+        caption={t('dashboard.firstSteps.addItemHint')}
+        onPress={() => router.push('/items/new')}
+      />
+      <MenuRow
+        icon="maximize"
+        title={t('dashboard.firstSteps.scan')}
+        caption={t('dashboard.firstSteps.scanHint')}
+        onPress={() => router.push('/scan')}
+      />
+      <MenuRow
+        icon="shopping-bag"
+        title={t('dashboard.firstSteps.sell')}
+        caption={t('dashboard.firstSteps.sellHint')}
+        onPress={() => router.push('/checkout')}
+      />
+    </>
+  );
+}
