@@ -1,0 +1,94 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CashMovementSheet } from '@/components/register/CashMovementSheet';
+import { ClosingRow } from '@/components/register/ClosingRow';
+import { OpenDaySheet } from '@/components/register/OpenDaySheet';
+import { OpenDaySummary } from '@/components/register/OpenDaySummary';
+import { Button, Chip, ChipRow, Notice, PagedList, QueryState, Screen, Section, SectionHeader, StackHeader, Text, useDisclosure } from '@/components/ui';
+import { useDeviceLocationId, useLocations } from '@/hooks/useLocations';
+import { useClosings, useOpenDay } from '@/hooks/useRegister';
+
+export default function RegisterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { data: locations = [] } = useLocations();
+  const deviceLocationId = useDeviceLocationId() ?? '';
+  const [listedLocationId, setListedLocationId] = useState(deviceLocationId);
+  const openDay = useOpenDay();
+  const closings = useClosings(listedLocationId);
+  const openSheet = useDisclosure();
+  const cashInSheet = useDisclosure();
+  const cashOutSheet = useDisclosure();
+
+  const listHeader = (
+    <>
+      <QueryState query={openDay}>
+        {({ day }) =>
+          day ? (
+            <OpenDaySummary day={day} onCashIn={cashInSheet.open} onCashOut={cashOutSheet.open} />
+          ) : (
+            <Section>
+              <Notice icon="inbox" title={t('register.closed.title')} message={t('register.closed.message')} />
+            </Section>
+          )
+        }
+      </QueryState>
+      <SectionHeader title={t('register.history.title')} />
+      {locations.length > 1 ? (
+        <ChipRow>
+          {locations.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              isSelected={id === listedLocationId}
+              onPress={() => setListedLocationId(id)}
+            />
+          ))}
+        </ChipRow>
+      ) : null}
+    </>
+  );
+
+  const mainAction = openDay.data?.day ? (
+    <Button label={t('register.close.action')} onPress={() => router.push('/register/close')} />
+  ) : (
+    <Button label={t('register.open.action')} isDisabled={!openDay.data} onPress={openSheet.open} />
+  );
+
+  return (
+    <Screen
+      layout="fixed"
+      header={
+        <StackHeader
+          title={t('register.title')}
+          actions={
+            <Text variant="label" numberOfLines={1} className="max-w-[60%]">
+              {locations.find(({ id }) => id === deviceLocationId)?.name}
+            </Text>
+          }
+        />
+      }
+      actions={mainAction}
+      areActionsAboveKeyboard={false}
+    >
+      <PagedList
+        query={closings}
+        rows={closings.data}
+        keyExtractor={({ id }) => id}
+        header={listHeader}
+        renderRow={(closing) => <ClosingRow closing={closing} />}
+        empty={
+          <Text tone="muted" className="px-gutter pb-10 pt-1">
+            {t('register.history.empty')}
+          </Text>
+        }
+      />
+      <OpenDaySheet {...openSheet.sheetProps} />
+      <CashMovementSheet kind="in" {...cashInSheet.sheetProps} />
+      <CashMovementSheet kind="out" {...cashOutSheet.sheetProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { sumCents } from './money';
+import type { PaymentMethod } from './refund';
+
+/** Outgoing amounts are positive. `cashPayoutsCents` is negative when voids exceed payouts. */
+export interface RegisterTotals {
+  openingCashCents: number;
+  cashSalesCents: number;
+  cardSalesCents: number;
+  otherSalesCents: number;
+  cashRefundsCents: number;
+  cardRefundsCents: number;
+  otherRefundsCents: number;
+  cashPayoutsCents: number;
+  cashInCents: number;
+  cashOutCents: number;
+  expectedCashCents: number;
+}
+
+export interface RegisterRecords {
+  sales: readonly { cashCents: number; cardCents: number; otherCents: number }[];
+  refunds: readonly { method: PaymentMethod; amountCents: number }[];
+  /** Signed. Movements of kind `opening` are ignored. */
+  movements: readonly { kind: 'opening' | 'in' | 'out' | 'payout'; amountCents: number }[];
+}
+
+/** The fields whose signed sum is the expected cash, in the order of the report. */
+const CASH_TERMS = [
+  ['openingCashCents', 1],
+  ['cashSalesCents', 1],
+  ['cashRefundsCents', -1],
+  ['cashPayoutsCents', -1],
+  ['cashInCents', 1],
+  ['cashOutCents', -1],
+] as const;
+
+interface CashTerm {
+  name: (typeof CASH_TERMS)[number][0];
+  signedCents: number;
+}
+
+export function listCashTerms(totals: Omit<RegisterTotals, 'expectedCashCents'>): CashTerm[] {
+  return CASH_TERMS.map(([name, sign]) => ({ name, signedCents: sign * totals[name] }));
+}
+
+export function calculateRegisterTotals(
+  openingCashCents: number,
+  { sales, refunds, movements }: RegisterRecords,
+): RegisterTotals {
+  const sumSales = (method: PaymentMethod): number =>
+    sumCents(sales.map((sale) => sale[`${method}Cents`]));
+  const sumRefunds = (method: PaymentMethod): number =>
+    sumCents(refunds.filter((refund) => refund.method === method).map((refund) => refund.amountCents));
+  const sumMovements = (kind: 'in' | 'out' | 'payout', sign: 1 | -1): number =>
+    sumCents(movements.filter((entry) => entry.kind === kind).map((entry) => sign * entry.amountCents));
+
+  const totals = {
+    openingCashCents,
+    cashSalesCents: sumSales('cash'),
+    cardSalesCents: sumSales('card'),
+    otherSalesCents: sumSales('other'),
+    cashRefundsCents: sumRefunds('cash'),
+    cardRefundsCents: sumRefunds('card'),
+    otherRefundsCents: sumRefunds('other'),
+    cashPayoutsCents: sumMovements('payout', -1),
+    cashInCents: sumMovements('in', 1),
+    cashOutCents: sumMovements('out', -1),
+  };
+  const expectedCashCents = sumCents(listCashTerms(totals).map((term) => term.signedCents));
+  return { ...totals, expectedCashCents };
+}
+
+/** Sales less refunds by `method`. */
+export function getNetTakingsCents(totals: RegisterTotals, method: PaymentMethod): number {
+  return totals[`${method}SalesCents`] - totals[`${method}RefundsCents`];
+}
+
+/** Positive when the drawer held more than expected. */
+export function getDifferenceCents(closing: {
+  countedCashCents: number;
+  expectedCashCents: number;
+}): number {
+  return closing.countedCashCents - closing.expectedCashCents;
+}

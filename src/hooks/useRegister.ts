@@ -1,0 +1,60 @@
+import type { UseInfiniteQueryResult, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { closeDay, openDay, recordCashMovement, RegisterStateError } from '@/db/mutations/register';
+import type { CashMovementInput, CloseDayInput } from '@/db/mutations/register';
+import { getClosingDetail, listClosings } from '@/db/queries/registerClosings';
+import type { ClosingCursor, ClosingDetail, ClosingSummary } from '@/db/queries/registerClosings';
+import { findOpenDay, REGISTER_TABLES, type OpenDay } from '@/db/queries/registerDay';
+import { locations, saleLines } from '@/db/schema';
+
+import { useLocalMutation } from './useLocalMutation';
+import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
+import { useDeviceLocationId } from './useLocations';
+import { useSalesErrorMessage } from './useSalesErrorMessage';
+
+/** The day at this device's location. `day` is null while it is closed. */
+export function useOpenDay(): UseQueryResult<{ day: OpenDay | null }> {
+  const locationId = useDeviceLocationId();
+  return useLocalQuery({
+    key: ['openDay', locationId],
+    tables: REGISTER_TABLES,
+    query: async (db) => ({ day: locationId === null ? null : await findOpenDay(db, locationId) }),
+  });
+}
+
+export function useClosings(locationId: string): UseInfiniteQueryResult<ClosingSummary[]> {
+  return usePagedLocalQuery({
+    key: ['closings', locationId],
+    tables: [...REGISTER_TABLES, locations],
+    keepsPreviousData: true,
+    query: (db, cursor?: ClosingCursor) => listClosings(db, locationId, cursor),
+  });
+}
+
+export function useClosingDetail(closingId: string): UseQueryResult<ClosingDetail | null> {
+  return useLocalQuery({
+    key: ['closingDetail', closingId],
+    tables: [...REGISTER_TABLES, locations, saleLines],
+    query: (db) => getClosingDetail(db, closingId),
+  });
+}
+
+export function useStartDay(): UseMutationResult<void, Error, number> {
+  return useLocalMutation(openDay);
+}
+
+export function useRecordCashMovement(): UseMutationResult<void, Error, CashMovementInput> {
+  return useLocalMutation(recordCashMovement);
+}
+
+export function useCloseDay(): UseMutationResult<string, Error, CloseDayInput> {
+  return useLocalMutation(closeDay);
+}
+
+export function useRegisterErrorMessage(error: Error | null): string | undefined {
+  const { t } = useTranslation();
+  const generalMessage = useSalesErrorMessage(error);
+  if (!(error instanceof RegisterStateError)) return generalMessage;
+  return t(error.isOpen ? 'register.errors.alreadyOpen' : 'register.errors.notOpen');
+}
