@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { ChangeRow } from '@/components/sync/ChangeRow';
 import { SyncSummary } from '@/components/sync/SyncSummary';
-import { Button, ConfirmSheet, PagedList, Screen, SectionHeader, StackHeader, useToast } from '@/components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  PagedList,
+  Screen,
+  SectionHeader,
+  StackHeader,
+  useToast,
+} from '@/components/ui';
 import type { DescribedChange } from '@/db/queries/changeSubjects';
 import { useChanges, useDiscardChange, useDismissConflicts } from '@/hooks/useSyncChanges';
 import { useSyncNow, useSyncStatus } from '@/hooks/useSyncStatus';

@@ -97,6 +97,21 @@ function buildSaleChanges(rows: ShopRows, sales: Schemas['Sale'][]): AuthoredCha
   }));
 }
 
+function buildRegisterChanges(rows: ShopRows): AuthoredChange[] {
+  return [
+    ...rows.cashMovements.map((row): AuthoredChange => ({
+      memberId: row.memberId,
+      createdAt: row.createdAt,
+      change: { entity: 'cashMovement', op: 'create', entityId: row.id, payload: row },
+    })),
+    ...rows.registerClosings.map((row): AuthoredChange => ({
+      memberId: row.memberId,
+      createdAt: row.createdAt,
+      change: { entity: 'registerClosing', op: 'create', entityId: row.id, payload: row },
+    })),
+  ];
+}
+
 /**
  * Returns the changes that produce `rows`, in phases. A phase depends only on earlier phases, so
  * each member's part of it can be pushed in full batches.
@@ -159,5 +174,6 @@ export function buildChangePhases(accounts: DemoAccounts, rows: ShopRows): Autho
         payload: row,
       }),
     ),
+    buildRegisterChanges(rows),
   ];
 }

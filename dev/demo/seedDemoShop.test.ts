@@ -45,6 +45,7 @@ describe('seedDemoShop, resumed after an interruption', () => {
     'refundLines',
     'consignorAdjustments',
     'payouts',
+    'registerClosings',
   ])('leaves the generated %s on the server', (tableKey) => {
     const indexById = (rows: { id: string }[]) =>
       Object.fromEntries(rows.map((row) => [row.id, { ...row, updatedAt: null, updatedBy: null }]));

@@ -2,6 +2,7 @@ import type { ClosingDetail } from '@/db/queries/registerClosings';
 import type { MovementEntry } from '@/db/queries/registerDay';
 import type { HistoryEntry } from '@/db/queries/saleHistory';
 import type { Formatter } from '@/domain/format';
+import { joinFacts } from '@/domain/joinFacts';
 import { sumCents } from '@/domain/money';
 import { PAYMENT_METHODS } from '@/domain/refund';
 import { getDifferenceCents, listCashTerms, type RegisterTotals } from '@/domain/registerClosing';
@@ -26,7 +27,7 @@ export function describeLateCash({ closing, late }: ClosingDetail, formatter: Fo
 }
 
 function describeMovement({ kind, reason, createdAt, amountCents }: MovementEntry): ReportEntry {
-  const text = [t(`register.kinds.${kind}`), reason].filter(Boolean).join(' · ');
+  const text = joinFacts(t(`register.kinds.${kind}`), reason);
   return { createdAt, text, amountCents };
 }
 
@@ -34,7 +35,11 @@ function describeHistoryEntry(entry: HistoryEntry): ReportEntry {
   const { createdAt, sale } = entry;
   const { number } = sale;
   return entry.kind === 'refund'
-    ? { createdAt, text: t('sales.refundReceipt.title', { number }), amountCents: -entry.amountCents }
+    ? {
+        createdAt,
+        text: t('sales.refundReceipt.title', { number }),
+        amountCents: -entry.amountCents,
+      }
     : { createdAt, text: t('sales.detail.title', { number }), amountCents: sale.totalCents };
 }
 
@@ -66,7 +71,11 @@ function renderMethods(totals: RegisterTotals, { formatMoney }: Formatter): Safe
   const table = renderTable(
     [
       { header: t('register.report.method'), getCell: (row) => row.label },
-      { header: t('register.report.sales'), kind: 'amount', getCell: (row) => formatMoney(row.salesCents) },
+      {
+        header: t('register.report.sales'),
+        kind: 'amount',
+        getCell: (row) => formatMoney(row.salesCents),
+      },
       {
         header: t('register.report.refunds'),
         kind: 'amount',
@@ -119,7 +128,10 @@ export function renderClosingReport(
     { label: t('register.report.closedBy'), value: closing.memberName },
     { label: t('register.report.sales'), value: formatter.formatCount(closing.saleCount) },
   ];
-  const lateEntries = [...late.entries.map(describeHistoryEntry), ...late.movements.map(describeMovement)];
+  const lateEntries = [
+    ...late.entries.map(describeHistoryEntry),
+    ...late.movements.map(describeMovement),
+  ];
   const sections = [
     renderSection(t('register.methodSection'), renderMethods(closing, formatter)),
     renderSection(t('register.cashSection'), renderCashCount(detail, formatter)),

@@ -49,9 +49,13 @@ export function calculateRegisterTotals(
   const sumSales = (method: PaymentMethod): number =>
     sumCents(sales.map((sale) => sale[`${method}Cents`]));
   const sumRefunds = (method: PaymentMethod): number =>
-    sumCents(refunds.filter((refund) => refund.method === method).map((refund) => refund.amountCents));
+    sumCents(
+      refunds.filter((refund) => refund.method === method).map((refund) => refund.amountCents),
+    );
   const sumMovements = (kind: 'in' | 'out' | 'payout', sign: 1 | -1): number =>
-    sumCents(movements.filter((entry) => entry.kind === kind).map((entry) => sign * entry.amountCents));
+    sumCents(
+      movements.filter((entry) => entry.kind === kind).map((entry) => sign * entry.amountCents),
+    );
 
   const totals = {
     openingCashCents,

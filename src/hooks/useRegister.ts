@@ -1,4 +1,8 @@
-import type { UseInfiniteQueryResult, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { closeDay, openDay, recordCashMovement, RegisterStateError } from '@/db/mutations/register';

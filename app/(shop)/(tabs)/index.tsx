@@ -7,7 +7,16 @@ import { FirstSteps } from '@/components/dashboard/FirstSteps';
 import { RevenueFigure } from '@/components/dashboard/RevenueFigure';
 import { WeekBars } from '@/components/dashboard/WeekBars';
 import { SaleRow } from '@/components/sales/SaleRow';
-import { IconButton, QueryState, Screen, Section, SectionHeader, StatTile, StatTileRow, TabHeader } from '@/components/ui';
+import {
+  IconButton,
+  QueryState,
+  Screen,
+  Section,
+  SectionHeader,
+  StatTile,
+  StatTileRow,
+  TabHeader,
+} from '@/components/ui';
 import type { Dashboard } from '@/db/queries/dashboard';
 import { getBusinessDate, type PlainDate } from '@/domain/period';
 import { useAccess } from '@/hooks/useAccess';
@@ -43,18 +52,26 @@ function DashboardContent({ date, ...dashboard }: Dashboard & { date: PlainDate 
   return (
     <>
       <Section>
-        <RevenueFigure {...dashboard} isCompared={hasSales} weekday={formatDate(date, 'weekdayLong')} />
+        <RevenueFigure
+          {...dashboard}
+          isCompared={hasSales}
+          weekday={formatDate(date, 'weekdayLong')}
+        />
         {hasSales ? <WeekBars days={days} /> : null}
         <StatTileRow>
           <StatTile
             label={t('dashboard.tiles.sales')}
             value={formatCount(today.saleCount)}
-            onPress={() => router.navigate({ pathname: '/sales', params: { from: date, to: date } })}
+            onPress={() =>
+              router.navigate({ pathname: '/sales', params: { from: date, to: date } })
+            }
           />
           <StatTile
             label={t('dashboard.tiles.inStock')}
             value={formatCount(inStockCount)}
-            onPress={() => router.navigate({ pathname: '/inventory', params: { status: 'in_stock' } })}
+            onPress={() =>
+              router.navigate({ pathname: '/inventory', params: { status: 'in_stock' } })
+            }
           />
           {canViewPayouts ? <PayoutsDueTile /> : null}
         </StatTileRow>
@@ -71,7 +88,7 @@ function DashboardContent({ date, ...dashboard }: Dashboard & { date: PlainDate 
           }}
         />
       ) : (
-        <FirstSteps hasItems={inStockCount > 0} />
+        <FirstSteps hasItems={dashboard.hasItems} />
       )}
       {latestSales.map((entry) => (
         <SaleRow key={entry.id} entry={entry} isDateShown={entry.businessDate !== date} />

@@ -7,7 +7,17 @@ import { ConflictNotice } from '@/components/conflicts/ConflictNotice';
 import { DayHeading } from '@/components/sales/DayHeading';
 import { PeriodChip } from '@/components/sales/PeriodChip';
 import { SaleRow } from '@/components/sales/SaleRow';
-import { Button, ChipRow, EmptyState, FilterChip, PagedList, Screen, SearchField, Section, TabHeader } from '@/components/ui';
+import {
+  Button,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  PagedList,
+  Screen,
+  SearchField,
+  Section,
+  TabHeader,
+} from '@/components/ui';
 import type { Sale } from '@/db/schema';
 import type { DateRange } from '@/domain/period';
 import { PAYMENT_METHODS } from '@/domain/refund';
@@ -41,7 +51,9 @@ export default function SalesScreen(): ReactElement {
   }
 
   const hasSeveralLocations = locations.length > 1;
-  const location = hasSeveralLocations ? locations.find(({ id }) => id === locationId) : locations[0];
+  const location = hasSeveralLocations
+    ? locations.find(({ id }) => id === locationId)
+    : locations[0];
   const isFiltered = searchText.trim() !== '' || (period ?? locationId ?? method) !== null;
 
   const header = (
@@ -84,7 +96,11 @@ export default function SalesScreen(): ReactElement {
       title={t('sales.history.noMatchTitle')}
       message={t('sales.history.noMatchMessage')}
       actions={
-        <Button variant="secondary" label={t('sales.history.clearFilters')} onPress={clearFilters} />
+        <Button
+          variant="secondary"
+          label={t('sales.history.clearFilters')}
+          onPress={clearFilters}
+        />
       }
     />
   ) : (

@@ -2,12 +2,12 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { STACK_OPTIONS } from '@/components/navigation/stackOptions';
-import { OwnerOnly } from '@/components/sales/OwnerOnly';
+import { AccessGuard } from '@/components/access/AccessGuard';
 
 export default function ConflictsLayout(): ReactElement {
   return (
-    <OwnerOnly action="resolveConflict">
+    <AccessGuard action="resolveConflict">
       <Stack screenOptions={STACK_OPTIONS} />
-    </OwnerOnly>
+    </AccessGuard>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getConflictHref } from '@/components/conflicts/conflictRoutes';
-import { joinFacts } from '@/components/sales/joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 import { Badge, EmptyState, ListRow, PagedList, Screen, StackHeader } from '@/components/ui';
 import { getNetCents } from '@/domain/refund';
 import { useOpenConflicts } from '@/hooks/useConflicts';

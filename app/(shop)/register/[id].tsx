@@ -4,10 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
 import { BalanceBadge } from '@/components/register/BalanceBadge';
-import { CashSection, MethodSection, MovementRow, MovementSection } from '@/components/register/RegisterSections';
-import { joinFacts } from '@/components/sales/joinFacts';
+import {
+  CashSection,
+  MethodSection,
+  MovementRow,
+  MovementSection,
+} from '@/components/register/RegisterSections';
+import { joinFacts } from '@/domain/joinFacts';
 import { SaleRow } from '@/components/sales/SaleRow';
-import { HeroFigure, KeyValueRow, Notice, QueryState, Screen, Section, SectionHeader, StackHeader } from '@/components/ui';
+import {
+  HeroFigure,
+  KeyValueRow,
+  Notice,
+  QueryState,
+  Screen,
+  Section,
+  SectionHeader,
+  StackHeader,
+} from '@/components/ui';
 import type { ClosingDetail } from '@/db/queries/registerClosings';
 import { describeLateCash, renderClosingReport } from '@/documents/closingReport';
 import { getDifferenceCents } from '@/domain/registerClosing';
@@ -29,9 +43,15 @@ function ClosingContent(detail: ClosingDetail): ReactElement {
           label={t('register.countedCash')}
           value={formatMoney(closing.countedCashCents)}
           accessory={<BalanceBadge differenceCents={differenceCents} />}
-          caption={joinFacts(formatDateTime(closing.createdAt), closing.locationName, closing.memberName)}
+          caption={joinFacts(
+            formatDateTime(closing.createdAt),
+            closing.locationName,
+            closing.memberName,
+          )}
         />
-        {closing.note ? <Notice icon="edit-3" title={t('register.close.note')} message={closing.note} /> : null}
+        {closing.note ? (
+          <Notice icon="edit-3" title={t('register.close.note')} message={closing.note} />
+        ) : null}
         {hasLateRecords ? (
           <Notice
             tone="warning"
@@ -49,8 +69,15 @@ function ClosingContent(detail: ClosingDetail): ReactElement {
         <MovementRow key={movement.id} movement={movement} />
       ))}
       <CashSection totals={closing}>
-        <KeyValueRow label={t('register.expectedCash')} value={formatMoney(closing.expectedCashCents)} />
-        <KeyValueRow isTotal label={t('register.difference')} value={formatSignedMoney(differenceCents)} />
+        <KeyValueRow
+          label={t('register.expectedCash')}
+          value={formatMoney(closing.expectedCashCents)}
+        />
+        <KeyValueRow
+          isTotal
+          label={t('register.difference')}
+          value={formatSignedMoney(differenceCents)}
+        />
       </CashSection>
       <MethodSection totals={closing} />
       <MovementSection movements={movements} />

@@ -5,7 +5,19 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, EmptyState, FormMoneyField, FormTextField, QueryState, Screen, StackHeader, StatTile, StatTileRow, Text, useLeaveGuard } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  FormMoneyField,
+  FormTextField,
+  QueryState,
+  Screen,
+  StackHeader,
+  StatTile,
+  StatTileRow,
+  Text,
+  useLeaveGuard,
+} from '@/components/ui';
 import { createMoneySchema, createTextSchema } from '@/components/ui/fieldSchemas';
 import { LIMITS } from '@/constants/limits';
 import { getDifferenceCents } from '@/domain/registerClosing';
@@ -26,7 +38,11 @@ function CountTiles({ expectedCashCents, countedCashCents }: CountTilesProps): R
   const tone = differenceCents === 0 ? 'success' : 'warning';
   return (
     <StatTileRow>
-      <StatTile isHalfWidth label={t('register.expectedCash')} value={formatMoney(expectedCashCents)} />
+      <StatTile
+        isHalfWidth
+        label={t('register.expectedCash')}
+        value={formatMoney(expectedCashCents)}
+      />
       <StatTile
         isHalfWidth
         label={t('register.difference')}
@@ -68,7 +84,11 @@ export default function CloseDayScreen(): ReactElement {
     )();
 
   const closedState = isSaving ? null : (
-    <EmptyState icon="inbox" title={t('register.closed.title')} message={t('register.errors.notOpen')} />
+    <EmptyState
+      icon="inbox"
+      title={t('register.closed.title')}
+      message={t('register.errors.notOpen')}
+    />
   );
 
   return (
@@ -76,7 +96,11 @@ export default function CloseDayScreen(): ReactElement {
       layout="form"
       header={<StackHeader variant="close" title={t('register.close.action')} />}
       error={error}
-      actions={isOpen && <Button label={t('register.close.submit')} isLoading={isSaving} onPress={submit} />}
+      actions={
+        isOpen && (
+          <Button label={t('register.close.submit')} isLoading={isSaving} onPress={submit} />
+        )
+      }
     >
       <QueryState query={openDay}>
         {({ day }) =>

@@ -6,7 +6,20 @@ import { CashMovementSheet } from '@/components/register/CashMovementSheet';
 import { ClosingRow } from '@/components/register/ClosingRow';
 import { OpenDaySheet } from '@/components/register/OpenDaySheet';
 import { OpenDaySummary } from '@/components/register/OpenDaySummary';
-import { Button, Chip, ChipRow, Notice, PagedList, QueryState, Screen, Section, SectionHeader, StackHeader, Text, useDisclosure } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Notice,
+  PagedList,
+  QueryState,
+  Screen,
+  Section,
+  SectionHeader,
+  StackHeader,
+  Text,
+  useDisclosure,
+} from '@/components/ui';
 import { useDeviceLocationId, useLocations } from '@/hooks/useLocations';
 import { useClosings, useOpenDay } from '@/hooks/useRegister';
 
@@ -30,7 +43,11 @@ export default function RegisterScreen(): ReactElement {
             <OpenDaySummary day={day} onCashIn={cashInSheet.open} onCashOut={cashOutSheet.open} />
           ) : (
             <Section>
-              <Notice icon="inbox" title={t('register.closed.title')} message={t('register.closed.message')} />
+              <Notice
+                icon="inbox"
+                title={t('register.closed.title')}
+                message={t('register.closed.message')}
+              />
             </Section>
           )
         }

@@ -16,6 +16,7 @@ import { generateItemEvents } from './itemEvents';
 import type { StockEntry } from './items';
 import { generateAdjustments, generatePayouts } from './payouts';
 import { generateRefunds } from './refunds';
+import { generateRegisterClosings, type RegisterRows } from './registerClosings';
 import { generateSales } from './sales';
 import { scheduleSales } from './schedule';
 import { generateBaskets, generateUnsoldStock } from './stock';
@@ -25,7 +26,7 @@ const RECENT_INTAKE_DAY_COUNT = 21;
 const RECENT_SALE_DAY_COUNT = 4;
 
 /** The rows as a pull returns them once the whole history is pushed, each table oldest first. */
-export interface ShopRows {
+export interface ShopRows extends RegisterRows {
   categories: Schemas['Category'][];
   containers: Schemas['Container'][];
   consignors: Schemas['Consignor'][];
@@ -115,22 +116,21 @@ export function generateShopHistory(options: GeneratorOptions): ShopHistory {
   const saleLines = sales.flatMap(({ lines }) => lines);
   const refunds = generateRefunds(context, sales, items);
   const adjustments = generateAdjustments(context, consignors);
+  const photos = assignPhotos(context, stock, saleLines);
 
-  return {
-    photos: assignPhotos(context, stock, saleLines),
-    rows: {
-      categories: catalog.categories,
-      containers: catalog.containers,
-      consignors,
-      items,
-      itemEvents: itemEvents.sort(compareByCreation),
-      contracts: generateContracts(context, stock),
-      sales: sales.map(({ sale }) => sale),
-      saleLines,
-      refunds: refunds.map(({ refund }) => refund),
-      refundLines: refunds.map(({ line }) => line),
-      consignorAdjustments: adjustments,
-      payouts: generatePayouts(context, { consignors, saleLines, refunds, adjustments }),
-    },
+  const rows = {
+    categories: catalog.categories,
+    containers: catalog.containers,
+    consignors,
+    items,
+    itemEvents: itemEvents.sort(compareByCreation),
+    contracts: generateContracts(context, stock),
+    sales: sales.map(({ sale }) => sale),
+    saleLines,
+    refunds: refunds.map(({ refund }) => refund),
+    refundLines: refunds.map(({ line }) => line),
+    consignorAdjustments: adjustments,
+    payouts: generatePayouts(context, { consignors, saleLines, refunds, adjustments }),
   };
+  return { photos, rows: { ...rows, ...generateRegisterClosings(context, rows) } };
 }

@@ -27,7 +27,11 @@ export function ConflictNotice(): ReactElement | null {
         };
   return (
     <Section className="pt-1">
-      <Notice {...text} tone="danger" onPress={() => router.push(getConflictsHref(data.conflicts))} />
+      <Notice
+        {...text}
+        tone="danger"
+        onPress={() => router.push(getConflictsHref(data.conflicts))}
+      />
     </Section>
   );
 }

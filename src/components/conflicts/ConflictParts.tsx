@@ -3,7 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, EmptyState, PressableArea, Section, SectionHeader, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  PressableArea,
+  Section,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
 import type { Sale, SaleLine } from '@/db/schema';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -64,7 +72,11 @@ interface ConflictSummaryProps {
 }
 
 /** Ends with the heading of the decisions, which the screen lists below it. */
-export function ConflictSummary({ line, explanation, children }: ConflictSummaryProps): ReactElement {
+export function ConflictSummary({
+  line,
+  explanation,
+  children,
+}: ConflictSummaryProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>

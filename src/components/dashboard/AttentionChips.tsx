@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConflictChips } from '@/components/conflicts/ConflictChips';
+import { DuplicatePayoutChip } from '@/components/payouts/DuplicatePayoutChip';
 import { OpenDayChip } from '@/components/register/OpenDayChip';
 
 import { SyncChip } from './SyncChip';
@@ -11,6 +12,7 @@ export function AttentionChips(): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-2">
       <ConflictChips />
+      <DuplicatePayoutChip />
       <SyncChip />
       <OpenDayChip />
     </View>

@@ -30,7 +30,9 @@ export function WeekBars({ days }: { days: DailyRevenue[] }): ReactElement {
               amount: formatMoney(revenueCents),
               count: saleCount,
             })}
-            onPress={() => router.navigate({ pathname: '/sales', params: { from: date, to: date } })}
+            onPress={() =>
+              router.navigate({ pathname: '/sales', params: { from: date, to: date } })
+            }
             className="min-h-11 flex-1 justify-end gap-1 px-1"
           >
             <View className={isToday ? 'bg-accent' : 'bg-border'} style={{ height }} />

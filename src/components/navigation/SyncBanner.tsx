@@ -66,7 +66,10 @@ export function SyncBanner(): ReactElement | null {
       aria-live="polite"
       className={content.isDanger ? 'bg-danger-fill' : 'bg-warning-fill'}
     >
-      <PressableArea onPress={() => router.push('/sync')} className="min-h-11 w-full max-w-readable flex-row items-center gap-2 self-center px-gutter py-2">
+      <PressableArea
+        onPress={() => router.push('/sync')}
+        className="min-h-11 w-full max-w-readable flex-row items-center gap-2 self-center px-gutter py-2"
+      >
         <Icon name={content.icon} size={16} tone={tone} />
         <Text variant="captionStrong" tone={tone} className="flex-1">
           {content.text}

@@ -4,7 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormMoneyField, FormTextField, Notice, Sheet, useToast, type SheetControlProps } from '@/components/ui';
+import {
+  Button,
+  FormMoneyField,
+  FormTextField,
+  Notice,
+  Sheet,
+  useToast,
+  type SheetControlProps,
+} from '@/components/ui';
 import { createMoneySchema, createNameSchema } from '@/components/ui/fieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecordCashMovement, useRegisterErrorMessage } from '@/hooks/useRegister';
@@ -23,11 +31,15 @@ export function CashMovementSheet({
     ),
     reason: createNameSchema(t('register.movement.reasonRequired')),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { amountCents: '', reason: '' } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { amountCents: '', reason: '' },
+  });
   const recordMovement = useRecordCashMovement();
   const error = useRegisterErrorMessage(recordMovement.error);
   // Validation is asynchronous, so a second tap could otherwise record the movement again.
-  const isSaving = form.formState.isSubmitting || recordMovement.isPending || recordMovement.isSuccess;
+  const isSaving =
+    form.formState.isSubmitting || recordMovement.isPending || recordMovement.isSuccess;
 
   function submit(): void {
     if (isSaving) return;
@@ -56,7 +68,12 @@ export function CashMovementSheet({
       onClosed={resetIfSaved}
       actions={<Button label={t('common.actions.save')} isLoading={isSaving} onPress={submit} />}
     >
-      <FormMoneyField autoFocus control={form.control} name="amountCents" label={t('register.movement.amount')} />
+      <FormMoneyField
+        autoFocus
+        control={form.control}
+        name="amountCents"
+        label={t('register.movement.amount')}
+      />
       <FormTextField
         control={form.control}
         name="reason"

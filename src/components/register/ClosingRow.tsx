@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinFacts } from '@/components/sales/joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 import { ListRow } from '@/components/ui';
 import type { ClosingSummary } from '@/db/queries/registerClosings';
 import { getDifferenceCents } from '@/domain/registerClosing';

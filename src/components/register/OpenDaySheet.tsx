@@ -4,7 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormMoneyField, Notice, Sheet, useToast, type SheetControlProps } from '@/components/ui';
+import {
+  Button,
+  FormMoneyField,
+  Notice,
+  Sheet,
+  useToast,
+  type SheetControlProps,
+} from '@/components/ui';
 import { createMoneySchema } from '@/components/ui/fieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRegisterErrorMessage, useStartDay } from '@/hooks/useRegister';
@@ -12,7 +19,9 @@ import { useRegisterErrorMessage, useStartDay } from '@/hooks/useRegister';
 export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const schema = z.object({ amount: createMoneySchema(useFormatters(), t('register.open.required')) });
+  const schema = z.object({
+    amount: createMoneySchema(useFormatters(), t('register.open.required')),
+  });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
   const startDay = useStartDay();
   const error = useRegisterErrorMessage(startDay.error);
@@ -37,7 +46,9 @@ export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
       {...sheetProps}
       title={t('register.open.action')}
       onClosed={resetIfSaved}
-      actions={<Button label={t('register.open.submit')} isLoading={startDay.isPending} onPress={submit} />}
+      actions={
+        <Button label={t('register.open.submit')} isLoading={startDay.isPending} onPress={submit} />
+      }
     >
       <FormMoneyField
         autoFocus

@@ -31,8 +31,18 @@ export function OpenDaySummary({ day, onCashIn, onCashOut }: OpenDaySummaryProps
           })}
         />
         <ButtonRow>
-          <Button variant="secondary" icon="plus" label={t('register.kinds.in')} onPress={onCashIn} />
-          <Button variant="secondary" icon="minus" label={t('register.kinds.out')} onPress={onCashOut} />
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('register.kinds.in')}
+            onPress={onCashIn}
+          />
+          <Button
+            variant="secondary"
+            icon="minus"
+            label={t('register.kinds.out')}
+            onPress={onCashOut}
+          />
         </ButtonRow>
       </Section>
       <CashSection totals={totals} />

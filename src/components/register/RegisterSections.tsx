@@ -2,8 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinFacts } from '@/components/sales/joinFacts';
-import { KeyValueRow, ListRow, Section, SectionHeader, StatTile, StatTileRow } from '@/components/ui';
+import { joinFacts } from '@/domain/joinFacts';
+import {
+  KeyValueRow,
+  ListRow,
+  Section,
+  SectionHeader,
+  StatTile,
+  StatTileRow,
+} from '@/components/ui';
 import type { MovementEntry } from '@/db/queries/registerDay';
 import { PAYMENT_METHODS } from '@/domain/refund';
 import { getNetTakingsCents, listCashTerms, type RegisterTotals } from '@/domain/registerClosing';
@@ -72,13 +79,21 @@ export function MovementRow({ movement }: { movement: MovementEntry }): ReactEle
     <ListRow
       icon={movement.amountCents < 0 ? 'arrow-up-right' : 'arrow-down-left'}
       title={movement.reason || kindName}
-      caption={joinFacts(formatTime(movement.createdAt), movement.reason && kindName, movement.memberName)}
+      caption={joinFacts(
+        formatTime(movement.createdAt),
+        movement.reason && kindName,
+        movement.memberName,
+      )}
       amount={formatSignedMoney(movement.amountCents)}
     />
   );
 }
 
-export function MovementSection({ movements }: { movements: MovementEntry[] }): ReactElement | null {
+export function MovementSection({
+  movements,
+}: {
+  movements: MovementEntry[];
+}): ReactElement | null {
   const { t } = useTranslation();
   if (movements.length === 0) return null;
   return (

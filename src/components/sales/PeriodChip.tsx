@@ -2,12 +2,33 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import { Button, Chip, DateField, FieldRow, OptionSheet, Sheet, useDisclosure } from '@/components/ui';
-import { addPlainDays, addPlainMonths, getMonthRange, getWeekRange, getYearRange } from '@/domain/period';
+import {
+  Button,
+  Chip,
+  DateField,
+  FieldRow,
+  OptionSheet,
+  Sheet,
+  useDisclosure,
+} from '@/components/ui';
+import {
+  addPlainDays,
+  addPlainMonths,
+  getMonthRange,
+  getWeekRange,
+  getYearRange,
+} from '@/domain/period';
 import type { DateRange, PlainDate } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const PRESET_NAMES = ['today', 'yesterday', 'thisWeek', 'thisMonth', 'lastMonth', 'thisYear'] as const;
+const PRESET_NAMES = [
+  'today',
+  'yesterday',
+  'thisWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+] as const;
 
 interface PeriodChipProps {
   today: PlainDate;

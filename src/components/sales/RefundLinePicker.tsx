@@ -47,7 +47,9 @@ export function RefundLinePicker({ lines, value, onChange }: RefundLinePickerPro
           <Fragment key={line.id}>
             <ListRow
               title={line.titleSnapshot}
-              caption={isConflict ? t('sales.refund.conflictHint') : (line.skuSnapshot ?? undefined)}
+              caption={
+                isConflict ? t('sales.refund.conflictHint') : (line.skuSnapshot ?? undefined)
+              }
               amount={formatMoney(getNetCents(line))}
               previousAmount={line.discountCents > 0 ? formatMoney(line.priceCents) : undefined}
               isSelected={entry !== undefined}

@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Field, Notice, SegmentedControl } from '@/components/ui';
 import type { SaleDetail } from '@/db/queries/saleDetail';
-import { calculateUnrefundedCents, getPaidCents, PAYMENT_METHODS, type PaymentMethod } from '@/domain/refund';
+import {
+  calculateUnrefundedCents,
+  getPaidCents,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+} from '@/domain/refund';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { joinFacts } from './joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 
 interface RefundMethodFieldProps extends Pick<SaleDetail, 'sale' | 'refunds'> {
   amountCents: number;

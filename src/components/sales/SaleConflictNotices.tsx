@@ -14,7 +14,9 @@ export function SaleConflictNotices({ lines, refunds }: SaleDetail): ReactElemen
   const canResolve = useAccess().isAllowedForRole('resolveConflict');
   const conflicts = [
     ...lines.map((line) => ({ ...line, kind: 'sale' as const, saleLine: line })),
-    ...refunds.flatMap((refund) => refund.lines.map((line) => ({ ...line, kind: 'refund' as const }))),
+    ...refunds.flatMap((refund) =>
+      refund.lines.map((line) => ({ ...line, kind: 'refund' as const })),
+    ),
   ].filter(({ conflictStatus }) => conflictStatus === 'open');
 
   return (
@@ -25,7 +27,9 @@ export function SaleConflictNotices({ lines, refunds }: SaleDetail): ReactElemen
           tone="danger"
           title={t(`sales.conflicts.${kind}Notice`)}
           message={canResolve ? saleLine.titleSnapshot : t('sales.conflicts.staffHint')}
-          onPress={canResolve ? () => router.push(getConflictHref({ kind, lineId: id })) : undefined}
+          onPress={
+            canResolve ? () => router.push(getConflictHref({ kind, lineId: id })) : undefined
+          }
         />
       ))}
     </>

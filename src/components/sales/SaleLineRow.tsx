@@ -10,7 +10,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { canAssignItem } from '@/hooks/useConflicts';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { joinFacts } from './joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 
 interface SaleLineRowProps {
   line: SaleLine;
@@ -27,7 +27,8 @@ export function SaleLineRow({ line, item }: SaleLineRowProps): ReactElement {
 
   function getCaption(): string {
     if (line.conflictStatus === 'kept') return t('sales.detail.keptLine');
-    if (line.itemId === null) return t(`sales.detail.${isLinkable ? 'customLineHint' : 'customLine'}`);
+    if (line.itemId === null)
+      return t(`sales.detail.${isLinkable ? 'customLineHint' : 'customLine'}`);
     if (line.conflictStatus === 'reassigned') {
       return t('sales.detail.reassignedLine', { item: item?.title ?? line.skuSnapshot ?? '' });
     }

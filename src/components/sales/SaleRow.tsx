@@ -7,7 +7,7 @@ import type { HistoryEntry } from '@/db/queries/saleHistory';
 import { getPaidCents, type PaymentMethod } from '@/domain/refund';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { joinFacts } from './joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 
 interface SaleRowProps {
   entry: HistoryEntry;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinFacts } from '@/components/sales/joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 import { Button, Text } from '@/components/ui';
 import type { DescribedChange } from '@/db/queries/changeSubjects';
 import { useAccess } from '@/hooks/useAccess';

@@ -63,7 +63,9 @@ export async function createRefund(context: MutationContext, input: RefundInput)
     const line = unrefundedLines.get(saleLineId);
     if (!line) {
       const isInSale = soldLines.some(({ id }) => id === saleLineId);
-      throw isInSale ? new LineSettledError(saleLineId) : new RowNotFoundError('sale_lines', saleLineId);
+      throw isInSale
+        ? new LineSettledError(saleLineId)
+        : new RowNotFoundError('sale_lines', saleLineId);
     }
     unrefundedLines.delete(saleLineId);
     return { id: context.createId(), saleLineId, amountCents: getNetCents(line), removeItem };

@@ -88,7 +88,8 @@ export async function closeDay(
     id,
     locationId,
     memberId: context.member.id,
-    businessDate: context.businessDate,
+    // A day that is closed after midnight keeps the date on which it was opened.
+    businessDate: day.opening.businessDate,
     openedAt,
     // The opening device's clock can be ahead of this one's.
     createdAt: context.now > openedAt ? context.now : openedAt,

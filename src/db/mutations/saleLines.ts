@@ -65,7 +65,11 @@ export async function assignSaleLineItem(
   }
 
   const snapshot = await getItemSnapshot(db, shop, item);
-  const fields = { ...snapshot, itemId, ...calculateSaleLineAmounts({ ...line, ...snapshot }, line) };
+  const fields = {
+    ...snapshot,
+    itemId,
+    ...calculateSaleLineAmounts({ ...line, ...snapshot }, line),
+  };
   await db
     .update(saleLines)
     .set({ ...fields, conflictStatus: line.conflictStatus === 'open' ? 'reassigned' : null })

@@ -47,7 +47,10 @@ export async function listDescribedChanges(
     const rowIds = page.rows.filter((row) => row.entity === entity).map((row) => row.entityId);
     if (rowIds.length === 0) continue;
     const table = getEntityTable(entity);
-    const rows = await db.select({ id: table.id, subject }).from(table).where(inList(table.id, rowIds));
+    const rows = await db
+      .select({ id: table.id, subject })
+      .from(table)
+      .where(inList(table.id, rowIds));
     for (const row of rows) {
       if (typeof row.subject === 'string' && row.subject) subjectsByRowId.set(row.id, row.subject);
     }

@@ -1,14 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
-
-import {
-  addPlainDays,
-  getBusinessDate,
-  getSameTimeOnDate,
-  type DateRange,
-} from '@/domain/period';
+import { addPlainDays, getBusinessDate, getSameTimeOnDate, type DateRange } from '@/domain/period';
 
 import type { Db } from '../localDatabase';
-import { items } from '../schema';
+import { getStockSummary, type StockSummary } from './itemEntries';
 import { getRevenueTotals, listDailyRevenue, sumRevenue } from './revenue';
 import type { DailyRevenue, RevenueTotals } from './revenue';
 import { listSaleEntries, type SaleEntry } from './saleHistory';
@@ -16,22 +9,20 @@ import { listSaleEntries, type SaleEntry } from './saleHistory';
 const DAYS_PER_WEEK = 7;
 const LATEST_SALE_COUNT = 5;
 
-export interface Dashboard {
+export interface Dashboard extends StockSummary {
   today: RevenueTotals;
   /** Revenue on the same weekday last week, up to the same time of day. */
   lastWeekRevenueCents: number;
   /** The seven days that end today. */
   days: DailyRevenue[];
   latestSales: SaleEntry[];
-  /** Includes the reserved items. */
-  inStockCount: number;
 }
 
 export async function getDashboard(db: Db, now: Date, timeZone: string): Promise<Dashboard> {
   const today = getBusinessDate(now, timeZone);
   const week: DateRange = { from: addPlainDays(today, 1 - DAYS_PER_WEEK), to: today };
   const lastWeekDate = addPlainDays(today, -DAYS_PER_WEEK);
-  const [days, lastWeek, latestSales, inStockCount] = await Promise.all([
+  const [days, lastWeek, latestSales, stock] = await Promise.all([
     listDailyRevenue(db, week),
     getRevenueTotals(db, {
       from: lastWeekDate,
@@ -39,13 +30,13 @@ export async function getDashboard(db: Db, now: Date, timeZone: string): Promise
       createdUntil: getSameTimeOnDate(now, lastWeekDate, timeZone).toISOString(),
     }),
     listSaleEntries(db, undefined, LATEST_SALE_COUNT),
-    db.$count(items, and(eq(items.status, 'in_stock'), isNull(items.deletedAt))),
+    getStockSummary(db),
   ]);
   return {
     today: sumRevenue(days.slice(-1)),
     lastWeekRevenueCents: lastWeek.revenueCents,
     days,
     latestSales,
-    inStockCount,
+    ...stock,
   };
 }

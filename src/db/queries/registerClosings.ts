@@ -1,4 +1,15 @@
-import { and, asc, between, desc, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/period';
 import { calculateRegisterTotals } from '@/domain/registerClosing';
@@ -37,18 +48,22 @@ export interface ClosingDetail {
   };
 }
 
-const { saleIds, refundIds, cashMovementIds, ...SUMMARY_COLUMNS } = getTableColumns(registerClosings);
+const { saleIds, refundIds, cashMovementIds, ...SUMMARY_COLUMNS } =
+  getTableColumns(registerClosings);
 
 /**
  * Matches the records of a close's day that it does not list. That day runs from the opening to
- * the end of the close's date or the next opening. `getField` gives a column of that close.
+ * the end of its date or the close, whichever is later, and stops at the next opening.
+ * `getField` gives a column of that close.
  */
 function isLateRecord(table: RecordTable, getField: (column: SQLWrapper) => SQLWrapper): SQL {
   const idList = table === sales ? saleIds : table === refunds ? refundIds : cashMovementIds;
   const { locationId, openedAt, createdAt, businessDate } = registerClosings;
-  // The shop's date is at most one day behind the UTC date.
+  // The shop's date is at most one day ahead of the UTC date.
   return sql`${table.businessDate}
-      between date(${getField(openedAt)}, '-1 day') and ${getField(businessDate)}
+      between ${getField(businessDate)} and date(${getField(createdAt)}, '+1 day')
+    and (${table.businessDate} = ${getField(businessDate)}
+      or ${table.createdAt} <= ${getField(createdAt)})
     and ${table.locationId} = ${getField(locationId)}
     and ${table.createdAt} >= ${getField(openedAt)}
     and ${table.id} not in (select value from json_each(${getField(idList)}))

@@ -12,7 +12,10 @@ export type RecordTable = typeof sales | typeof refunds | typeof cashMovements;
 
 export type MovementEntry = CashMovement & { memberName: string | null };
 
-type Identified<Rows extends readonly unknown[]> = (Rows[number] & { id: string; createdAt: string })[];
+type Identified<Rows extends readonly unknown[]> = (Rows[number] & {
+  id: string;
+  createdAt: string;
+})[];
 
 export interface DayRecords extends RegisterRecords {
   sales: Identified<RegisterRecords['sales']>;
@@ -26,7 +29,14 @@ export interface OpenDay extends DayRecords {
   totals: RegisterTotals;
 }
 
-export const REGISTER_TABLES = [sales, refunds, refundLines, cashMovements, registerClosings, members];
+export const REGISTER_TABLES = [
+  sales,
+  refunds,
+  refundLines,
+  cashMovements,
+  registerClosings,
+  members,
+];
 
 export async function listMovements(db: Db, condition: SQL | undefined): Promise<MovementEntry[]> {
   const rows = await db

@@ -140,7 +140,8 @@ export async function listHistory(
 ): Promise<Page<HistoryRow, HistoryCursor>> {
   const { method, locationId } = filter;
   const search = matchSaleSearch(filter.searchText ?? '');
-  const matchesMethod = method === 'split' ? eq(sales.method, method) : method && isPaidWith(method);
+  const matchesMethod =
+    method === 'split' ? eq(sales.method, method) : method && isPaidWith(method);
   const saleEntries = await listSaleEntries(
     db,
     and(matchRecords(sales, filter, cursor), matchesMethod ?? undefined, search),

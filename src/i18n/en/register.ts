@@ -5,7 +5,8 @@ export const registerMessages = {
   menuOpen: 'Open',
   closed: {
     title: 'The day isn’t open',
-    message: 'Count the drawer when you open, and again when you close. Relot tells you if it adds up.',
+    message:
+      'Count the drawer when you open, and again when you close. Relot tells you if it adds up.',
   },
   open: {
     action: 'Open the day',

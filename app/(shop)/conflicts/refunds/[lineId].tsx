@@ -3,7 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictSummary, RecordCard, ResolvedState } from '@/components/conflicts/ConflictParts';
-import { ConfirmSheet, MenuRow, QueryState, Screen, StackHeader, useDisclosure, useToast } from '@/components/ui';
+import {
+  ConfirmSheet,
+  MenuRow,
+  QueryState,
+  Screen,
+  StackHeader,
+  useDisclosure,
+  useToast,
+} from '@/components/ui';
 import type { RefundConflict } from '@/db/queries/conflicts';
 import { useRefundConflict, useResolveDuplicateRefund } from '@/hooks/useConflicts';
 import { useFormatters } from '@/hooks/useFormatters';

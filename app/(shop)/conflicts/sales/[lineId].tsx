@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictSummary, RecordCard, ResolvedState } from '@/components/conflicts/ConflictParts';
-import { ConfirmSheet, MenuRow, QueryState, Screen, StackHeader, useDisclosure, useToast } from '@/components/ui';
+import {
+  ConfirmSheet,
+  MenuRow,
+  QueryState,
+  Screen,
+  StackHeader,
+  useDisclosure,
+  useToast,
+} from '@/components/ui';
 import type { SaleConflict, SaleLineDetail } from '@/db/queries/conflicts';
 import { getNetCents } from '@/domain/refund';
 import { useKeepSaleLine, useSaleConflict } from '@/hooks/useConflicts';

@@ -3,11 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinFacts } from '@/components/sales/joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 import { SaleConflictNotices } from '@/components/sales/SaleConflictNotices';
 import { SaleLineRow } from '@/components/sales/SaleLineRow';
 import { SaleLoader } from '@/components/sales/SaleLoader';
-import { Badge, Button, HeroFigure, IconButton, KeyValueRow, ListRow, Screen, Section, SectionHeader, StackHeader } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  HeroFigure,
+  IconButton,
+  KeyValueRow,
+  ListRow,
+  Screen,
+  Section,
+  SectionHeader,
+  StackHeader,
+} from '@/components/ui';
 import type { RefundDetail, SaleDetail } from '@/db/queries/saleDetail';
 import { listPaymentRows, listVatRows } from '@/documents/receipt';
 import { useAccess } from '@/hooks/useAccess';
@@ -111,7 +122,11 @@ function SaleContent(detail: SaleDetail): ReactElement {
         <HeroFigure
           label={t('sales.detail.title', { number: sale.number })}
           value={formatMoney(sale.totalCents)}
-          caption={joinFacts(formatDateTime(sale.createdAt), detail.locationName, detail.sellerName)}
+          caption={joinFacts(
+            formatDateTime(sale.createdAt),
+            detail.locationName,
+            detail.sellerName,
+          )}
           accessory={
             sale.status === 'completed' ? null : <Badge label={t(`sales.badges.${sale.status}`)} />
           }

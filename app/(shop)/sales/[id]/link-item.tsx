@@ -4,9 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { ItemRow } from '@/components/inventory/ItemRow';
-import { OwnerOnly } from '@/components/sales/OwnerOnly';
+import { AccessGuard } from '@/components/access/AccessGuard';
 import { SaleLoader } from '@/components/sales/SaleLoader';
-import { ConfirmSheet, EmptyState, PagedList, Screen, SearchField, Section, StackHeader, Text, useGoBack, useToast } from '@/components/ui';
+import {
+  ConfirmSheet,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchField,
+  Section,
+  StackHeader,
+  Text,
+  useGoBack,
+  useToast,
+} from '@/components/ui';
 import type { Item, Sale, SaleLine } from '@/db/schema';
 import { getNetCents } from '@/domain/refund';
 import { useAssignSaleLineItem } from '@/hooks/useConflicts';
@@ -33,7 +44,10 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
 
   function confirmItem(): void {
     if (!item) return;
-    assignItem.mutate({ lineId: line.id, itemId: item.id }, { onSuccess: confirmSheet.sheetProps.onClose });
+    assignItem.mutate(
+      { lineId: line.id, itemId: item.id },
+      { onSuccess: confirmSheet.sheetProps.onClose },
+    );
   }
 
   function leaveIfLinked(): void {
@@ -75,7 +89,11 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
       <ConfirmSheet
         {...confirmSheet.sheetProps}
         title={t('sales.link.confirmTitle')}
-        message={t('sales.link.confirmMessage', { title: item?.title ?? '', amount, number: sale.number })}
+        message={t('sales.link.confirmMessage', {
+          title: item?.title ?? '',
+          amount,
+          number: sale.number,
+        })}
         confirmLabel={t('sales.link.confirm')}
         isLoading={assignItem.isPending || assignItem.isSuccess}
         error={error}
@@ -89,13 +107,13 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
 export default function LinkItemScreen(): ReactElement {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
   return (
-    <OwnerOnly action="resolveConflict">
+    <AccessGuard action="resolveConflict">
       <SaleLoader>
         {({ sale, lines }) => {
           const line = lines.find(({ id }) => id === lineId);
           return line ? <ItemPicker sale={sale} line={line} /> : null;
         }}
       </SaleLoader>
-    </OwnerOnly>
+    </AccessGuard>
   );
 }

@@ -4,9 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
-import { joinFacts } from '@/components/sales/joinFacts';
+import { joinFacts } from '@/domain/joinFacts';
 import { SaleLoader } from '@/components/sales/SaleLoader';
-import { Button, ButtonRow, Card, HeroFigure, IconTile, KeyValueRow, Screen, Text, useGoBack } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  HeroFigure,
+  IconTile,
+  KeyValueRow,
+  Screen,
+  Text,
+  useGoBack,
+} from '@/components/ui';
 import type { RefundDetail } from '@/db/queries/saleDetail';
 import type { Sale } from '@/db/schema';
 import { renderRefundReceipt } from '@/documents/refundReceipt';

@@ -2,11 +2,22 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OwnerOnly } from '@/components/sales/OwnerOnly';
+import { AccessGuard } from '@/components/access/AccessGuard';
 import { RefundLinePicker } from '@/components/sales/RefundLinePicker';
 import { RefundMethodField } from '@/components/sales/RefundMethodField';
 import { SaleLoader } from '@/components/sales/SaleLoader';
-import { Button, ConfirmSheet, EmptyState, Screen, Section, StackHeader, Text, TextField, useDisclosure, useLeaveGuard } from '@/components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  Screen,
+  Section,
+  StackHeader,
+  Text,
+  TextField,
+  useDisclosure,
+  useLeaveGuard,
+} from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import type { SaleDetail } from '@/db/queries/saleDetail';
 import { sumCents } from '@/domain/money';
@@ -39,7 +50,9 @@ function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
 
   // Another device may have refunded a selected line meanwhile.
   const entries = selection.filter((entry) => openLines.some(({ id }) => id === entry.saleLineId));
-  const selectedLines = openLines.filter(({ id }) => entries.some((entry) => entry.saleLineId === id));
+  const selectedLines = openLines.filter(({ id }) =>
+    entries.some((entry) => entry.saleLineId === id),
+  );
   const amountCents = sumCents(selectedLines.map(getNetCents));
   const amount = formatMoney(amountCents);
   const isReasonTooLong = reason.trim().length > LIMITS.maxNameLength;
@@ -132,8 +145,8 @@ function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
 
 export default function RefundScreen(): ReactElement {
   return (
-    <OwnerOnly action="refundSale">
+    <AccessGuard action="refundSale">
       <SaleLoader>{(detail) => <RefundForm {...detail} />}</SaleLoader>
-    </OwnerOnly>
+    </AccessGuard>
   );
 }
