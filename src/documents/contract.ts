@@ -28,11 +28,16 @@ interface TextFact {
 const STYLES = html`<style>
   .signing {
     break-inside: avoid;
+    font-size: 8.5pt;
+  }
+  .signing section {
+    margin-bottom: 10pt;
   }
   .signatures {
     display: flex;
     gap: 32pt;
-    padding-top: 48pt;
+    break-inside: avoid;
+    padding-top: 40pt;
   }
   .signatures > div {
     flex: 1;
@@ -89,7 +94,7 @@ export function listTotalFacts(items: readonly ContractItem[], format: Formatter
       label: t('contracts.document.totalPrice', { count: items.length }),
       value: formatSum('priceCents'),
     },
-    { label: t('contracts.document.share'), value: formatSum('consignorShareCents') },
+    { label: t('contracts.document.totalShare'), value: formatSum('consignorShareCents') },
   ];
 }
 
@@ -120,8 +125,8 @@ function renderItems(items: readonly ContractItem[], format: Formatter): SafeHtm
   return html`${renderTable(columns, items)} ${renderTotals(totals)}`;
 }
 
-/** Names the contract, so that signatures on a page of their own still refer to it. */
-function renderSignatures({ contract, content }: ContractRecord): SafeHtml {
+/** Keeps the clauses and the signatures on one page, unless the terms are longer than that. */
+function renderSigning({ contract, content }: ContractRecord): SafeHtml {
   const lines = [content.parties.consignorName, content.parties.shopName].map(
     (name) =>
       html`<div>
@@ -129,11 +134,14 @@ function renderSignatures({ contract, content }: ContractRecord): SafeHtml {
         <p class="muted">${t('contracts.document.signatureLine')}</p>
       </div>`,
   );
+  const unsoldClause = t(`contracts.unsoldClauses.${contract.unsoldRule}`);
   const agreement = t('contracts.document.agreement', {
     number: contract.number,
     count: content.items.length,
   });
   return html`<div class="signing">
+    ${renderSection(t('contracts.unsoldItems'), renderParagraph(unsoldClause))}
+    ${renderSection(t('contracts.document.terms'), renderParagraph(content.terms))}
     ${renderParagraph(agreement)}
     <div class="signatures">${lines}</div>
   </div>`;
@@ -141,7 +149,6 @@ function renderSignatures({ contract, content }: ContractRecord): SafeHtml {
 
 export function renderContract(record: ContractRecord, format: Formatter): PrintJob {
   const { contract, content } = record;
-  const unsoldClause = t(`contracts.unsoldClauses.${contract.unsoldRule}`);
   return renderDocument({
     shop: getDocumentShop(content.parties),
     title: t('contracts.document.title', { number: contract.number }),
@@ -150,9 +157,7 @@ export function renderContract(record: ContractRecord, format: Formatter): Print
       renderFacts(listPartyFacts(content.parties)),
       renderFacts(listTermFacts(record, format)),
       renderItems(content.items, format),
-      renderSection(t('contracts.unsoldItems'), renderParagraph(unsoldClause)),
-      renderSection(t('contracts.document.terms'), renderParagraph(content.terms)),
-      renderSignatures(record),
+      renderSigning(record),
     ],
   });
 }

@@ -123,7 +123,7 @@ it('leads an intake from the first item to the labels', async () => {
   await press('Mark signed');
   await press('Yes, it’s signed');
   await press('Print labels');
-  expect(await screen.findByRole('heading', { name: 'Labels' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Print labels' })).toBeOnTheScreen();
 });
 
 describe('a draft contract', () => {

@@ -149,6 +149,7 @@ export const contractsMessages = {
     items: 'Items',
     price: 'Price',
     share: 'Consignor’s share',
+    totalShare: 'Share if all sell',
     totalPrice_one: 'Price of {{count, number}} item',
     totalPrice_other: 'Price of {{count, number}} items',
     terms: 'Terms',
