@@ -5,25 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createShopSchema } from '@/components/auth/authSchemas';
+import { ShopIntentLink } from '@/components/auth/ShopIntentLink';
+import { ShopSetupHeader } from '@/components/auth/ShopSetupHeader';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import { usePlatform } from '@/components/providers/PlatformProvider';
+import { CURRENCY_OPTIONS } from '@/components/settings/currencyOptions';
 import {
   Button,
-  ConfirmSheet,
   FieldRow,
   FormPercentageField,
   FormTextField,
   Notice,
   OptionField,
   Screen,
-  StackHeader,
   Text,
-  useDisclosure,
 } from '@/components/ui';
-import { CURRENCY_CODES, DEFAULT_CURRENCY, getCurrencyFractionDigits } from '@/domain/currency';
+import { DEFAULT_CURRENCY, getCurrencyFractionDigits } from '@/domain/currency';
 import { useAuth } from '@/hooks/useAuth';
 
-const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
 const DEFAULT_VALUES = {
   name: '',
   currency: DEFAULT_CURRENCY,
@@ -35,8 +34,6 @@ export default function CreateShopScreen(): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = usePlatform().device;
   const createShop = useAuth((state) => state.createShop);
-  const signOut = useAuth((state) => state.signOut);
-  const signOutSheet = useDisclosure();
   const form = useForm({ resolver: zodResolver(createShopSchema), defaultValues: DEFAULT_VALUES });
   const { control } = form;
   const { submit, isSubmitting, requestError } = useAuthSubmit(form, (values) =>
@@ -46,14 +43,7 @@ export default function CreateShopScreen(): ReactElement {
   return (
     <Screen
       layout="form"
-      header={
-        <StackHeader
-          variant="close"
-          title={t('auth.createShop.title')}
-          onBack={signOutSheet.open}
-          actions={<Text variant="label">{t('auth.step', { step: 2, stepCount: 2 })}</Text>}
-        />
-      }
+      header={<ShopSetupHeader title={t('auth.createShop.title')} />}
       error={requestError}
       actions={
         <Button label={t('auth.createShop.submit')} isLoading={isSubmitting} onPress={submit} />
@@ -107,13 +97,7 @@ export default function CreateShopScreen(): ReactElement {
         title={t('auth.createShop.trialTitle')}
         message={t('auth.createShop.trialMessage')}
       />
-      <ConfirmSheet
-        {...signOutSheet.sheetProps}
-        title={t('auth.signOut.title')}
-        message={t('auth.createShop.signOutMessage')}
-        confirmLabel={t('auth.signOut.action')}
-        onConfirm={() => void signOut()}
-      />
+      <ShopIntentLink />
     </Screen>
   );
 }

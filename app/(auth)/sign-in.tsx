@@ -5,11 +5,21 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppleSignInButton } from '@/components/auth/AppleSignInButton';
 import { signInSchema } from '@/components/auth/authSchemas';
 import { BrandMark } from '@/components/auth/BrandMark';
 import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
+import { useShopIntent, type ShopIntent } from '@/components/auth/ShopIntentContext';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
-import { Button, FormPasswordField, FormTextField, Notice, Screen, Text } from '@/components/ui';
+import {
+  Button,
+  FormPasswordField,
+  FormTextField,
+  Notice,
+  Screen,
+  Text,
+  TextLink,
+} from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';
 
 export default function SignInScreen(): ReactElement {
@@ -22,17 +32,32 @@ export default function SignInScreen(): ReactElement {
     defaultValues: { email: '', password: '' },
   });
   const { submit, isSubmitting, requestError } = useAuthSubmit(form, logIn);
+  const { setIntent } = useShopIntent();
+
+  const openSignUp = (intent: ShopIntent): void => {
+    setIntent(intent);
+    router.push('/sign-up');
+  };
+  const openForgotPassword = (): void =>
+    router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
 
   return (
     <Screen
       layout="form"
       areActionsAboveKeyboard={false}
       actions={
-        <Button
-          variant="secondary"
-          label={t('auth.signIn.createShop')}
-          onPress={() => router.push('/sign-up')}
-        />
+        <>
+          <Button
+            variant="secondary"
+            label={t('auth.signIn.createShop')}
+            onPress={() => openSignUp('create')}
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.signIn.join')}
+            onPress={() => openSignUp('join')}
+          />
+        </>
       }
     >
       <View className="pb-4 pt-11">
@@ -45,7 +70,10 @@ export default function SignInScreen(): ReactElement {
         </Text>
       </View>
       {signOutReason ? (
-        <Notice tone="warning" title={t(`auth.signOutReasons.${signOutReason}`)} />
+        <Notice
+          tone={signOutReason === 'account_deleted' ? 'neutral' : 'warning'}
+          title={t(`auth.signOutReasons.${signOutReason}`)}
+        />
       ) : null}
       <FormTextField control={form.control} name="email" {...EMAIL_FIELD_PROPS} />
       <FormPasswordField
@@ -55,9 +83,15 @@ export default function SignInScreen(): ReactElement {
         autoComplete="current-password"
         onSubmit={submit}
       />
+      <TextLink
+        label={t('auth.signIn.forgotPassword')}
+        className="-my-3 self-end"
+        onPress={openForgotPassword}
+      />
       {requestError ? <Notice tone="danger" title={requestError} /> : null}
-      <View className="mt-2">
+      <View className="gap-2">
         <Button label={t('auth.signIn.submit')} isLoading={isSubmitting} onPress={submit} />
+        <AppleSignInButton />
       </View>
     </Screen>
   );

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/components/auth/authSchemas';
+import { AppleSignInButton } from '@/components/auth/AppleSignInButton';
+import { NEW_PASSWORD_FIELD_PROPS, signUpSchema } from '@/components/auth/authSchemas';
 import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
+import { useShopIntent } from '@/components/auth/ShopIntentContext';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
   Button,
@@ -19,12 +21,16 @@ import { useAuth } from '@/hooks/useAuth';
 
 export default function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
+  const { intent } = useShopIntent();
   const signUp = useAuth((state) => state.signUp);
   const form = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const { submit, isSubmitting, requestError } = useAuthSubmit(form, signUp);
+  const { submit, isSubmitting, requestError } = useAuthSubmit(form, signUp, {
+    code: 'email_taken',
+    name: 'email',
+  });
   const { discardSheet } = useLeaveGuard(form.formState.isDirty && !isSubmitting);
 
   return (
@@ -40,7 +46,8 @@ export default function SignUpScreen(): ReactElement {
       error={requestError}
       actions={<Button label={t('auth.signUp.submit')} isLoading={isSubmitting} onPress={submit} />}
     >
-      <Text tone="muted">{t('auth.signUp.intro')}</Text>
+      <Text tone="muted">{t(`auth.signUp.intros.${intent}`)}</Text>
+      <AppleSignInButton />
       <FormTextField
         control={form.control}
         name="displayName"
@@ -54,8 +61,7 @@ export default function SignUpScreen(): ReactElement {
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        hint={t('auth.fields.newPasswordHint', { minLength: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
+        {...NEW_PASSWORD_FIELD_PROPS}
         onSubmit={submit}
       />
       {discardSheet}

@@ -11,6 +11,7 @@ import { ShopProvider } from '@/components/providers/ShopProvider';
 import { LoadingState, Screen } from '@/components/ui';
 import { useSearchIndexUpdates } from '@/hooks/useItemSearch';
 import { useDeviceLocationId } from '@/hooks/useLocations';
+import { useSubscriptionUpdates } from '@/hooks/useSubscription';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 // A deep link opens above the tabs, so that going back stays in the app.
@@ -25,6 +26,7 @@ const loadingScreen = (
 function ShopStack(): ReactElement {
   const deviceLocationId = useDeviceLocationId();
   useSearchIndexUpdates();
+  useSubscriptionUpdates();
   if (deviceLocationId === null) return <DeviceLocationScreen />;
   return (
     <Stack screenOptions={STACK_OPTIONS}>

@@ -45,6 +45,7 @@ test('sign-up, shop creation and sign-out', async ({ openDevice }) => {
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await device.capture('more-offline');
 
+  await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign out?' })).toBeVisible();
   await device.capture('sign-out');

@@ -35,6 +35,10 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }
 
+export function hasCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** Returns the code when `error` says that the device must erase the shop, otherwise null. */
 export function getRevocationCode(error: unknown): RevocationCode | null {
   if (!(error instanceof ApiError)) return null;

@@ -2,6 +2,8 @@ import { MILLISECONDS_PER_DAY } from './period';
 
 export type Plan = 'trial' | 'single' | 'network' | 'expired';
 
+export const TRIAL_DAY_COUNT = 30;
+
 export type Role = 'owner' | 'staff';
 
 export interface PlanState {
@@ -62,6 +64,10 @@ export function getEffectivePlan({ plan, trialEndsAt }: PlanState, now: Date): P
 export function getTrialDaysLeft(shop: PlanState, now: Date): number {
   if (getEffectivePlan(shop, now) !== 'trial') return 0;
   return Math.ceil((Date.parse(shop.trialEndsAt) - now.getTime()) / MILLISECONDS_PER_DAY);
+}
+
+export function hasPrioritySupport(plan: Plan): boolean {
+  return plan === 'network' || plan === 'trial';
 }
 
 /** Tells whether `role` may ever perform `action`; the app hides the control otherwise. */

@@ -1,12 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { RevocationCode } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import type { LocalDatabase } from '@/db/localDatabase';
 import { runMutation, type MutationContext } from '@/db/mutations/context';
 import { getDeviceSettings } from '@/db/queries/device';
 import type { CoreAdapters } from '@/platform/adapters';
-import type { AuthStore } from '@/stores/authStore';
+import type { AuthStore, SignOutReason } from '@/stores/authStore';
 import {
   createSyncStatusStore,
   readStoredSyncStatus,
@@ -38,6 +37,8 @@ export interface ShopSession {
   start: () => void;
   /** Stops the services and keeps all data. */
   close: () => Promise<void>;
+  /** Closes the session, deletes the member's data from the device and signs out. */
+  eraseShop: (reason: SignOutReason) => Promise<void>;
 }
 
 export async function openShopSession(
@@ -81,7 +82,7 @@ export async function openShopSession(
   }
 
   /** Signs out last, so that an interrupted erase is repeated at the next start. */
-  async function eraseShop(reason: RevocationCode): Promise<void> {
+  async function eraseShop(reason: SignOutReason): Promise<void> {
     await close();
     await adapters.files.deleteDirectory(fileDirectory);
     await deleteMemberDatabase(adapters, memberId);
@@ -108,5 +109,6 @@ export async function openShopSession(
       startReservationUpdates(syncContext, deviceId);
     },
     close,
+    eraseShop,
   };
 }

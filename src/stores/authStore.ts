@@ -2,21 +2,22 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError, type RevocationCode } from '@/api/ApiError';
 import { createApiClient, type ApiClient } from '@/api/client';
-import { logIn, logOut, signUp } from '@/api/endpoints/auth';
+import { logIn, logOut, resetPassword, signInWithApple, signUp } from '@/api/endpoints/auth';
 import { createShop } from '@/api/endpoints/shops';
+import { acceptInvite } from '@/api/endpoints/team';
 import type { AuthSession, RequestBody } from '@/api/types';
 import type { CoreAdapters } from '@/platform/adapters';
 
 export const AUTH_SESSION_KEY = 'authSession';
 
-export type SignOutReason = 'session_expired' | RevocationCode;
+export type SignOutReason = 'session_expired' | 'account_deleted' | RevocationCode;
 
 export interface AuthState {
   status: 'loading' | 'signedOut' | 'noShop' | 'inShop';
   user: AuthSession['user'] | null;
   /** As of the last token response. Inside a shop, `useMember` has the current row. */
   member: AuthSession['member'];
-  /** Why the app returned to sign-in without being asked to. */
+  /** Why the app returned to sign-in; null after an ordinary sign-out. */
   signOutReason: SignOutReason | null;
   api: ApiClient;
   /** Reads the cached session; needs no connection. */
@@ -27,7 +28,10 @@ export interface AuthState {
   enterShop: (response: Promise<AuthSession>) => Promise<void>;
   signUp: (input: RequestBody<'/auth/signup'>) => Promise<void>;
   logIn: (input: RequestBody<'/auth/login'>) => Promise<void>;
+  signInWithApple: (input: RequestBody<'/auth/apple'>) => Promise<void>;
+  resetPassword: (input: RequestBody<'/auth/password/reset'>) => Promise<void>;
   createShop: (input: RequestBody<'/shops'>) => Promise<void>;
+  joinShop: (input: RequestBody<'/invites/accept'>) => Promise<void>;
   /** Keeps the member's database and its queue. */
   signOut: (reason?: SignOutReason) => Promise<void>;
 }
@@ -92,7 +96,10 @@ export function createAuthStore(
 
       signUp: async (input) => get().saveSession(await signUp(api, input)),
       logIn: async (input) => get().saveSession(await logIn(api, input)),
+      signInWithApple: async (input) => get().saveSession(await signInWithApple(api, input)),
+      resetPassword: async (input) => get().saveSession(await resetPassword(api, input)),
       createShop: (input) => get().enterShop(createShop(api, input)),
+      joinShop: (input) => get().enterShop(acceptInvite(api, input)),
 
       async signOut(reason) {
         const refreshToken = currentSession?.refreshToken;

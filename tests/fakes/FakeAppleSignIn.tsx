@@ -4,7 +4,7 @@ import { Button } from 'react-native';
 import type { AppleButtonProps, AppleCredential, AppleSignIn } from '@/platform/appleSignIn';
 
 function FakeAppleButton({ onPress }: AppleButtonProps): ReactElement {
-  return <Button title="Continue with Apple" onPress={onPress} />;
+  return <Button title="Sign in with Apple" onPress={onPress} />;
 }
 
 export class FakeAppleSignIn implements AppleSignIn {

@@ -106,13 +106,13 @@ describe('the sync banner', () => {
 
 describe('signing out', () => {
   it('returns to sign-in when everything is synced', async () => {
-    await confirmSignOut(await renderApp({ url: '/more' }));
+    await confirmSignOut(await renderApp({ url: '/settings' }));
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
   it('warns with the count of unsynced changes', async () => {
-    await confirmSignOut(await renderApp({ url: '/more', prepare: queueChangeOffline }));
+    await confirmSignOut(await renderApp({ url: '/settings', prepare: queueChangeOffline }));
 
     expect(await screen.findByText('1 change isn’t synced')).toBeOnTheScreen();
   });

@@ -12,3 +12,35 @@ export function logIn(api: ApiClient, data: RequestBody<'/auth/login'>): Promise
 export function logOut(api: ApiClient, data: RequestBody<'/auth/logout'>): Promise<void> {
   return api.requestAnonymously({ method: 'POST', url: '/auth/logout', data });
 }
+
+export function signInWithApple(
+  api: ApiClient,
+  data: RequestBody<'/auth/apple'>,
+): Promise<AuthSession> {
+  return api.requestAnonymously({ method: 'POST', url: '/auth/apple', data });
+}
+
+export function sendResetCode(
+  api: ApiClient,
+  data: RequestBody<'/auth/password/forgot'>,
+): Promise<void> {
+  return api.requestAnonymously({ method: 'POST', url: '/auth/password/forgot', data });
+}
+
+export function resetPassword(
+  api: ApiClient,
+  data: RequestBody<'/auth/password/reset'>,
+): Promise<AuthSession> {
+  return api.requestAnonymously({ method: 'POST', url: '/auth/password/reset', data });
+}
+
+export function changePassword(
+  api: ApiClient,
+  data: RequestBody<'/auth/password/change'>,
+): Promise<void> {
+  return api.request({ method: 'POST', url: '/auth/password/change', data });
+}
+
+export function deleteAccount(api: ApiClient): Promise<void> {
+  return api.request({ method: 'DELETE', url: '/account' });
+}

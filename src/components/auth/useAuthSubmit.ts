@@ -1,6 +1,7 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { useAuthErrorMessage } from '@/hooks/useAuthErrorMessage';
+import type { ApiErrorCode } from '@/api/ApiError';
+import { hasCode, useAuthErrorMessage } from '@/hooks/useAuthErrorMessage';
 
 interface AuthSubmit {
   submit: () => void;
@@ -9,10 +10,14 @@ interface AuthSubmit {
   requestError: string | undefined;
 }
 
-/** Validates `form` and passes its values to `sendRequest`. A failure keeps what was typed. */
+/**
+ * Validates `form` and passes its values to `sendRequest`. A failure keeps what was typed. An error
+ * with `fieldError.code` is shown under `fieldError.name` instead of as `requestError`.
+ */
 export function useAuthSubmit<TValues extends FieldValues, TOutput>(
   form: UseFormReturn<TValues, unknown, TOutput>,
   sendRequest: (values: TOutput) => Promise<unknown>,
+  fieldError?: { code: ApiErrorCode; name: FieldPath<TValues> },
 ): AuthSubmit {
   const getErrorMessage = useAuthErrorMessage();
   const { isSubmitting, errors } = form.formState;
@@ -20,7 +25,8 @@ export function useAuthSubmit<TValues extends FieldValues, TOutput>(
     try {
       await sendRequest(values);
     } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
+      const name = fieldError && hasCode(error, fieldError.code) ? fieldError.name : 'root';
+      form.setError(name, { message: getErrorMessage(error) });
     }
   });
   return {

@@ -17,6 +17,12 @@ export function ShopSection(): ReactElement {
     <>
       <SectionHeader title={t('settings.sections.shop')} />
       <MenuRow
+        icon="home"
+        title={t('settings.shop.title')}
+        onPress={() => router.push('/settings/shop')}
+      />
+      <MenuRow icon="users" title={t('team.title')} onPress={() => router.push('/team')} />
+      <MenuRow
         icon="award"
         title={t('plan.title')}
         detail={t(`plan.names.${plan}`)}

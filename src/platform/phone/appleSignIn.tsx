@@ -14,11 +14,11 @@ import type { AppleButtonProps, AppleSignIn } from '../appleSignIn';
 import { hasErrorCode } from './hasErrorCode';
 
 function AppleButton({ colorScheme, onPress }: AppleButtonProps): ReactElement {
-  const { BLACK, WHITE } = AppleAuthenticationButtonStyle;
+  const { WHITE, WHITE_OUTLINE } = AppleAuthenticationButtonStyle;
   return (
     <AppleAuthenticationButton
-      buttonType={AppleAuthenticationButtonType.CONTINUE}
-      buttonStyle={colorScheme === 'dark' ? WHITE : BLACK}
+      buttonType={AppleAuthenticationButtonType.SIGN_IN}
+      buttonStyle={colorScheme === 'dark' ? WHITE : WHITE_OUTLINE}
       cornerRadius={8}
       style={{ width: '100%', height: 52 }}
       onPress={onPress}

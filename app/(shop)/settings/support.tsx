@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlatform } from '@/components/providers/PlatformProvider';
+import { ServerQueryState } from '@/components/settings/ServerQueryState';
+import { useCopyText } from '@/components/settings/useCopyText';
+import { Button, EmptyState, Screen, StackHeader, TextLink, useToast } from '@/components/ui';
+import { buildMailUrl } from '@/domain/mailUrl';
+import { hasPrioritySupport } from '@/domain/plan';
+import { useAccess } from '@/hooks/useAccess';
+import { useShop } from '@/hooks/useShop';
+import { useSupportEmail } from '@/hooks/useShopSettings';
+
+function SupportOptions({ supportEmail }: { supportEmail: string }): ReactElement {
+  const { t } = useTranslation();
+  const { links } = usePlatform();
+  const showToast = useToast();
+  const copyText = useCopyText();
+  const shop = useShop();
+  const { plan } = useAccess();
+  const level = hasPrioritySupport(plan) ? 'priority' : 'standard';
+
+  const writeMail = (): void => {
+    const url = buildMailUrl({
+      to: supportEmail,
+      subject: t(`settings.support.${level}.subject`, { shopName: shop.name }),
+      body: t('settings.support.body', { shopId: shop.id, plan: t(`plan.names.${plan}`) }),
+    });
+    links.openUrl(url).catch(() => showToast(t('settings.support.noMailApp'), { isError: true }));
+  };
+
+  return (
+    <EmptyState
+      icon="life-buoy"
+      title={t(`settings.support.${level}.title`)}
+      message={t(`settings.support.${level}.message`)}
+      actions={<Button icon="mail" label={t('settings.support.write')} onPress={writeMail} />}
+    >
+      <TextLink icon="copy" label={supportEmail} onPress={() => copyText(supportEmail)} />
+    </EmptyState>
+  );
+}
+
+export default function SupportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const emailQuery = useSupportEmail();
+  return (
+    <Screen header={<StackHeader title={t('settings.support.title')} />}>
+      <ServerQueryState query={emailQuery} offlineMessage={t('settings.support.offline')}>
+        {(supportEmail) => <SupportOptions supportEmail={supportEmail} />}
+      </ServerQueryState>
+    </Screen>
+  );
+}
