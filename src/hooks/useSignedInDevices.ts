@@ -1,14 +1,16 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listSignedInDevices } from '@/api/endpoints/devices';
 import type { Schemas } from '@/api/types';
-import { useSession } from '@/components/providers/SessionProvider';
+import { devices, members } from '@/db/schema';
 
-/** Asks the server, so it fails offline. For owners. */
+import { useServerQuery } from './useServerQuery';
+
+/** Asks the server, so it has no data offline. For owners. */
 export function useSignedInDevices(): UseQueryResult<Schemas['SignedInDevice'][]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: ['signedInDevices'],
-    queryFn: async () => (await listSignedInDevices(api)).devices,
+  return useServerQuery({
+    key: 'signedInDevices',
+    tables: [members, devices],
+    query: async (api) => (await listSignedInDevices(api)).devices,
   });
 }

@@ -10,11 +10,11 @@ import type { BillingPlan, Subscription } from '@/platform/billing';
 import { useAccess } from './useAccess';
 import { useServerMutation } from './useServerQuery';
 
-export type SubscriptionFailure =
+type SubscriptionFailure =
   'failed' | 'unavailable' | 'nothingToRestore' | 'invalidReceipt' | 'unconfirmed';
 
 /** A plan means that the server has accepted its receipt. */
-export type SubscriptionOutcome = BillingPlan | 'cancelled' | SubscriptionFailure;
+type SubscriptionOutcome = BillingPlan | 'cancelled' | SubscriptionFailure;
 
 async function submitReceipt(
   api: ApiClient,

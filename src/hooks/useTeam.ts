@@ -3,7 +3,6 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import {
   changeRole,
   createInvite,
-  listDevices,
   listInvites,
   listMembers,
   removeMember,
@@ -22,7 +21,7 @@ export type Invite = Schemas['Invite'];
 export type TeamMember = Schemas['TeamMember'];
 export type SignedInDevice = Schemas['SignedInDevice'];
 
-export interface Team {
+interface Team {
   members: TeamMember[];
   invites: Invite[];
 }
@@ -46,14 +45,6 @@ export function useTeam(): UseQueryResult<Team> {
       const [memberList, inviteList] = await Promise.all([listMembers(api), listInvites(api)]);
       return { ...memberList, ...inviteList };
     },
-  });
-}
-
-export function useSignedInDevices(): UseQueryResult<SignedInDevice[]> {
-  return useServerQuery({
-    key: 'devices',
-    tables: [members, devices],
-    query: async (api) => (await listDevices(api)).devices,
   });
 }
 

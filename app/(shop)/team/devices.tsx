@@ -7,7 +7,8 @@ import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { ServerQueryState } from '@/components/settings/ServerQueryState';
 import { useLastSyncText } from '@/components/team/useLastSyncText';
 import { Badge, IconButton, ListRow, Screen, StackHeader } from '@/components/ui';
-import { useSignedInDevices, useSignOutDevice, type SignedInDevice } from '@/hooks/useTeam';
+import { useSignedInDevices } from '@/hooks/useSignedInDevices';
+import { useSignOutDevice, type SignedInDevice } from '@/hooks/useTeam';
 
 function DevicesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -35,10 +35,6 @@ export function acceptInvite(
   return api.request({ method: 'POST', url: '/invites/accept', data });
 }
 
-export function listDevices(api: ApiClient): Promise<ResponseBody<'/devices', 'get'>> {
-  return api.request({ url: '/devices' });
-}
-
 export function signOutDevice(api: ApiClient, sessionId: string): Promise<void> {
   return api.request({ method: 'DELETE', url: `/sessions/${sessionId}` });
 }

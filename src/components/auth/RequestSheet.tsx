@@ -9,7 +9,7 @@ interface RequestSheetProps<Input> extends Omit<
   'onConfirm' | 'onClosed' | 'isLoading' | 'error'
 > {
   mutation: UseMutationResult<unknown, Error, Input>;
-  input: Input;
+  input: NoInfer<Input>;
   successMessage?: string;
 }
 
