@@ -51,13 +51,14 @@ test('item editor', async ({ openDevice }) => {
   await expect(page.getByText(/Anna Weber gets/)).toBeVisible();
   await device.capture('filled');
 
+  const draggedUri = (await getButton(page, 'Photo 3 of 3').locator('img').getAttribute('src'))!;
   await getButton(page, 'Photo 3 of 3').hover();
   await page.mouse.down();
   // Longer than the long press that starts a drag.
   await page.waitForTimeout(600);
   await page.mouse.move(160, 170, { steps: 12 });
   await page.mouse.up();
-  await page.waitForTimeout(600);
+  await expect(getButton(page, 'Photo 1 of 3').locator('img')).toHaveAttribute('src', draggedUri);
   await getButton(page, 'Photo 2 of 3').click();
   await expect(getButton(page, 'Make it the cover')).toBeVisible();
   await device.capture('photo-menu');
@@ -130,9 +131,9 @@ test('categories, locations and containers', async ({ openDevice }) => {
   await closeSheet(page);
 
   await device.navigate('/containers');
-  await expect(getButton(page, 'Actions for Rail 2')).toBeVisible();
+  await expect(getButton(page, 'Actions for Rail 2').first()).toBeVisible();
   await device.capture('containers');
-  await getButton(page, 'Actions for Rail 2').click();
+  await getButton(page, 'Actions for Rail 2').first().click();
   await getButton(page, 'Delete').click();
   await expect(page.getByText(/still holds/)).toBeVisible();
   await device.capture('delete-blocked');

@@ -15,6 +15,8 @@ interface ItemFormFieldsProps {
   controller: ItemFormController;
   focusesTitle?: boolean;
   isConsignorFixed?: boolean;
+  /** Shows a barcode that was just scanned without scrolling. */
+  isBarcodeFirst?: boolean;
   barcodeHint?: string;
 }
 
@@ -23,6 +25,7 @@ export function ItemFormFields({
   controller: { form, photoSource, discardSheet },
   focusesTitle,
   isConsignorFixed,
+  isBarcodeFirst,
   barcodeHint,
 }: ItemFormFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function ItemFormFields({
     value,
     label: t(`itemEditor.conditions.${value}`),
   }));
+  const barcodeField = <BarcodeField form={form} hint={barcodeHint} />;
   return (
     <>
       <Controller
@@ -41,6 +45,7 @@ export function ItemFormFields({
           <PhotoEditor photos={field.value} source={photoSource} onChange={field.onChange} />
         )}
       />
+      {isBarcodeFirst ? barcodeField : null}
       <FormTextField
         control={control}
         name="title"
@@ -68,7 +73,7 @@ export function ItemFormFields({
       </Field>
       <ConsignmentFields form={form} isConsignorFixed={isConsignorFixed} />
       <PlacementFields form={form} />
-      <BarcodeField form={form} hint={barcodeHint} />
+      {isBarcodeFirst ? null : barcodeField}
       <FieldRow>
         <FormTextField
           {...optionalFieldProps}

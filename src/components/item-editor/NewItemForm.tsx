@@ -97,6 +97,7 @@ function SingleItemForm({
         controller={controller}
         focusesTitle={addedCount > 0}
         isConsignorFixed={isIntake}
+        isBarcodeFirst={initialValues.barcode !== ''}
         barcodeHint={addedCount === 0 ? barcodeHint : undefined}
       />
     </Screen>

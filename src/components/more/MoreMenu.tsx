@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogMenuRows } from '@/components/catalog/CatalogMenuRows';
+import { InventoryCountMenuRow } from '@/components/inventory-count/InventoryCountMenuRow';
 import { ConsignmentMenuRows } from '@/components/consignors/ConsignmentMenuRows';
 import { PayoutsMenuRow } from '@/components/payouts/PayoutsMenuRow';
 import { MenuRow, SectionHeader } from '@/components/ui';
@@ -25,6 +26,7 @@ function StockSection(): ReactElement {
     <>
       <SectionHeader title={t('common.moreSections.stock')} />
       <CatalogMenuRows />
+      <InventoryCountMenuRow />
     </>
   );
 }

@@ -31,7 +31,11 @@ export function PhotoTile({
   const uri = temporaryUri ?? storedUri;
   const hasFailed = uploadStatus === 'failed';
   return (
-    <View className="items-center justify-center bg-surface" style={{ width: size, height: size }}>
+    <View
+      pointerEvents="none"
+      className="items-center justify-center bg-surface"
+      style={{ width: size, height: size }}
+    >
       {uri ? (
         <Image
           aria-hidden

@@ -80,6 +80,33 @@ CREATE TABLE `device_settings` (
 	`was_database_reset` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `inventory_count_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`count_id` text NOT NULL,
+	`key` text NOT NULL,
+	`is_expected` integer DEFAULT false NOT NULL,
+	`scanned_at` text,
+	`was_active` integer DEFAULT false NOT NULL,
+	`location_id` text,
+	`container_id` text,
+	`outcome` text,
+	`price_cents` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `inventory_count_entries_key` ON `inventory_count_entries` (`count_id`,`key`);--> statement-breakpoint
+CREATE INDEX `inventory_count_entries_count` ON `inventory_count_entries` (`count_id`);--> statement-breakpoint
+CREATE INDEX `inventory_count_entries_scanned` ON `inventory_count_entries` (`count_id`,`scanned_at`);--> statement-breakpoint
+CREATE TABLE `inventory_counts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`location_id` text NOT NULL,
+	`container_id` text,
+	`scope_name` text NOT NULL,
+	`created_at` text NOT NULL,
+	`completed_at` text,
+	`moved_item_count` integer DEFAULT 0 NOT NULL,
+	`removed_item_count` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `item_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`item_id` text NOT NULL,

@@ -214,16 +214,18 @@ export function returnItems(
   return setFields(context, itemIds, { status: 'returned_to_consignor', ...removal });
 }
 
-/** Reverses a removal or a return. An item without a price becomes a draft again. */
+/** The fields that reverse a removal or a return. An item without a price becomes a draft. */
+export function getRestockFields({ priceCents }: Item): ItemFields {
+  const status = priceCents === null ? 'draft' : 'in_stock';
+  return { status, removalReason: null, removedDate: null };
+}
+
 export async function restockItems(
   context: MutationContext,
   { itemIds }: { itemIds: string[] },
 ): Promise<void> {
   const getItem = await loadItems(context.db, itemIds);
-  const updates = itemIds.map((id): ItemUpdate => {
-    const status = getItem(id).priceCents === null ? 'draft' : 'in_stock';
-    return { id, fields: { status, removalReason: null, removedDate: null } };
-  });
+  const updates = itemIds.map((id) => ({ id, fields: getRestockFields(getItem(id)) }));
   await updateItems(context, { updates });
 }
 

@@ -3,6 +3,7 @@ export * from './catalog';
 export * from './consignors';
 export * from './contracts';
 export * from './device';
+export * from './inventoryCounts';
 export * from './items';
 export * from './payouts';
 export * from './photos';

@@ -6,6 +6,7 @@ import { ItemRow } from '@/components/inventory/ItemRow';
 import { Button, EmptyState, PagedList, Screen, SectionHeader, StackHeader } from '@/components/ui';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { ContainerSummary } from '@/db/queries/containerContents';
+import { joinFacts } from '@/domain/joinFacts';
 import { useContainerItems, useContainerSummary } from '@/hooks/useContainers';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -46,7 +47,7 @@ function ContainerContents({
         keyExtractor={({ id }) => id}
         header={
           <SectionHeader
-            title={`${locationName} · ${t('catalog.itemCount', { count: itemCount })}`}
+            title={joinFacts(locationName, t('catalog.itemCount', { count: itemCount }))}
             value={itemCount > 0 ? formatMoney(valueCents) : undefined}
           />
         }

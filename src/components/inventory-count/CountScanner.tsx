@@ -1,0 +1,139 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTargetSheet } from '@/components/catalog/useTargetSheet';
+import { CodeSearchField } from '@/components/inventory/CodeSearchField';
+import { ScanArea } from '@/components/scanner/ScanArea';
+import {
+  Badge,
+  Button,
+  HeroFigure,
+  PagedList,
+  ProgressBar,
+  Screen,
+  Section,
+  StackHeader,
+  Text,
+  useGoBack,
+  useToast,
+} from '@/components/ui';
+import type { CountEntry, CountSummary } from '@/db/queries/inventoryCounts';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useCountCode, useLatestScans } from '@/hooks/useInventoryCounts';
+import type { HapticFeedback } from '@/platform/haptics';
+
+import { CountEntryMenu } from './CountEntryMenu';
+import { CountEntryRow } from './CountEntryRow';
+import { OUTCOME_TONES } from './outcomeTones';
+
+function RunningCount({ totals }: Pick<CountSummary, 'totals'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const foundCount = totals.found.entryCount;
+  const expectedCount = foundCount + totals.missing.entryCount;
+  const surplusOutcomes = (['misplaced', 'unknown'] as const).filter(
+    (outcome) => totals[outcome].entryCount > 0,
+  );
+  return (
+    <Section className="pb-3 pt-2">
+      <View aria-live="polite" className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <HeroFigure
+            value={formatCount(foundCount)}
+            accessory={
+              <Text tone="muted">{t('inventoryCount.ofExpected', { expectedCount })}</Text>
+            }
+          />
+        </View>
+        <View className="items-end gap-1">
+          {surplusOutcomes.map((outcome) => (
+            <Badge
+              key={outcome}
+              tone={OUTCOME_TONES[outcome]}
+              label={t(`inventoryCount.surplus.${outcome}`, { count: totals[outcome].entryCount })}
+            />
+          ))}
+        </View>
+      </View>
+      <ProgressBar label={t('inventoryCount.progress')} ratio={foundCount / expectedCount} />
+    </Section>
+  );
+}
+
+/** The scanning step of an open count. Each scan is stored, so leaving the screen pauses it. */
+export function CountScanner({ count, totals }: CountSummary): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const showToast = useToast();
+  const scans = useLatestScans(count);
+  const countCode = useCountCode().mutateAsync;
+  const menu = useTargetSheet<CountEntry>();
+  const [text, setText] = useState('');
+
+  async function handleScan(code: string): Promise<HapticFeedback> {
+    const result = await countCode({ countId: count.id, code });
+    if (result === 'repeated' || result === 'container') {
+      showToast(t(`inventoryCount.scanResults.${result}`));
+      return 'selection';
+    }
+    if (result === 'found') return 'success';
+    return result === 'misplaced' ? 'warning' : 'error';
+  }
+
+  return (
+    <Screen
+      layout="fixed"
+      areActionsAboveKeyboard={false}
+      header={
+        <StackHeader
+          variant="close"
+          backLabel={t('inventoryCount.scannerTitle', { name: count.scopeName })}
+        />
+      }
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            icon="pause"
+            label={t('inventoryCount.pause')}
+            onPress={goBack}
+          />
+          <Button
+            label={t('inventoryCount.review')}
+            onPress={() => router.replace(`/inventory-count/${count.id}`)}
+          />
+        </>
+      }
+    >
+      <ScanArea
+        className="h-[28%] min-h-32"
+        isPaused={menu.sheetProps.isOpen}
+        onScan={handleScan}
+      />
+      <RunningCount totals={totals} />
+      <CodeSearchField
+        placeholder={t('inventoryCount.codePlaceholder')}
+        value={text}
+        onChangeText={setText}
+        onSubmitCode={(code) => handleScan(code).then(() => true)}
+      />
+      <PagedList
+        query={scans}
+        rows={scans.data}
+        keyExtractor={({ key }) => key}
+        renderRow={(entry) => <CountEntryRow entry={entry} onPress={() => menu.open(entry)} />}
+        empty={
+          <Section className="pt-3">
+            <Text tone="muted">{t('inventoryCount.firstScanHint')}</Text>
+          </Section>
+        }
+      />
+      {menu.target ? (
+        <CountEntryMenu {...menu.sheetProps} count={count} entry={menu.target} />
+      ) : null}
+    </Screen>
+  );
+}

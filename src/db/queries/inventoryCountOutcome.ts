@@ -1,0 +1,55 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import {
+  inventoryCountEntries as entries,
+  items,
+  saleLines,
+  sales,
+  type CountOutcome,
+  type InventoryCount,
+} from '../schema';
+import { isActiveItem } from './catalog';
+
+export function isInScope({ locationId, containerId }: InventoryCount): SQL {
+  return containerId === null
+    ? sql`${items.locationId} is ${locationId}`
+    : sql`${items.containerId} is ${containerId}`;
+}
+
+/**
+ * Classifies an entry that is left-joined to its item. Null excludes it from the result. The shop
+ * keeps trading during a count, so an item that was sold, reserved or moved is not a discrepancy.
+ */
+export function buildOutcomeSql(count: InventoryCount, now: string): SQL<CountOutcome | null> {
+  if (count.completedAt !== null) return sql`${entries.outcome}`;
+
+  const isReserved = sql`coalesce(${items.reservedUntil} > ${now}, false)`;
+  const wasSoldDuringCount = sql`exists (select 1 from ${saleLines}
+    join ${sales} on ${sales.id} = ${saleLines.saleId}
+    where ${saleLines.itemId} = ${items.id} and ${sales.createdAt} >= ${count.createdAt})`;
+  const wasMovedAfterScan = sql`(${items.locationId} is not ${entries.locationId}
+    or ${items.containerId} is not ${entries.containerId})`;
+  // An unknown code can become an item's SKU or barcode later in the count.
+  const isCodeAssigned = sql`exists (select 1 from ${items} as holder
+    where (holder.sku = ${entries.key} or holder.barcode = ${entries.key})
+      and holder.deleted_at is null)`;
+  const wasBarcodeScanned = sql`exists (select 1 from ${entries} as scan
+    where scan.count_id = ${count.id} and scan.key = ${items.barcode})`;
+
+  return sql`case
+    when ${entries.scannedAt} is null then case
+      when ${items.id} is null or not ${isActiveItem} or not (${isInScope(count)}) then null
+      when ${isReserved} or ${wasSoldDuringCount} then null
+      when ${wasBarcodeScanned} then 'found' else 'missing' end
+    when ${items.id} is null then case when not ${isCodeAssigned} then 'unknown' end
+    when ${items.deletedAt} is not null then null
+    when ${isActiveItem} then case
+      when ${isInScope(count)} or ${wasMovedAfterScan} then 'found' else 'misplaced' end
+    when ${entries.wasActive} then 'found'
+    when ${items.removalReason} = 'lost' then 'misplaced'
+    else 'unknown' end`;
+}
+
+export function buildPriceSql({ completedAt }: InventoryCount): SQL<number | null> {
+  return sql`${completedAt === null ? items.priceCents : entries.priceCents}`;
+}

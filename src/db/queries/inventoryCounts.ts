@@ -1,0 +1,158 @@
+import {
+  and,
+  asc,
+  count as countRows,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  lt,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+
+import type { Db } from '../localDatabase';
+import {
+  containers,
+  inventoryCountEntries as entries,
+  inventoryCounts,
+  items,
+  locations,
+  type CountOutcome,
+  type InventoryCount,
+  type Item,
+} from '../schema';
+import { buildOutcomeSql, buildPriceSql } from './inventoryCountOutcome';
+import { createPage, PAGE_SIZE, type Page } from './page';
+
+export const INVENTORY_COUNT_TABLES = [inventoryCounts, entries, items, containers, locations];
+
+export interface OutcomeTotal {
+  entryCount: number;
+  valueCents: number;
+  consignedCount: number;
+}
+
+export interface CountSummary {
+  count: InventoryCount;
+  totals: Record<CountOutcome, OutcomeTotal>;
+}
+
+export interface CountEntry {
+  id: number;
+  key: string;
+  outcome: CountOutcome | null;
+  scannedAt: string | null;
+  wasActive: boolean;
+  priceCents: number | null;
+  /** Where the item was recorded; null for an unknown code. */
+  locationName: string | null;
+  containerName: string | null;
+  item: Item | null;
+}
+
+const EMPTY_TOTAL: OutcomeTotal = { entryCount: 0, valueCents: 0, consignedCount: 0 };
+
+export function findInventoryCount(db: Db, id: string): Promise<InventoryCount | undefined> {
+  return db.select().from(inventoryCounts).where(eq(inventoryCounts.id, id)).get();
+}
+
+/** Newest first. */
+export async function listInventoryCounts(
+  db: Db,
+  cursor: string | undefined,
+): Promise<Page<InventoryCount & { scanCount: number }, string>> {
+  const isScan = and(eq(entries.countId, inventoryCounts.id), isNotNull(entries.scannedAt));
+  const rows = await db
+    .select({ count: inventoryCounts, scanCount: db.$count(entries, isScan) })
+    .from(inventoryCounts)
+    .where(cursor === undefined ? undefined : lt(inventoryCounts.createdAt, cursor))
+    .orderBy(desc(inventoryCounts.createdAt))
+    .limit(PAGE_SIZE);
+  const counts = rows.map(({ count, scanCount }) => ({ ...count, scanCount }));
+  return createPage(counts, ({ createdAt }) => createdAt);
+}
+
+export async function getCountSummary(
+  db: Db,
+  id: string,
+  now: string,
+): Promise<CountSummary | null> {
+  const count = await findInventoryCount(db, id);
+  if (!count) return null;
+  const rows = await db
+    .select({
+      outcome: buildOutcomeSql(count, now),
+      entryCount: countRows(),
+      valueCents: sql<number>`coalesce(sum(${buildPriceSql(count)}), 0)`,
+      consignedCount: countRows(items.consignorId),
+    })
+    .from(entries)
+    .leftJoin(items, eq(items.id, entries.key))
+    .where(eq(entries.countId, id))
+    .groupBy(sql`1`);
+  const totals = {
+    found: EMPTY_TOTAL,
+    missing: EMPTY_TOTAL,
+    misplaced: EMPTY_TOTAL,
+    unknown: EMPTY_TOTAL,
+  };
+  for (const { outcome, ...total } of rows) if (outcome) totals[outcome] = total;
+  return { count, totals };
+}
+
+interface EntrySelection {
+  count: InventoryCount;
+  now: string;
+  condition?: SQL;
+  order?: SQL;
+  /** Defaults to all entries. */
+  limit?: number;
+}
+
+export function listEntries(
+  db: Db,
+  { count, now, condition, order = asc(entries.id), limit = -1 }: EntrySelection,
+): Promise<CountEntry[]> {
+  return db
+    .select({
+      id: entries.id,
+      key: entries.key,
+      outcome: buildOutcomeSql(count, now),
+      scannedAt: entries.scannedAt,
+      wasActive: entries.wasActive,
+      priceCents: buildPriceSql(count),
+      locationName: locations.name,
+      containerName: containers.name,
+      item: items,
+    })
+    .from(entries)
+    .leftJoin(items, eq(items.id, entries.key))
+    .leftJoin(locations, eq(locations.id, entries.locationId))
+    .leftJoin(containers, eq(containers.id, entries.containerId))
+    .where(and(eq(entries.countId, count.id), condition))
+    .orderBy(order)
+    .limit(limit);
+}
+
+export async function listEntriesByOutcome(
+  db: Db,
+  { count, now, outcome }: { count: InventoryCount; now: string; outcome: CountOutcome },
+  afterId = 0,
+): Promise<Page<CountEntry, number>> {
+  const condition = and(gt(entries.id, afterId), eq(buildOutcomeSql(count, now), outcome));
+  const rows = await listEntries(db, { count, now, condition, limit: PAGE_SIZE });
+  return createPage(rows, ({ id }) => id);
+}
+
+/** The most recent scans, newest first. */
+export function listLatestScans(db: Db, count: InventoryCount, now: string): Promise<CountEntry[]> {
+  const condition = and(isNotNull(entries.scannedAt), isNotNull(buildOutcomeSql(count, now)));
+  return listEntries(db, {
+    count,
+    now,
+    condition,
+    order: desc(entries.scannedAt),
+    limit: PAGE_SIZE,
+  });
+}
