@@ -96,14 +96,16 @@ test('existing item and intake', async ({ openDevice }) => {
   await closeSheet(page);
 
   await getButton(page, /^Edit/).click();
-  await expect(page.getByRole('heading', { name: 'Edit item' })).toBeVisible();
+  await expect(page.getByText(/Anna Weber gets .* the shop keeps/)).toBeVisible();
   await device.capture('edit');
   await getButton(page, 'Delete item').click();
   await expect(page.getByText(/deleted on every device/)).toBeVisible();
   await device.capture('delete');
   await closeSheet(page);
 
-  await device.navigate('/items/new?intake=1');
+  await device.navigate('/items/new?intake=1&barcode=9780141187761');
+  await expect(page.getByRole('heading', { name: 'New item' })).toBeVisible();
+  await device.capture('scanned');
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Linen shirt');
   await page.getByRole('textbox', { name: 'Price' }).fill('18');
   await getButton(page, 'Save, add next').click();

@@ -9,6 +9,8 @@ import { photoFiles, photos } from '@/db/schema';
 import type { SyncContext } from './context';
 import { createPhotoUploader, type PhotoUploader } from './photoUploader';
 
+type PhotoFileRow = typeof photoFiles.$inferInsert;
+
 const MAX_CONCURRENT_DOWNLOADS = 6;
 
 /** The member's photo files: originals that wait for upload, and every photo seen so far. */
@@ -29,15 +31,26 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
   const uploader = createPhotoUploader(context, (photoId) => getFilePath(photoId, 'full'));
   const downloadSlots = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
   const activeDownloads = new Map<string, Promise<void>>();
+  let openBatch: { rows: PhotoFileRow[]; commit: Promise<void> } | undefined;
 
-  async function recordFile(row: typeof photoFiles.$inferInsert): Promise<void> {
-    await database.runTransaction((db) => db.insert(photoFiles).values(row).onConflictDoNothing());
+  /** Rows join a transaction that has yet to start, so a list of thumbnails costs one disk flush. */
+  function recordFile(row: PhotoFileRow): Promise<void> {
+    if (!openBatch) {
+      const rows: PhotoFileRow[] = [];
+      const closeBatch = (): void => {
+        if (openBatch?.rows === rows) openBatch = undefined;
+      };
+      const commit = database.runTransaction(async (db) => {
+        closeBatch();
+        await db.insert(photoFiles).values(rows).onConflictDoNothing();
+      });
+      openBatch = { rows, commit: commit.finally(closeBatch) };
+    }
+    openBatch.rows.push(row);
+    return openBatch.commit;
   }
 
-  async function download(photoId: string, variant: PhotoVariant): Promise<void> {
-    const photo = await database.db.select().from(photos).where(eq(photos.id, photoId)).get();
-    if (!photo || !(await adapters.network.isOnline())) return;
-    await recordFile({ id: photoId, itemId: photo.itemId, uploaded: true });
+  async function transferFile(photoId: string, variant: PhotoVariant): Promise<void> {
     const url = adapters.transport.apiUrl + getPhotoUrlPath(photoId, variant);
     const downloadFile = (): Promise<void> =>
       files.downloadFile(url, getFilePath(photoId, variant), {
@@ -52,14 +65,21 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
     }
   }
 
+  async function download(photoId: string, variant: PhotoVariant): Promise<void> {
+    if (!(await adapters.network.isOnline())) return;
+    const photo = await database.db.select().from(photos).where(eq(photos.id, photoId)).get();
+    if (!photo) return;
+    await recordFile({ id: photoId, itemId: photo.itemId, uploaded: true });
+    await downloadSlots.runExclusive(() => transferFile(photoId, variant));
+  }
+
   async function getUri(photoId: string, variant: PhotoVariant): Promise<string | null> {
     const path = getFilePath(photoId, variant);
     const uri = (await files.getUri(path)) ?? (await files.getUri(getFilePath(photoId, 'full')));
     if (uri !== null) return uri;
     const activeDownload =
       activeDownloads.get(path) ??
-      downloadSlots
-        .runExclusive(() => download(photoId, variant))
+      download(photoId, variant)
         .catch(() => undefined)
         .finally(() => activeDownloads.delete(path));
     activeDownloads.set(path, activeDownload);
