@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConflictChips } from '@/components/conflicts/ConflictChips';
+import { ContractAttentionChips } from '@/components/contracts/ContractAttentionChips';
 import { DuplicatePayoutChip } from '@/components/payouts/DuplicatePayoutChip';
 import { OpenDayChip } from '@/components/register/OpenDayChip';
 
@@ -13,6 +14,7 @@ export function AttentionChips(): ReactElement {
     <View className="flex-row flex-wrap gap-x-2">
       <ConflictChips />
       <DuplicatePayoutChip />
+      <ContractAttentionChips />
       <SyncChip />
       <OpenDayChip />
     </View>

@@ -6,6 +6,7 @@ import { CatalogMenuRows } from '@/components/catalog/CatalogMenuRows';
 import { InventoryCountMenuRow } from '@/components/inventory-count/InventoryCountMenuRow';
 import { ConsignmentMenuRows } from '@/components/consignors/ConsignmentMenuRows';
 import { PayoutsMenuRow } from '@/components/payouts/PayoutsMenuRow';
+import { RegisterMenuRow } from '@/components/register/RegisterMenuRow';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { useAccess } from '@/hooks/useAccess';
 
@@ -37,6 +38,7 @@ function BusinessSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('common.moreSections.business')} />
+      <RegisterMenuRow />
       <MenuRow
         icon="settings"
         title={t('settings.title')}
