@@ -12,6 +12,8 @@ import { spawnServer } from '../../dev/scripts/spawnServer';
 export interface TestServer {
   apiUrl: string;
   databaseUrl: string;
+  /** Holds one text file for each sent message. */
+  mailDirectory: string;
   /** Ends the process and deletes its database and files. */
   stop: () => Promise<void>;
 }
@@ -42,6 +44,7 @@ export async function startServer(): Promise<TestServer> {
   return {
     apiUrl,
     databaseUrl,
+    mailDirectory: path.join(dataDirectory, 'mail'),
     async stop() {
       childProcess.kill();
       await exit;

@@ -17,6 +17,7 @@ export function SyncNotice({ range }: { range: DateRange }): ReactElement | null
   const { timeZone } = useShop();
   const isRunning = range.to >= useToday();
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
+  const isOnline = useSyncStatus((status) => status.isOnline);
   const devicesQuery = useSignedInDevices();
 
   if (isRunning) {
@@ -26,7 +27,7 @@ export function SyncNotice({ range }: { range: DateRange }): ReactElement | null
     const message = t('export.sync.ownMessage', { time: formatDateTime(lastSyncedAt) });
     return <Notice tone="warning" title={t('export.sync.own')} message={message} />;
   }
-  if (devicesQuery.isError) {
+  if (!isOnline || devicesQuery.isError) {
     return (
       <Notice
         icon="wifi-off"
