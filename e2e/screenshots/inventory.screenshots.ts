@@ -52,7 +52,7 @@ test('list, detail and labels', async ({ openDevice }) => {
   // The demo shop is shared by the run, so the changes below must not reach the server.
   await device.setOffline(true);
   await pressButton(page, 'Add to cart');
-  await expect(page.getByText(/^In your cart until/)).toBeVisible();
+  await expect(page.getByText('In your cart')).toBeVisible();
   await device.capture('detail-reserved');
 
   await pressButton(page, 'More actions');

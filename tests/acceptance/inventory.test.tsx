@@ -31,8 +31,8 @@ it('acceptance 2: an unknown barcode opens New item, which is saved as in stock'
   const app = await renderApp({ url: '/inventory' });
   await screen.findByText('No items yet');
   await scanBarcode(app);
-  expect(await screen.findByRole('heading', { name: 'New item' })).toBeOnTheScreen();
   expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue(BARCODE);
+  expect(screen.getByRole('heading', { name: 'New item' })).toBeOnTheScreen();
 
   await saveItem(app);
   act(() => router.dismissTo('/inventory'));

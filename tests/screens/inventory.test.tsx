@@ -177,10 +177,10 @@ describe('item detail', () => {
     expect(await screen.findByText('Anna Weber gets €72.00')).toBeOnTheScreen();
   });
 
-  it('reserves the item when it is added to the cart', async () => {
+  it('adds the item to the cart while offline', async () => {
     const app = await renderApp({ url, rows, prepare: ({ network }) => network.setOnline(false) });
     await pressButton(app, 'Add to cart');
-    expect(await screen.findByText(/^In your cart until/)).toBeOnTheScreen();
+    expect(await screen.findByText('In your cart')).toBeOnTheScreen();
   });
 
   it('moves the item to a container', async () => {

@@ -7,10 +7,18 @@ import type { Item } from '@/db/schema';
 import { isActiveStatus } from '@/domain/itemStatus';
 import { useAddToCart } from '@/hooks/useAddToCart';
 
+import { useIsInCart } from './useIsInCart';
+
 function MainAction({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const addToCart = useAddToCart();
+  const isInCart = useIsInCart(item.id);
+  if (item.status === 'in_stock' && isInCart) {
+    return (
+      <Button label={t('inventory.detail.goToCheckout')} onPress={() => router.push('/checkout')} />
+    );
+  }
   if (item.status === 'in_stock') {
     return <Button label={t('inventory.detail.addToCart')} onPress={() => addToCart(item.id)} />;
   }

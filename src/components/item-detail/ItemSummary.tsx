@@ -11,19 +11,26 @@ import { countDaysBetween } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
+import { useIsInCart } from './useIsInCart';
+
 function ReservationNotice({ detail }: { detail: ItemDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { deviceId } = useSession();
   const { item, reservingRegisterCode } = detail;
   const status = useItemStatus(item);
-  if (status !== 'reserved' || item.reservedUntil === null) return null;
+  const isInCart = useIsInCart(item.id) && item.status === 'in_stock';
 
-  const time = formatTime(item.reservedUntil);
+  const leaseEnd =
+    status === 'reserved' && item.reservedByDeviceId !== deviceId ? item.reservedUntil : null;
+  if (leaseEnd === null && !isInCart) return null;
   const title =
-    item.reservedByDeviceId === deviceId
-      ? t('inventory.detail.reservedHere', { time })
-      : t('inventory.detail.reservedElsewhere', { time, register: reservingRegisterCode ?? '' });
+    leaseEnd === null
+      ? t('inventory.detail.inCart')
+      : t('inventory.detail.reservedElsewhere', {
+          time: formatTime(leaseEnd),
+          register: reservingRegisterCode ?? '',
+        });
   return (
     <View className="mt-2">
       <Notice tone="warning" icon="shopping-bag" title={title} />
