@@ -1,4 +1,4 @@
-import { addPlainDays, getBusinessDateStart, LATEST_DATE, type DateRange } from './period';
+import { addPlainDays, EARLIEST_DATE, getBusinessDateStart, LATEST_DATE, type DateRange } from './period';
 import { formatPeriodSlug, type ReportPeriod } from './reportPeriod';
 
 /** In display order. Each name is part of its file's name. */
@@ -22,7 +22,7 @@ export interface ExportRequest {
 }
 
 export function getExportRange({ period }: ExportRequest): DateRange {
-  return period ? { from: period.from, to: period.to } : { from: '0000-01-01', to: LATEST_DATE };
+  return period ? { from: period.from, to: period.to } : { from: EARLIEST_DATE, to: LATEST_DATE };
 }
 
 export function getExportFileName({ dataSetName, period }: ExportRequest): string {

@@ -11,7 +11,8 @@ export interface DateRange {
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
-/** Sorts after every real date. */
+/** The bounds of a range that is open at that end. */
+export const EARLIEST_DATE: PlainDate = '0000-01-01';
 export const LATEST_DATE: PlainDate = '9999-12-31';
 
 const QUARTER_HOUR_MS = 900_000;

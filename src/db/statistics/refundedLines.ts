@@ -1,0 +1,52 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { PlainDate } from '@/domain/period';
+
+import type { Db } from '../localDatabase';
+import {
+  isFirstRefundLine,
+  isUncontestedLine,
+  matchScope,
+  refundedLinesSource,
+  reversedCents,
+  type ReportScope,
+} from '../queries/lineFigures';
+import { refundLines, refunds, saleLines, type Refund } from '../schema';
+
+/** One refunded line, with everything by which revenue is broken down. */
+export interface RefundedAmounts {
+  category: string | null;
+  consignor: string | null;
+  brand: string | null;
+  method: Refund['method'];
+  amountCents: number;
+  shareCents: number;
+  costCents: number;
+  vatCents: number;
+}
+
+type RefundedRow = [string | null, string | null, string | null, Refund['method'], number, number, number, number];
+
+/** Refunds are few, so every breakdown subtracts them from this one read. */
+export async function listRefundedAmounts(db: Db, scope: ReportScope): Promise<RefundedAmounts[]> {
+  const rows = await db.all<RefundedRow>(sql`
+    select ${saleLines.categoryId}, ${saleLines.consignorId}, ${saleLines.brandSnapshot},
+      ${refunds.method}, ${refundLines.amountCents}, coalesce(${reversedCents.share}, 0),
+      ${reversedCents.cost}, coalesce(${reversedCents.vat}, 0)
+    from ${refundedLinesSource} where ${matchScope(refunds, scope)}`);
+  return rows.map(([category, consignor, brand, method, amountCents, shareCents, costCents, vatCents]) => ({
+    category, consignor, brand, method, amountCents, shareCents, costCents, vatCents,
+  }));
+}
+
+/** Selects the rowid of each sale line that was first refunded after `date`. */
+export function selectLinesRefundedAfter(date: PlainDate): SQL {
+  return sql`select ${saleLines}.rowid from ${refundedLinesSource}
+    where ${refunds.businessDate} > ${date} and ${isFirstRefundLine}`;
+}
+
+/** Matches the lines whose goods were with the customer at the end of `date`. */
+export function matchStandingLines(date: PlainDate): SQL {
+  return sql`(${isUncontestedLine}
+    and (not ${saleLines.refunded} or ${saleLines}.rowid in (${selectLinesRefundedAfter(date)})))`;
+}
