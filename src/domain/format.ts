@@ -94,6 +94,11 @@ function isPlainDate(value: PlainDate | Instant): value is PlainDate {
   return typeof value === 'string' && !value.includes('T');
 }
 
+/** Writes a full hour, 0 to 23, as a time of day: `14:00` or `2:00 PM`. */
+export function formatHour(hour: number, locale: string): string {
+  return getDateTimeFormat(locale, 'UTC', 'time').format(new Date(Date.UTC(2000, 0, 1, hour)));
+}
+
 /** Intl writes -0 with a minus sign. */
 function removeNegativeZero(value: number): number {
   return value === 0 ? 0 : value;

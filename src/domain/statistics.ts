@@ -13,7 +13,7 @@ export interface AgeBand {
   maxDays: number | null;
 }
 
-export const AGE_BANDS: readonly AgeBand[] = [
+export const AGE_BANDS: readonly [AgeBand, ...AgeBand[]] = [
   { minDays: 0, maxDays: 30 },
   { minDays: 31, maxDays: 60 },
   { minDays: 61, maxDays: 90 },

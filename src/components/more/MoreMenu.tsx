@@ -7,6 +7,7 @@ import { InventoryCountMenuRow } from '@/components/inventory-count/InventoryCou
 import { ConsignmentMenuRows } from '@/components/consignors/ConsignmentMenuRows';
 import { PayoutsMenuRow } from '@/components/payouts/PayoutsMenuRow';
 import { RegisterMenuRow } from '@/components/register/RegisterMenuRow';
+import { ReportMenuRows } from '@/components/statistics/ReportMenuRows';
 import { MenuRow, SectionHeader } from '@/components/ui';
 import { useAccess } from '@/hooks/useAccess';
 
@@ -38,6 +39,7 @@ function BusinessSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('common.moreSections.business')} />
+      <ReportMenuRows />
       <RegisterMenuRow />
       <MenuRow
         icon="settings"

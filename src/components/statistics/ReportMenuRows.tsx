@@ -11,6 +11,9 @@ export function ReportMenuRows(): ReactElement {
   const { isAllowedForRole } = useAccess();
   return (
     <>
+      {isAllowedForRole('viewStatistics') ? (
+        <MenuRow icon="bar-chart-2" title={t('statistics.title')} onPress={() => router.push('/statistics')} />
+      ) : null}
       {isAllowedForRole('exportData') ? (
         <MenuRow icon="download" title={t('export.title')} onPress={() => router.push('/export')} />
       ) : null}

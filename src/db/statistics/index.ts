@@ -44,6 +44,7 @@ export interface Earnings {
 
 export interface Statistics {
   period: ReportPeriod;
+  locationId: string | null;
   totals: RevenueTotals;
   series: RevenueSeries;
   averageBasketCents: number | null;
@@ -115,6 +116,7 @@ export async function getStatistics(db: Db, request: StatisticsRequest): Promise
   const costCents = subtractRefunds('costCents');
   return {
     period,
+    locationId,
     totals,
     series,
     averageBasketCents: calculateAverageBasket(totals),

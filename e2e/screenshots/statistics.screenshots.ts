@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+function scrollToHeading(page: Page, name: string): Promise<void> {
+  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+async function chooseDataSet(page: Page, name: string): Promise<void> {
+  await pressButton(page, /^Data/);
+  await page.getByRole('radio', { name }).click();
+  await expect(page.getByRole('radio', { name })).toBeHidden();
+}
+
+test('statistics', async ({ openDevice }) => {
+  const device = await openDevice('owner');
+  const { page } = device;
+  await device.navigate('/statistics');
+  await expect(page.getByText(/by this time last month/)).toBeVisible();
+  await device.capture('month-running');
+
+  for (const [kind, text] of [
+    ['Day', /yesterday/],
+    ['Week', /last week/],
+    ['Year', /last year/],
+  ] as const) {
+    await page.getByRole('radio', { name: kind }).click();
+    await expect(page.getByText(text)).toBeVisible();
+    await pressButton(page, 'Previous period');
+    await expect(page.getByText(/the \w+ before$/)).toBeVisible();
+    await device.capture(kind.toLowerCase());
+  }
+
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await expect(page.getByText(/the month before/)).toBeVisible();
+  await page.getByRole('slider').click();
+  await expect(page.getByText(/Period before/)).toBeVisible();
+  await device.capture('month-point');
+
+  await scrollToHeading(page, 'What the shop keeps');
+  await device.capture('earnings-and-methods');
+  await pressButton(page, 'Top brands');
+  await scrollToHeading(page, 'Today’s stock by age');
+  await device.capture('brands-and-stock');
+
+  for (const [name, buttonName, text] of [
+    ['kept-lines', /^Shop keeps/, /^of €/],
+    ['card-sales', /^Card, /, / · Card · /],
+    ['old-stock', /^61–90 days/, /days in stock/],
+  ] as const) {
+    await pressButton(page, buttonName);
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    await device.capture(name);
+    await pressButton(page, 'Back to Statistics');
+  }
+
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await pressButton(page, 'Location');
+  await page.getByRole('dialog').getByRole('radio').last().click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await device.capture('custom-at-location');
+
+  await pressButton(page, /, €/);
+  await expect(page.getByRole('button', { name: 'Back to Statistics' })).toBeVisible();
+  await expect(page.getByText(/ · \d+:\d\d/).filter({ visible: true }).first()).toBeVisible();
+  await device.capture('category-lines');
+
+  await device.navigate('/export');
+  await expect(page.getByText('This period isn’t over yet')).toBeVisible();
+  await pressButton(page, 'Previous period');
+  await expect(page.getByText(/^\d+ rows$/)).toBeVisible();
+  await device.capture('export');
+  await scrollToHeading(page, 'VAT for the period');
+  await device.capture('export-vat');
+  await chooseDataSet(page, 'Items');
+  await device.capture('export-items');
+});
+
+test('empty shop', async ({ openDevice }) => {
+  const device = await openDevice('emptyShop');
+  const { page } = device;
+  await device.navigate('/statistics');
+  await expect(page.getByText('No sales in this period')).toBeVisible();
+  await device.capture('empty');
+
+  await device.setOffline(true);
+  await device.navigate('/export');
+  await pressButton(page, 'Previous period');
+  await expect(page.getByText('Other devices couldn’t be checked')).toBeVisible();
+  await device.capture('export-empty-offline');
+  await pressButton(page, /^Data/);
+  await expect(page.getByRole('radio', { name: 'Payouts' }).first()).toBeVisible();
+  await device.capture('export-data-sets');
+});
