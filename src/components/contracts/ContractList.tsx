@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListRow, PagedList } from '@/components/ui';
 import type { ContractEntry, ContractFilter } from '@/db/queries/contracts';
+import { joinFacts } from '@/domain/joinFacts';
 import { useContracts } from '@/hooks/useContracts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
@@ -36,7 +37,7 @@ export function ContractList({
   const renderRow = (entry: ContractEntry): ReactElement => (
     <ListRow
       title={consignorId ? entry.number : entry.consignorName}
-      caption={[!consignorId && entry.number, formatPeriod(entry)].filter(Boolean).join(' · ')}
+      caption={joinFacts(!consignorId && entry.number, formatPeriod(entry))}
       detail={t('catalog.itemCount', { count: entry.itemCount })}
       badge={<ContractStatusBadge state={entry} today={today} />}
       onPress={() => router.push(`/contracts/${entry.id}`)}
