@@ -16,6 +16,7 @@ test('list, detail and labels', async ({ openDevice }) => {
   const { page } = device;
   await device.navigate('/inventory');
   await expect(page.getByText('Camel wool coat').last()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Finel teapot/ }).locator('img')).toBeVisible();
   await device.capture('list');
 
   await pressButton(page, 'Status');

@@ -26,6 +26,7 @@ const scarf = buildItem({
   brand: 'Hermès',
   barcode: '884912129741',
   containerId: rail.id,
+  createdAt: '2027-03-15T10:00:01.000Z',
 });
 const lamp = buildItem({ title: 'Desk lamp', sku: 'VIN-A0003', status: 'sold' });
 const rows = {
@@ -73,6 +74,16 @@ describe('list', () => {
     const app = await renderApp({ url: `/inventory?categoryId=${coats.id}`, rows });
     await pressButton(app, 'Show all items');
     expect(await screen.findByText('Wool coat')).toBeOnTheScreen();
+  });
+
+  it('sorts by price', async () => {
+    const app = await renderApp({ url: '/inventory?status=in_stock', rows });
+    await pressButton(app, 'Newest first');
+    await choose(app, /Highest price first/);
+    await screen.findByRole('button', { name: 'Highest price first' });
+    await waitFor(() =>
+      expect(screen.getAllByText(/^(Wool coat|Silk scarf)$/)[0]).toHaveTextContent('Wool coat'),
+    );
   });
 
   it('opens the item whose code a Bluetooth scanner types', async () => {

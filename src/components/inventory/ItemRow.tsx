@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { ItemThumbnail } from '@/components/photos/ItemThumbnail';
 import { ListRow } from '@/components/ui';
 import type { Item } from '@/db/schema';
+import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ItemStatusBadge } from './ItemStatusBadge';
@@ -27,7 +28,7 @@ export const ItemRow = memo(function ItemRow({
   ...rowProps
 }: ItemRowProps): ReactElement {
   const { formatMoney } = useFormatters();
-  const particulars = [item.brand, item.size, item.containerName].filter(Boolean).join(' · ');
+  const particulars = joinFacts(item.brand, item.size, item.containerName);
   return (
     <ListRow
       {...rowProps}

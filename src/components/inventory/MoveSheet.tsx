@@ -6,6 +6,7 @@ import { OptionSheet, type Option, type SheetControlProps } from '@/components/u
 import type { Item } from '@/db/schema';
 import { useContainers } from '@/hooks/useContainers';
 import { useMoveItems } from '@/hooks/useItemMutations';
+import { useDeviceLocationId } from '@/hooks/useLocations';
 
 import { useOutcomeToasts } from './useOutcomeToasts';
 
@@ -25,7 +26,14 @@ export function MoveSheet({ itemIds, current, ...sheetProps }: MoveSheetProps): 
   const { mutate: moveItems } = useMoveItems();
   const reportOutcome = useOutcomeToasts();
 
-  const destinations = locationOptions.flatMap((location): (Option & Placement)[] => [
+  // Most moves stay within the location.
+  const deviceLocationId = useDeviceLocationId();
+  const nearestLocationId = current?.locationId ?? deviceLocationId;
+  const orderedLocations = [
+    ...locationOptions.filter(({ value }) => value === nearestLocationId),
+    ...locationOptions.filter(({ value }) => value !== nearestLocationId),
+  ];
+  const destinations = orderedLocations.flatMap((location): (Option & Placement)[] => [
     {
       ...location,
       caption: t('inventory.move.noContainer'),

@@ -15,9 +15,7 @@ function MainAction({ item }: { item: Item }): ReactElement {
   const addToCart = useAddToCart();
   const isInCart = useIsInCart(item.id);
   if (item.status === 'in_stock' && isInCart) {
-    return (
-      <Button label={t('inventory.detail.goToCheckout')} onPress={() => router.push('/checkout')} />
-    );
+    return <Button label={t('common.tabs.checkout')} onPress={() => router.push('/checkout')} />;
   }
   if (item.status === 'in_stock') {
     return <Button label={t('inventory.detail.addToCart')} onPress={() => addToCart(item.id)} />;

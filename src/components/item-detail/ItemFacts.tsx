@@ -4,13 +4,10 @@ import { View } from 'react-native';
 
 import { KeyValueRow } from '@/components/ui';
 import type { ItemDetail } from '@/db/queries/itemDetail';
+import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
 
 type Fact = [label: string, value: string | null];
-
-function joinParts(parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 function FactRows({ facts }: { facts: Fact[] }): ReactElement {
   return (
@@ -36,10 +33,10 @@ export function MainFacts({ detail }: { detail: ItemDetail }): ReactElement {
         ],
         [
           t(`inventory.detail.${brand && size ? 'brandAndSize' : singleField}`),
-          joinParts([brand, size]),
+          joinFacts(brand, size),
         ],
         [t('inventory.detail.condition'), t(`itemEditor.conditions.${condition}`)],
-        [t('inventory.detail.placement'), joinParts([detail.locationName, detail.containerName])],
+        [t('inventory.detail.placement'), joinFacts(detail.locationName, detail.containerName)],
       ]}
     />
   );

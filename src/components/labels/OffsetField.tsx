@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '@/components/providers/SettingsProvider';
 import { Button, Field, FieldButton, Sheet, Text, useDisclosure } from '@/components/ui';
+import { joinFacts } from '@/domain/joinFacts';
 import type { LabelOffset } from '@/domain/labelStock';
 
 import { Stepper } from './Stepper';
@@ -18,9 +19,7 @@ export function OffsetField({ offset }: { offset: LabelOffset }): ReactElement {
     distance: Math.abs(xMm),
   });
   const verticalText = t(`labels.offset.${yMm < 0 ? 'up' : 'down'}`, { distance: Math.abs(yMm) });
-  const summary = [xMm !== 0 && horizontalText, yMm !== 0 && verticalText]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinFacts(xMm !== 0 && horizontalText, yMm !== 0 && verticalText);
   const title = t('labels.offset.title');
 
   return (

@@ -20,7 +20,7 @@ export const inventoryMessages = {
   },
   empty: {
     title: 'No items yet',
-    message: 'Scan a barcode, or add your first item by hand.',
+    message: 'Scan a barcode to add your first item, or type in its title and price.',
   },
   noResults: {
     title: 'No items found',
@@ -47,7 +47,6 @@ export const inventoryMessages = {
     commission: 'Consignor · {{percentage}} commission',
     share: '{{name}} gets {{amount}}',
     inCart: 'In your cart',
-    goToCheckout: 'Go to checkout',
     reservedElsewhere: 'In the cart at till {{register}} until {{time}}',
     printLabel: 'Print label code',
     addToCart: 'Add to cart',
