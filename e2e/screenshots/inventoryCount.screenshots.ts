@@ -11,7 +11,10 @@ test('inventory count', async ({ openDevice }) => {
   await press('New stocktake');
   await expect(page.getByRole('radio', { name: /^Rail 2/ }).first()).toBeVisible();
   await device.capture('scope');
-  await page.getByRole('radio', { name: /^Rail 2/ }).first().click();
+  await page
+    .getByRole('radio', { name: /^Rail 2/ })
+    .first()
+    .click();
   await expect(page.getByText(/Scan each label in turn/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await device.capture('scanner-start');

@@ -178,6 +178,19 @@ describe('an existing item', () => {
     expect(await waitForPayloads(app)).toEqual([{ priceCents: 2000, status: 'in_stock' }]);
   });
 
+  it('stores the commission that is shown when its consignor changes', async () => {
+    const [anna, ben] = [buildConsignor({ name: 'Anna' }), buildConsignor({ name: 'Ben' })];
+    const item = buildItem({ consignorId: anna.id, commissionPct: null });
+    const rows = { items: [item], consignors: [anna, ben] };
+    const app = await renderApp({ url: `/items/${item.id}/edit`, rows });
+    await press(app, 'Consignor: Anna');
+    await app.user.press(await screen.findByRole('radio', { name: 'Ben' }));
+    await screen.findByText(/^Ben gets/);
+    await press(app, 'Save');
+
+    expect(await waitForPayloads(app)).toEqual([{ consignorId: ben.id, commissionPct: 40 }]);
+  });
+
   it('is deleted after a confirmation', async () => {
     const app = await renderExistingItem();
     await press(app, 'Delete item');

@@ -6,8 +6,7 @@ import { useDefaultLocationId } from '@/components/catalog/useDefaultLocationId'
 import { createFormValues } from '@/components/item-editor/itemForm';
 import { NewItemForm } from '@/components/item-editor/NewItemForm';
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { StackHeader } from '@/components/ui';
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen, StackHeader } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNewItemDefaults } from '@/hooks/useItemEditor';
 

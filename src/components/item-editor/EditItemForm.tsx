@@ -36,12 +36,14 @@ export function EditItemForm({ item }: { item: Item }): ReactElement {
 
   const controller = useItemForm(
     createFormValues(openedItem, formatters),
-    async (parsed, intent) => {
-      const edits = pickChangedFields(openedItem, parsed.fields);
+    async ({ fields, photos, intent, allowLeaving }) => {
+      const edits = pickChangedFields(openedItem, fields);
+      // The commission that was shown may have come from the previous consignor's contract.
+      if (edits.consignorId) edits.commissionPct = fields.commissionPct;
       const status = isDraft && intent === 'save' ? 'in_stock' : undefined;
-      await saveEdits({ id: item.id, fields: { ...edits, status } }, parsed.photos);
+      await saveEdits({ id: item.id, fields: { ...edits, status } }, photos);
       showToast(t('itemEditor.changesSaved'));
-      controller.allowLeaving();
+      allowLeaving();
       goBack();
     },
   );

@@ -38,15 +38,16 @@ function SingleItemForm({
   const formatters = useFormatters();
   const { saveNewItem } = useSaveItem();
 
-  const controller = useItemForm(initialValues, async ({ fields, photos }, intent) => {
+  const controller = useItemForm(initialValues, async (submission) => {
+    const { fields, photos, intent, typedValues, allowLeaving } = submission;
     const isDraft = intent === 'draft';
     const item = await saveNewItem({ ...fields, status: isDraft ? 'draft' : 'in_stock' }, photos);
     showToast(t(isDraft ? 'itemEditor.draftSaved' : 'itemEditor.saved', { sku: item.sku }));
     if (intent === 'next' || (isDraft && isIntake)) {
-      onNext(createNextFormValues(controller.form.getValues(), formatters));
+      onNext(createNextFormValues(typedValues, formatters));
       return;
     }
-    controller.allowLeaving();
+    allowLeaving();
     if (isIntake) goBack();
     else router.replace(`/items/${item.id}`);
   });

@@ -17,7 +17,14 @@ import {
 import { useSaveErrorMessage } from './useSaveErrorMessage';
 
 /** The button that submitted the form. Only `draft` accepts an empty price. */
-export type SaveIntent = 'save' | 'draft' | 'next';
+type SaveIntent = 'save' | 'draft' | 'next';
+
+interface Submission extends ParsedItemForm {
+  intent: SaveIntent;
+  typedValues: ItemFormValues;
+  /** Call after the save, before navigating away. */
+  allowLeaving: () => void;
+}
 
 export interface ItemFormController {
   form: ItemFormState;
@@ -37,7 +44,7 @@ export interface ItemFormController {
 /** Validates and submits the item form, and shows the failure of `onSave` where it belongs. */
 export function useItemForm(
   defaultValues: ItemFormValues,
-  onSave: (parsed: ParsedItemForm, intent: SaveIntent) => Promise<void>,
+  onSave: (submission: Submission) => Promise<void>,
 ): ItemFormController {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -58,7 +65,9 @@ export function useItemForm(
   const photoSource = useAddPhotos((photo) =>
     form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true }),
   );
-  const leaveGuard = useLeaveGuard(form.formState.isDirty || photoSource.isBusy);
+  const { discardSheet, allowLeaving } = useLeaveGuard(
+    form.formState.isDirty || photoSource.isBusy,
+  );
 
   function showError(error: unknown): void {
     if (error instanceof BarcodeTakenError) {
@@ -76,7 +85,9 @@ export function useItemForm(
     lastIntentRef.current = intent;
     setActiveIntent(intent);
     void form
-      .handleSubmit((parsed) => onSave(parsed, intent).catch(showError))()
+      .handleSubmit((parsed) =>
+        onSave({ ...parsed, intent, typedValues: form.getValues(), allowLeaving }).catch(showError),
+      )()
       .finally(() => {
         isSubmittingRef.current = false;
         setActiveIntent(null);
@@ -84,7 +95,8 @@ export function useItemForm(
   }
 
   return {
-    ...leaveGuard,
+    discardSheet,
+    allowLeaving,
     form,
     photoSource,
     submit,

@@ -29,6 +29,7 @@ export { OptionSheet } from './OptionSheet';
 export { PagedList } from './PagedList';
 export { PressableArea } from './PressableArea';
 export { ProgressBar } from './ProgressBar';
+export { QueryScreen } from './QueryScreen';
 export { QueryState } from './QueryState';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

@@ -3,8 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/inventory/ItemRow';
-import { Button, EmptyState, PagedList, Screen, SectionHeader, StackHeader } from '@/components/ui';
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+  StackHeader,
+} from '@/components/ui';
 import type { ContainerSummary } from '@/db/queries/containerContents';
 import { joinFacts } from '@/domain/joinFacts';
 import { useContainerItems, useContainerSummary } from '@/hooks/useContainers';

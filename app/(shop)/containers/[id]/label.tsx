@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LabelScreen } from '@/components/labels/LabelScreen';
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen } from '@/components/ui';
 import { useContainerSummary } from '@/hooks/useContainers';
 
 export default function ContainerLabelScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CountResult } from '@/components/inventory-count/CountResult';
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen } from '@/components/ui';
 import { useCountSummary } from '@/hooks/useInventoryCounts';
 
 export default function CountResultScreen(): ReactElement {

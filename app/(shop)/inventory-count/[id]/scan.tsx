@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CountScanner } from '@/components/inventory-count/CountScanner';
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen } from '@/components/ui';
 import { useCountSummary } from '@/hooks/useInventoryCounts';
 
 export default function CountScanScreen(): ReactElement {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EditItemForm } from '@/components/item-editor/EditItemForm';
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { StackHeader } from '@/components/ui';
-import { QueryScreen } from '@/components/ui/QueryScreen';
+import { QueryScreen, StackHeader } from '@/components/ui';
 import { useEditableItem } from '@/hooks/useItemEditor';
 
 export default function EditItemScreen(): ReactElement {
