@@ -20,7 +20,9 @@ function renderSale(lines: Partial<SaleLine>[], sale: Partial<Sale> = {}) {
 
 it('sums standard VAT over the lines', () => {
   const line = buildSaleLine({ vatScheme: 'standard', vatRatePct: 20, vatCents: 417 });
-  expect(listVatRows([line, line], formatter)).toEqual([{ label: 'Includes 20% VAT', value: '€8.34' }]);
+  expect(listVatRows([line, line], formatter)).toEqual([
+    { label: 'Includes 20% VAT', value: '€8.34' },
+  ]);
 });
 
 it('carries a note and no VAT amount under the margin scheme', () => {
@@ -34,7 +36,12 @@ it('does not mention VAT for a shop without it', () => {
 });
 
 it('lists both parts of a split payment and the change', () => {
-  const sale = buildSale({ method: 'split', cashCents: 1250, cardCents: 3000, cashReceivedCents: 2000 });
+  const sale = buildSale({
+    method: 'split',
+    cashCents: 1250,
+    cardCents: 3000,
+    cashReceivedCents: 2000,
+  });
   expect(listPaymentRows(sale, formatter)).toEqual([
     { label: 'Card', value: '€30.00' },
     { label: 'Cash', value: '€20.00' },

@@ -27,11 +27,15 @@ describe('allocatePayment', () => {
 
 describe('calculateChangeCents', () => {
   it('takes change from the cash part only', () => {
-    expect(calculateChangeCents(allocatePayment(4250, { ...SPLIT, remainderMethod: 'card' }))).toBe(750);
+    expect(calculateChangeCents(allocatePayment(4250, { ...SPLIT, remainderMethod: 'card' }))).toBe(
+      750,
+    );
   });
 
   it('is zero for a card payment', () => {
-    expect(calculateChangeCents(allocatePayment(4250, { method: 'card', cardPaymentRef: null }))).toBe(0);
+    expect(
+      calculateChangeCents(allocatePayment(4250, { method: 'card', cardPaymentRef: null })),
+    ).toBe(0);
   });
 });
 

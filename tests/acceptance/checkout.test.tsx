@@ -43,7 +43,7 @@ it('acceptance 6: 50.00 in cash for 42.50 shows 7.50 change, and the sale is in 
   await press(app, 'New sale');
   await press(app, 'Close Checkout');
   await press(app, 'Sales', 'tab');
-  expect(await screen.findByRole('button', { name: /Midi dress.*€42\.50/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Midi dress/ })).toHaveTextContent(/€42\.50/);
 });
 
 it('acceptance 7: an item and a cash sale made offline reach a second device', async () => {
@@ -65,10 +65,10 @@ it('acceptance 7: an item and a cash sale made offline reach a second device', a
   await press(app, 'New sale');
   await press(app, 'Close Checkout');
 
-  expect(await screen.findByRole('button', { name: /Table radio.*Cash/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Table radio' })).toHaveTextContent(/Cash/);
   expect(await screen.findByText('Offline · 2 unsynced changes')).toBeOnTheScreen();
   act(() => router.navigate('/inventory?status=sold'));
-  expect(await screen.findByRole('button', { name: /Table radio.*Sold/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Table radio' })).toHaveTextContent(/Sold/);
 
   act(() => app.adapters.network.setOnline(true));
   await waitFor(() => expect(screen.queryByText(/unsynced/)).toBeNull());
@@ -78,7 +78,11 @@ it('acceptance 7: an item and a cash sale made offline reach a second device', a
   await secondDevice.logIn(login);
   await waitFor(async () => {
     await secondDevice.sync();
-    expect(await secondDevice.listRows('sales')).toMatchObject([{ totalCents: 4500, method: 'cash' }]);
+    expect(await secondDevice.listRows('sales')).toMatchObject([
+      { totalCents: 4500, method: 'cash' },
+    ]);
   });
-  expect(await secondDevice.listRows('items')).toMatchObject([{ title: 'Table radio', status: 'sold' }]);
+  expect(await secondDevice.listRows('items')).toMatchObject([
+    { title: 'Table radio', status: 'sold' },
+  ]);
 });

@@ -2,7 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { SyncedRows } from '@/db/syncedTables';
 
-import { buildDevice, buildItem, buildMember, buildSale, buildSaleLine, buildShop } from '../helpers/builders';
+import {
+  buildDevice,
+  buildItem,
+  buildMember,
+  buildSale,
+  buildSaleLine,
+  buildShop,
+} from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
 
 const dress = buildItem({ title: 'Midi dress', sku: 'VIN-A0001', priceCents: 3250 });
@@ -14,7 +21,8 @@ function findButton(name: string | RegExp) {
 async function openCheckout(rows: SyncedRows = { items: [dress] }, url = '/checkout') {
   const app = await renderApp({ url, rows });
   const press = async (name: string | RegExp) => app.user.press(await findButton(name));
-  const choose = async (name: string | RegExp) => app.user.press(await screen.findByRole('radio', { name }));
+  const choose = async (name: string | RegExp) =>
+    app.user.press(await screen.findByRole('radio', { name }));
   const scan = async (code: string) => {
     await screen.findByTestId('camera');
     act(() => app.adapters.scanner.scanCode(code));
@@ -120,7 +128,10 @@ describe('a scan that adds nothing', () => {
   it('names who holds a reserved item and takes it over', async () => {
     const device = buildDevice();
     const lease = { reservedByDeviceId: device.id, reservedUntil: '2027-03-15T10:10:00.000Z' };
-    const { press, scan } = await openCheckout({ items: [{ ...dress, ...lease }], devices: [device] });
+    const { press, scan } = await openCheckout({
+      items: [{ ...dress, ...lease }],
+      devices: [device],
+    });
     await scan('VIN-A0001');
     await screen.findByText('Olivia has it at register B.');
     await press('Take over');
@@ -182,7 +193,9 @@ describe('the receipt', () => {
     const { adapters, press } = await openPayment();
     await press('Confirm cash payment');
     await press('Share PDF');
-    await waitFor(() => expect(adapters.sharing.sharedFiles).toMatchObject([{ fileName: 'Receipt A-000001.pdf' }]));
+    await waitFor(() =>
+      expect(adapters.sharing.sharedFiles).toMatchObject([{ fileName: 'Receipt A-000001.pdf' }]),
+    );
   });
 
   it('reports a printer failure', async () => {
@@ -208,7 +221,7 @@ describe('VAT settings', () => {
     await choose(/^Standard/);
     await user.type(screen.getByLabelText('VAT rate'), '20');
     await press('Save');
-    expect(await findButton(/VAT.*Standard/)).toBeOnTheScreen();
+    expect(await findButton('Standard')).toBeOnTheScreen();
   });
 
   it('is closed to staff', async () => {

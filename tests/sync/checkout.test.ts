@@ -58,8 +58,16 @@ it('stores a discounted split sale with VAT and a custom line as the device did'
   await first.mutate(updateVatSettings, { vatScheme: 'margin', vatRatePct: 5.5 });
   await first.mutate(addItemToCart, { itemId });
   await first.mutate(addCustomSaleLine, { title: 'Mug', priceCents: 100, categoryId: null });
-  await first.mutate(setDiscount, { lineId: null, discount: { kind: 'percentage', percentage: 5 } });
-  await first.mutate(payForCart, { method: 'split', cashCents: 200, receivedCents: 500, remainderMethod: 'card' });
+  await first.mutate(setDiscount, {
+    lineId: null,
+    discount: { kind: 'percentage', percentage: 5 },
+  });
+  await first.mutate(payForCart, {
+    method: 'split',
+    cashCents: 200,
+    receivedCents: 500,
+    remainderMethod: 'card',
+  });
   const localRows = [await first.listRows('sales'), await first.listRows('saleLines')];
   await first.sync();
   await second.sync();

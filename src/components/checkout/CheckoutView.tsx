@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { ScanArea } from '@/components/scanner/ScanArea';
 import {
   ButtonRow,
@@ -9,7 +10,7 @@ import {
   Screen,
   SearchField,
   Section,
-  type SheetControlProps,
+  useDisclosure,
 } from '@/components/ui';
 import { LAYOUT } from '@/constants/theme';
 import { useCart } from '@/hooks/useCart';
@@ -29,38 +30,30 @@ import { useCartEntry } from './useCartEntry';
 /** Below this window height the camera shrinks, to leave room for the cart. */
 const TALL_WINDOW_HEIGHT = 740;
 
-type SheetName = 'discount' | 'customLine' | 'clear' | 'hold' | 'heldCarts';
-
 /** Scanner, search and cart: stacked on a phone, side by side on a tablet. */
 export function CheckoutView(): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const cart = useCart().data;
   const entry = useCartEntry();
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const [discountLineId, setDiscountLineId] = useState<string | null>(null);
+  const discountSheet = useTargetSheet<string | null>();
+  const customLineSheet = useTargetSheet<void>();
+  const holdSheet = useTargetSheet<void>();
+  const heldCartsSheet = useDisclosure();
+  const clearSheet = useDisclosure();
+  const isSheetOpen = [discountSheet, customLineSheet, holdSheet, heldCartsSheet, clearSheet].some(
+    ({ sheetProps }) => sheetProps.isOpen,
+  );
   const isWide = width >= LAYOUT.wideBreakpoint;
   const isSearching = entry.searchText.trim() !== '';
 
-  const showSheet = (name: SheetName): void => {
-    entry.clearRefusal();
-    setOpenSheet(name);
-  };
-  const getSheetProps = (name: SheetName): SheetControlProps => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
-
-  const results = <SearchResults entry={entry} onAddCustomLine={() => showSheet('customLine')} />;
-  const cartActions = <CartActions onHold={() => showSheet('hold')} />;
+  const results = <SearchResults entry={entry} onAddCustomLine={customLineSheet.open} />;
+  const cartActions = <CartActions onHold={holdSheet.open} />;
   const cartList = (
     <CartList
-      onEditDiscount={(lineId) => {
-        setDiscountLineId(lineId);
-        showSheet('discount');
-      }}
+      onEditDiscount={discountSheet.open}
       onTakeOver={(itemId) => void entry.addItem({ itemId, isTakeOver: true })}
-      onClear={() => showSheet('clear')}
+      onClear={clearSheet.open}
     />
   );
   const cameraHeightClass = height >= TALL_WINDOW_HEIGHT ? 'h-48' : 'h-28';
@@ -69,7 +62,7 @@ export function CheckoutView(): ReactElement {
     <Screen
       layout="fixed"
       isFullWidth={isWide}
-      header={<CheckoutHeader onOpenHeldCarts={() => showSheet('heldCarts')} />}
+      header={<CheckoutHeader onOpenHeldCarts={heldCartsSheet.open} />}
       actions={isWide ? undefined : cartActions}
       areActionsAboveKeyboard={false}
     >
@@ -78,10 +71,10 @@ export function CheckoutView(): ReactElement {
           {/* Collapsed and not unmounted, so that the camera need not restart after a search. */}
           <ScanArea
             className={isSearching && !isWide ? 'hidden' : cameraHeightClass}
-            isPaused={openSheet !== null || isSearching}
+            isPaused={isSheetOpen || isSearching}
             onScan={entry.addScannedCode}
           />
-          <Section className="pt-3">
+          <Section className="pb-1 pt-3">
             <View className="flex-row items-center gap-2">
               <View className="flex-1">
                 <SearchField
@@ -95,7 +88,7 @@ export function CheckoutView(): ReactElement {
               <IconButton
                 icon="plus"
                 label={t('checkout.customLine.title')}
-                onPress={() => showSheet('customLine')}
+                onPress={customLineSheet.open}
               />
             </View>
             {entry.refusal && !isSearching ? (
@@ -113,19 +106,22 @@ export function CheckoutView(): ReactElement {
           </View>
         ) : null}
       </View>
-      {cart ? (
-        <DiscountSheet {...getSheetProps('discount')} cart={cart} lineId={discountLineId} />
+      {cart && discountSheet.target !== undefined ? (
+        <DiscountSheet
+          key={`discount-${discountSheet.key}`}
+          {...discountSheet.sheetProps}
+          cart={cart}
+          lineId={discountSheet.target}
+        />
       ) : null}
       <CustomLineSheet
-        isOpen={openSheet === 'customLine'}
-        onClose={() => {
-          entry.setSearchText('');
-          setOpenSheet(null);
-        }}
+        key={`customLine-${customLineSheet.key}`}
+        {...customLineSheet.sheetProps}
+        onAdded={entry.reset}
       />
-      <ClearCartSheet {...getSheetProps('clear')} />
-      <HoldCartSheet {...getSheetProps('hold')} />
-      <HeldCartsSheet {...getSheetProps('heldCarts')} />
+      <HoldCartSheet key={`hold-${holdSheet.key}`} {...holdSheet.sheetProps} onHeld={entry.reset} />
+      <HeldCartsSheet {...heldCartsSheet.sheetProps} />
+      <ClearCartSheet {...clearSheet.sheetProps} />
     </Screen>
   );
 }

@@ -21,7 +21,10 @@ import { useAddCustomSaleLine, useCartErrorMessage } from '@/hooks/useCart';
 import { useCategories } from '@/hooks/useCategories';
 import { useFormatters } from '@/hooks/useFormatters';
 
-function CustomLineForm({ onAdded }: { onAdded: () => void }): ReactElement {
+export function CustomLineSheet({
+  onAdded,
+  ...sheetProps
+}: SheetControlProps & { onAdded: () => void }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const getErrorMessage = useCartErrorMessage();
@@ -38,13 +41,27 @@ function CustomLineForm({ onAdded }: { onAdded: () => void }): ReactElement {
   });
   const defaultTitle =
     categories.find(({ id }) => id === categoryId)?.name ?? t('checkout.customLine.defaultTitle');
+  const handleAdded = (): void => {
+    sheetProps.onClose();
+    onAdded();
+  };
   const addLine = handleSubmit(({ priceCents, title }) =>
-    mutate({ priceCents, title: title || defaultTitle, categoryId }, { onSuccess: onAdded }),
+    mutate({ priceCents, title: title || defaultTitle, categoryId }, { onSuccess: handleAdded }),
   );
   const submit = (): void => void addLine();
 
   return (
-    <>
+    <Sheet
+      {...sheetProps}
+      title={t('checkout.customLine.title')}
+      actions={
+        <Button
+          label={t('checkout.customLine.add')}
+          isLoading={isPending || isSuccess}
+          onPress={submit}
+        />
+      }
+    >
       <FormMoneyField
         autoFocus
         control={control}
@@ -60,7 +77,7 @@ function CustomLineForm({ onAdded }: { onAdded: () => void }): ReactElement {
         onSubmit={submit}
       />
       {categories.length > 0 ? (
-        <View className="-mx-gutter -mb-1.5">
+        <View className="-mx-gutter -mb-3">
           <Text variant="label" className="px-gutter">
             {t('checkout.customLine.category')}
           </Text>
@@ -78,20 +95,6 @@ function CustomLineForm({ onAdded }: { onAdded: () => void }): ReactElement {
         </View>
       ) : null}
       {error ? <Notice tone="danger" title={getErrorMessage(error)} /> : null}
-      <Button
-        label={t('checkout.customLine.add')}
-        isLoading={isPending || isSuccess}
-        onPress={submit}
-      />
-    </>
-  );
-}
-
-export function CustomLineSheet(sheetProps: SheetControlProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Sheet {...sheetProps} title={t('checkout.customLine.title')}>
-      <CustomLineForm onAdded={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import {
   Button,
-  ButtonRow,
   Chip,
   MoneyField,
   PercentageField,
@@ -20,11 +19,10 @@ import { useFormatters, type Formatters } from '@/hooks/useFormatters';
 
 const SUGGESTED_PERCENTAGES = [5, 10, 20, 50];
 
-interface DiscountFormProps {
+interface DiscountSheetProps extends SheetControlProps {
+  cart: Cart;
+  /** Null for the cart's own discount. */
   lineId: string | null;
-  baseCents: number;
-  discount: Discount | null;
-  onSaved: () => void;
 }
 
 function formatDiscountInput(discount: Discount | null, formatters: Formatters): string {
@@ -34,9 +32,12 @@ function formatDiscountInput(discount: Discount | null, formatters: Formatters):
     : formatters.formatPercentageInput(discount.percentage);
 }
 
-function DiscountForm({ lineId, baseCents, discount, onSaved }: DiscountFormProps): ReactElement {
+export function DiscountSheet({ cart, lineId, ...sheetProps }: DiscountSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const line = cart.lines.find(({ id }) => id === lineId);
+  const { discount } = line ?? cart;
+  const baseCents = line?.priceCents ?? cart.subtotalCents;
   const getErrorMessage = useCartErrorMessage();
   const { mutate, isPending } = useSetDiscount();
   const [kind, setKind] = useState(discount?.kind ?? 'amount');
@@ -47,7 +48,7 @@ function DiscountForm({ lineId, baseCents, discount, onSaved }: DiscountFormProp
   const saveDiscount = (newDiscount: Discount | null): void =>
     mutate(
       { lineId, discount: newDiscount },
-      { onSuccess: onSaved, onError: (cause) => setError(getErrorMessage(cause)) },
+      { onSuccess: sheetProps.onClose, onError: (cause) => setError(getErrorMessage(cause)) },
     );
 
   function submitText(): void {
@@ -67,7 +68,22 @@ function DiscountForm({ lineId, baseCents, discount, onSaved }: DiscountFormProp
 
   const ValueField = kind === 'amount' ? MoneyField : PercentageField;
   return (
-    <>
+    <Sheet
+      {...sheetProps}
+      title={line?.title ?? t('checkout.cart.cartDiscount')}
+      actions={
+        <>
+          {discount ? (
+            <Button
+              variant="secondary"
+              label={t('checkout.discount.remove')}
+              onPress={() => saveDiscount(null)}
+            />
+          ) : null}
+          <Button label={t('checkout.discount.apply')} isLoading={isPending} onPress={submitText} />
+        </>
+      }
+    >
       <View className="flex-row flex-wrap gap-2">
         {SUGGESTED_PERCENTAGES.map((percentage) => (
           <Chip
@@ -101,38 +117,6 @@ function DiscountForm({ lineId, baseCents, discount, onSaved }: DiscountFormProp
           setError(undefined);
         }}
         onSubmit={submitText}
-      />
-      <ButtonRow>
-        {discount ? (
-          <Button
-            variant="secondary"
-            label={t('checkout.discount.remove')}
-            onPress={() => saveDiscount(null)}
-          />
-        ) : null}
-        <Button label={t('checkout.discount.apply')} isLoading={isPending} onPress={submitText} />
-      </ButtonRow>
-    </>
-  );
-}
-
-interface DiscountSheetProps extends SheetControlProps {
-  cart: Cart;
-  /** Null for the cart's own discount. */
-  lineId: string | null;
-}
-
-export function DiscountSheet({ cart, lineId, ...sheetProps }: DiscountSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const line = cart.lines.find(({ id }) => id === lineId);
-  return (
-    <Sheet {...sheetProps} title={line?.title ?? t('checkout.cart.cartDiscount')}>
-      <DiscountForm
-        key={lineId}
-        lineId={lineId}
-        baseCents={line?.priceCents ?? cart.subtotalCents}
-        discount={(line ?? cart).discount}
-        onSaved={sheetProps.onClose}
       />
     </Sheet>
   );

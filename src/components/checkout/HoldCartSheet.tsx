@@ -6,7 +6,10 @@ import { LIMITS } from '@/constants/limits';
 import { useCartErrorMessage } from '@/hooks/useCart';
 import { useHoldCart } from '@/hooks/useHeldCarts';
 
-function HoldCartForm({ onHeld }: { onHeld: () => void }): ReactElement {
+export function HoldCartSheet({
+  onHeld,
+  ...sheetProps
+}: SheetControlProps & { onHeld: () => void }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useCartErrorMessage();
@@ -15,12 +18,19 @@ function HoldCartForm({ onHeld }: { onHeld: () => void }): ReactElement {
   const submit = (): void =>
     mutate(name.trim() || null, {
       onSuccess: () => {
+        sheetProps.onClose();
         onHeld();
         showToast(t('checkout.held.holdDone'));
       },
     });
   return (
-    <>
+    <Sheet
+      {...sheetProps}
+      title={t('checkout.held.holdTitle')}
+      actions={
+        <Button label={t('checkout.held.holdConfirm')} isLoading={isPending} onPress={submit} />
+      }
+    >
       <TextField
         label={t('checkout.held.name')}
         placeholder={t('common.fields.optional')}
@@ -31,16 +41,6 @@ function HoldCartForm({ onHeld }: { onHeld: () => void }): ReactElement {
         onChangeText={setName}
         onSubmit={submit}
       />
-      <Button label={t('checkout.held.holdConfirm')} isLoading={isPending} onPress={submit} />
-    </>
-  );
-}
-
-export function HoldCartSheet(sheetProps: SheetControlProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Sheet {...sheetProps} title={t('checkout.held.holdTitle')}>
-      <HoldCartForm onHeld={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -32,7 +32,11 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
         {facts.join(' · ')}
       </Text>
       {lines.map((line) => (
-        <KeyValueRow key={line.id} label={line.titleSnapshot} value={formatMoney(line.priceCents)} />
+        <KeyValueRow
+          key={line.id}
+          label={line.titleSnapshot}
+          value={formatMoney(line.priceCents)}
+        />
       ))}
       {sale.discountCents > 0 ? (
         <KeyValueRow

@@ -25,7 +25,7 @@ export function RefusalNotice({
         <UnavailableItemNotice
           {...refusal}
           onTakeOver={() => void entry.addItem({ itemId: refusal.itemId, isTakeOver: true })}
-          onDismiss={entry.clearRefusal}
+          onDismiss={entry.reset}
         />
       );
     case 'container':
@@ -33,7 +33,7 @@ export function RefusalNotice({
         <Notice
           title={t('checkout.answers.containerTitle', { name: refusal.container.name })}
           message={t('checkout.answers.containerMessage')}
-          onDismiss={entry.clearRefusal}
+          onDismiss={entry.reset}
         />
       );
     case 'unknown': {
@@ -48,7 +48,7 @@ export function RefusalNotice({
             label: t('checkout.answers.addItem'),
             onPress: () => router.push({ pathname: '/items/new', params }),
           }}
-          onDismiss={entry.clearRefusal}
+          onDismiss={entry.reset}
         />
       );
     }

@@ -24,7 +24,8 @@ export interface CartEntry {
   searchText: string;
   setSearchText: (text: string) => void;
   refusal: Refusal | null;
-  clearRefusal: () => void;
+  /** Clears the search text and the refusal. */
+  reset: () => void;
   addItem: (input: AddItemInput) => Promise<HapticFeedback>;
   addScannedCode: (code: string) => Promise<HapticFeedback>;
   /** Treats the search text as a code, which is how a keyboard-style scanner sends one. */
@@ -38,8 +39,11 @@ export function useCartEntry(): CartEntry {
   const { mutateAsync: addItemToCart } = useAddItemToCart();
   const [searchText, setSearchText] = useState('');
   const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const clearRefusal = useCallback(() => setRefusal(null), []);
-  useFocusEffect(clearRefusal);
+  const reset = useCallback(() => {
+    setSearchText('');
+    setRefusal(null);
+  }, []);
+  useFocusEffect(reset);
 
   async function addItem(input: AddItemInput): Promise<HapticFeedback> {
     setSearchText('');
@@ -70,7 +74,7 @@ export function useCartEntry(): CartEntry {
     searchText,
     setSearchText,
     refusal,
-    clearRefusal,
+    reset,
     addItem,
     addScannedCode: async (code) => addMatch(await lookUpCode(code)),
     submitSearchText: () => void addTypedCode(searchText.trim()).catch(showCartError),

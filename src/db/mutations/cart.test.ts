@@ -58,7 +58,9 @@ describe('addItemToCart', () => {
 
   it('does not take over a sold item', async () => {
     const { mutate, itemId } = await setUpItem({ status: 'sold' });
-    expect(await mutate(addItemToCart, { itemId, isTakeOver: true })).toMatchObject({ outcome: 'sold' });
+    expect(await mutate(addItemToCart, { itemId, isTakeOver: true })).toMatchObject({
+      outcome: 'sold',
+    });
   });
 
   it('is denied once the plan has expired', async () => {
@@ -97,12 +99,16 @@ describe('the cart', () => {
     const line = { ...CUSTOM_LINE, itemId: null, discount: null };
     const lines = Array.from({ length: 500 }, (_, index) => ({ ...line, id: String(index) }));
     await mutate(replaceCart, { saleId: 'sale', lines, discount: null });
-    await expect(mutate(addCustomSaleLine, CUSTOM_LINE)).rejects.toMatchObject({ limitName: 'maxSaleLineCount' });
+    await expect(mutate(addCustomSaleLine, CUSTOM_LINE)).rejects.toMatchObject({
+      limitName: 'maxSaleLineCount',
+    });
   });
 
   it('refuses a total above the limit', async () => {
     const { mutate } = await createTestDatabase();
     await mutate(addCustomSaleLine, { ...CUSTOM_LINE, priceCents: 99_999_999 });
-    await expect(mutate(addCustomSaleLine, CUSTOM_LINE)).rejects.toMatchObject({ limitName: 'maxAmountCents' });
+    await expect(mutate(addCustomSaleLine, CUSTOM_LINE)).rejects.toMatchObject({
+      limitName: 'maxAmountCents',
+    });
   });
 });

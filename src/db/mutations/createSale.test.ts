@@ -1,4 +1,10 @@
-import { buildContract, buildItem, buildShop, LOCATION_ID, MEMBER_ID } from '../../../tests/helpers/builders';
+import {
+  buildContract,
+  buildItem,
+  buildShop,
+  LOCATION_ID,
+  MEMBER_ID,
+} from '../../../tests/helpers/builders';
 import { payForCart, sellItems } from '../../../tests/helpers/sellItems';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { AccessDeniedError } from '../errors';
@@ -32,7 +38,16 @@ describe('a confirmed sale', () => {
     const { db, mutate, input } = await setUpCart();
     await mutate(createSale, { ...input, payment: { method: 'cash', receivedCents: 5000 } });
     expect(await db.select().from(sales)).toMatchObject([
-      { id: input.saleId, number: 'A-000001', memberId: MEMBER_ID, locationId: LOCATION_ID, totalCents: 2500, cashCents: 2500, cashReceivedCents: 5000, businessDate: '2027-03-15' },
+      {
+        id: input.saleId,
+        number: 'A-000001',
+        memberId: MEMBER_ID,
+        locationId: LOCATION_ID,
+        totalCents: 2500,
+        cashCents: 2500,
+        cashReceivedCents: 5000,
+        businessDate: '2027-03-15',
+      },
     ]);
   });
 
@@ -40,13 +55,17 @@ describe('a confirmed sale', () => {
     const { db, mutate, input } = await setUpCart();
     await mutate(createSale, input);
     const line = await db.select().from(saleLines).get();
-    expect(await db.select().from(items)).toMatchObject([{ status: 'sold', soldByLineId: line!.id }]);
+    expect(await db.select().from(items)).toMatchObject([
+      { status: 'sold', soldByLineId: line!.id },
+    ]);
   });
 
   it('is one change that names its item', async () => {
     const { mutate, input, item, listQueuedChanges } = await setUpCart();
     await mutate(createSale, input);
-    expect(await listQueuedChanges()).toMatchObject([{ entity: 'sale', relatedRows: { items: [item.id] } }]);
+    expect(await listQueuedChanges()).toMatchObject([
+      { entity: 'sale', relatedRows: { items: [item.id] } },
+    ]);
   });
 
   it('empties the cart', async () => {
@@ -72,19 +91,32 @@ describe('a confirmed sale', () => {
 
 describe('a sale line', () => {
   it('copies the item and computes the share', async () => {
-    expect(await sellLine({ ...CONSIGNED, sku: 'VIN-A0041', brand: 'Levi’s', costCents: 0 })).toMatchObject({
-      titleSnapshot: 'Denim jacket', skuSnapshot: 'VIN-A0041', brandSnapshot: 'Levi’s', costCents: 0, consignorId: 'consignor', commissionPct: 40, consignorShareCents: 6000,
+    expect(
+      await sellLine({ ...CONSIGNED, sku: 'VIN-A0041', brand: 'Levi’s', costCents: 0 }),
+    ).toMatchObject({
+      titleSnapshot: 'Denim jacket',
+      skuSnapshot: 'VIN-A0041',
+      brandSnapshot: 'Levi’s',
+      costCents: 0,
+      consignorId: 'consignor',
+      commissionPct: 40,
+      consignorShareCents: 6000,
     });
   });
 
   it('takes the contract’s commission when the item has none', async () => {
     const contract = buildContract({ commissionPct: 25, status: 'signed' });
     const fields = { ...CONSIGNED, commissionPct: null, contractId: contract.id };
-    expect(await sellLine(fields, { contracts: [contract] })).toMatchObject({ consignorShareCents: 7500 });
+    expect(await sellLine(fields, { contracts: [contract] })).toMatchObject({
+      consignorShareCents: 7500,
+    });
   });
 
   it('has no share without a consignor', async () => {
-    expect(await sellLine({ commissionPct: 40 })).toMatchObject({ commissionPct: null, consignorShareCents: 0 });
+    expect(await sellLine({ commissionPct: 40 })).toMatchObject({
+      commissionPct: null,
+      consignorShareCents: 0,
+    });
   });
 
   it.each([
@@ -92,10 +124,17 @@ describe('a sale line', () => {
     ['margin', { priceCents: 10_000, costCents: 4000 }, 1000],
     ['margin', CONSIGNED, 667],
     ['margin', { priceCents: 3000, costCents: 4000 }, 0],
-  ] as const)('under the %s scheme at 20%% for %j holds %i of VAT', async (vatScheme, fields, vatCents) => {
-    const shops = [buildShop({ vatScheme, vatRatePct: 20 })];
-    expect(await sellLine(fields, { shops })).toMatchObject({ vatScheme, vatRatePct: 20, vatCents });
-  });
+  ] as const)(
+    'under the %s scheme at 20%% for %j holds %i of VAT',
+    async (vatScheme, fields, vatCents) => {
+      const shops = [buildShop({ vatScheme, vatRatePct: 20 })];
+      expect(await sellLine(fields, { shops })).toMatchObject({
+        vatScheme,
+        vatRatePct: 20,
+        vatCents,
+      });
+    },
+  );
 
   it('carries its part of the cart discount', async () => {
     const { db, mutate } = await setUpCart({ priceCents: 600 });
@@ -148,5 +187,8 @@ it('numbers sales consecutively', async () => {
   const stock = [buildItem(), buildItem()];
   const { db, mutate } = await createTestDatabase({ items: stock });
   for (const { id } of stock) await mutate(sellItems, [id]);
-  expect(await db.select().from(sales).orderBy(sales.createdAt)).toMatchObject([{ number: 'A-000001' }, { number: 'A-000002' }]);
+  expect(await db.select().from(sales).orderBy(sales.createdAt)).toMatchObject([
+    { number: 'A-000001' },
+    { number: 'A-000002' },
+  ]);
 });

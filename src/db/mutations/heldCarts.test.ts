@@ -1,4 +1,10 @@
-import { buildHeldCart, buildItem, DEVICE_ID, LOCATION_ID, TEST_INSTANT } from '../../../tests/helpers/builders';
+import {
+  buildHeldCart,
+  buildItem,
+  DEVICE_ID,
+  LOCATION_ID,
+  TEST_INSTANT,
+} from '../../../tests/helpers/builders';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { getCart } from '../queries/cart';
 import { listHeldCarts } from '../queries/heldCarts';
@@ -26,7 +32,10 @@ it('empties the cart when it is held', async () => {
 it('restores lines and discount on resuming', async () => {
   const { db, mutate, heldCartId } = await setUpHeldCart();
   await mutate(resumeHeldCart, heldCartId);
-  expect(await getCart(db, CONTEXT)).toMatchObject({ totalCents: 2250, lines: [{ title: 'Denim jacket' }] });
+  expect(await getCart(db, CONTEXT)).toMatchObject({
+    totalCents: 2250,
+    lines: [{ title: 'Denim jacket' }],
+  });
 });
 
 it('holds the current cart in exchange', async () => {

@@ -115,7 +115,7 @@ export const checkoutMessages = {
     splitHint: 'Type either part. Each must be less than the total.',
     cardOffline: 'Card needs a connection. Take cash or another method.',
     cardTitle: 'Take {{amount}} on your card terminal',
-    cardMessage: 'Confirm here once the terminal has approved it.',
+    cardMessage: 'Confirm here once it is approved.',
     cardReference: 'Card reference',
     otherTitle: 'Take {{amount}} another way',
     otherMessage: 'For a voucher, a bank transfer or a payment app.',
