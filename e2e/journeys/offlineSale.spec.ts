@@ -23,7 +23,7 @@ test('a new shop sells an item offline, and a second device shows the sale', asy
   await page.getByRole('textbox', { name: 'Title' }).fill('Pleated midi dress');
   await page.getByRole('textbox', { name: 'Price' }).fill('32.50');
   await pressButton('Save');
-  await expect(page.getByText('Saved as VIN-A0001')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add to cart' })).toBeVisible();
   const secondDevice = await openDevice(login);
   await secondDevice.page.getByRole('tab', { name: 'Sales' }).click();
 

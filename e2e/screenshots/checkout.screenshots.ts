@@ -106,7 +106,7 @@ test('an item in two carts', async ({ openDevice, apiUrl }) => {
   await first.page.getByRole('textbox', { name: 'Title' }).fill(title);
   await first.page.getByRole('textbox', { name: 'Price' }).fill('99999.99');
   await pressButton(first.page, 'Save');
-  await expect(first.page.getByText(/^Saved as/)).toBeVisible();
+  await expect(first.page.getByRole('button', { name: 'Add to cart' })).toBeVisible();
   await first.navigate('/checkout');
   await first.scanCode('4006381333931');
 

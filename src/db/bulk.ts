@@ -1,6 +1,8 @@
-import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { memoize } from '@/domain/memoize';
 
 import type { Db } from './localDatabase';
 
@@ -8,11 +10,18 @@ import type { Db } from './localDatabase';
 
 /** Like drizzle's `inArray`, without SQLite's limit on the number of parameters. */
 export function inList(column: Column, values: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+  return inJsonList(column, JSON.stringify(values));
 }
 
+/** `inList` for a JSON array, or for a prepared query's placeholder of one. */
+export function inJsonList(column: Column, json: string | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${json}))`;
+}
+
+const quoteColumnName = memoize((key: string) => `"${toSnakeCase(key)}"`);
+
 function listColumnNames(table: SQLiteTable): string[] {
-  return Object.keys(getTableColumns(table)).map((key) => `"${toSnakeCase(key)}"`);
+  return Object.keys(getTableColumns(table)).map((key) => quoteColumnName(key));
 }
 
 function buildInsert(table: SQLiteTable, rows: readonly Record<string, unknown>[]): SQL {

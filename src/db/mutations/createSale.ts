@@ -5,7 +5,8 @@ import { formatSaleNumber } from '@/domain/numbers';
 import { allocatePayment, findPaymentProblem, type Payment } from '@/domain/payment';
 import { calculateSaleLineAmounts } from '@/domain/saleLine';
 
-import { inList, insertRows } from '../bulk';
+import { inJsonList, insertRows } from '../bulk';
+import { cachePreparedQuery } from '../prepared';
 import { getCart, listItemIds, type Cart, type CartLine } from '../queries/cart';
 import { getItemSnapshot, type ItemSnapshot } from '../queries/itemSnapshot';
 import { items, saleLines, sales } from '../schema';
@@ -70,24 +71,21 @@ async function buildLine({ db, shop }: MutationContext, line: CartLine): Promise
   };
 }
 
-async function markItemsSold(
-  { db, member, now }: MutationContext,
-  saleId: string,
-  itemIds: string[],
-): Promise<void> {
-  await db
+const getMarkItemsSoldQuery = cachePreparedQuery((db) =>
+  db
     .update(items)
     .set({
       status: 'sold',
       soldByLineId: sql`(select ${saleLines.id} from ${saleLines}
-        where ${saleLines.itemId} = ${items.id} and ${saleLines.saleId} = ${saleId})`,
+        where ${saleLines.itemId} = ${items.id} and ${saleLines.saleId} = ${sql.placeholder('saleId')})`,
       reservedByDeviceId: null,
       reservedUntil: null,
-      updatedAt: now,
-      updatedBy: member.id,
+      updatedAt: sql`${sql.placeholder('now')}`,
+      updatedBy: sql`${sql.placeholder('memberId')}`,
     })
-    .where(inList(items.id, itemIds));
-}
+    .where(inJsonList(items.id, sql.placeholder('itemIds')))
+    .prepare(),
+);
 
 /**
  * Turns the cart into a sale and empties it. A repeated call with the same `saleId` does nothing.
@@ -124,7 +122,12 @@ export async function createSale(context: MutationContext, input: CreateSaleInpu
     saleLines,
     lines.map((line, lineIndex) => ({ ...line, saleId, lineIndex, businessDate, locationId })),
   );
-  await markItemsSold(context, saleId, itemIds);
+  await getMarkItemsSoldQuery(db).run({
+    saleId,
+    itemIds: JSON.stringify(itemIds),
+    now: context.now,
+    memberId: context.member.id,
+  });
   await context.queueChange({
     entity: 'sale',
     entityId: saleId,

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { calculateCartTotals, type CartTotals, type Discount } from '@/domain/cart';
 import {
@@ -7,8 +7,9 @@ import {
   type UnavailableReason,
 } from '@/domain/saleAvailability';
 
-import { inList } from '../bulk';
+import { inJsonList } from '../bulk';
 import type { Db } from '../localDatabase';
+import { cachePreparedQuery } from '../prepared';
 import { carts, devices, items, members, saleLines, sales } from '../schema';
 import type { Item, StoredCart, StoredCartLine } from '../schema';
 
@@ -30,8 +31,17 @@ export interface ItemClaim {
   holder: { displayName: string; registerCode: string } | undefined;
 }
 
+const getCartQuery = cachePreparedQuery((db) => db.select().from(carts).prepare());
+const getItemsQuery = cachePreparedQuery((db) =>
+  db
+    .select()
+    .from(items)
+    .where(inJsonList(items.id, sql.placeholder('itemIds')))
+    .prepare(),
+);
+
 export function findStoredCart(db: Db): Promise<StoredCart | undefined> {
-  return db.select().from(carts).get();
+  return getCartQuery(db).get();
 }
 
 export function listItemIds(lines: readonly { itemId: string | null }[]): string[] {
@@ -39,15 +49,12 @@ export function listItemIds(lines: readonly { itemId: string | null }[]): string
 }
 
 /** Prices `cart` from the current item rows, and checks that each item can still be sold. */
-export async function resolveCart(
+async function resolveCart(
   db: Db,
   { saleId, lines, discount }: StoredCart,
   context: AvailabilityContext,
 ): Promise<Cart> {
-  const itemRows = await db
-    .select()
-    .from(items)
-    .where(inList(items.id, listItemIds(lines)));
+  const itemRows = await getItemsQuery(db).all({ itemIds: JSON.stringify(listItemIds(lines)) });
   const itemsById = new Map(itemRows.map((item) => [item.id, item]));
   const resolvedLines = lines.map((line): ResolvedLine => {
     if (line.itemId === null) return { ...line, item: undefined, unavailableReason: null };

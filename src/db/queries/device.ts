@@ -1,6 +1,7 @@
 import { asc, eq, isNull } from 'drizzle-orm';
 
 import type { Db } from '../localDatabase';
+import { cachePreparedQuery } from '../prepared';
 import { deviceSettings, locations, members, shops } from '../schema';
 import type { DeviceSettings, Location, Member, Shop } from '../schema';
 
@@ -16,14 +17,18 @@ export async function getDeviceSettings(db: Db): Promise<DeviceSettings> {
   return settings;
 }
 
-/** Resolves to undefined until the shop and member rows have been pulled. */
-export function findDeviceContext(db: Db): Promise<DeviceContext | undefined> {
-  return db
+const getDeviceContextQuery = cachePreparedQuery((db) =>
+  db
     .select({ settings: deviceSettings, shop: shops, member: members })
     .from(deviceSettings)
     .innerJoin(members, eq(members.id, deviceSettings.memberId))
     .crossJoin(shops)
-    .get();
+    .prepare(),
+);
+
+/** Resolves to undefined until the shop and member rows have been pulled. */
+export function findDeviceContext(db: Db): Promise<DeviceContext | undefined> {
+  return getDeviceContextQuery(db).get();
 }
 
 export function listLocations(db: Db): Promise<Location[]> {
