@@ -29,9 +29,11 @@ test('demo shop', async ({ openDevice }) => {
   await capture('list', 'Anna Weber');
   await page.getByPlaceholder('Name, phone or email').fill('zzz');
   await capture('list-no-results', 'No one found');
-  await page.getByPlaceholder('Name, phone or email').fill('weber');
+  await page.getByPlaceholder('Name, phone or email').clear();
+  await press(/\d\s*€[\d,.]+$/);
+  await capture('detail-balance', /items? sold/);
+  await press('Back');
   await press(/Anna Weber/);
-  await capture('detail-balance', /sold since|No sales/i);
   await choose('Items');
   await capture('detail-items', 'Camel wool coat');
   await choose('Contracts');
@@ -75,6 +77,7 @@ test('first intake', async ({ openDevice }) => {
   await capture('contracts-empty', 'No contracts yet');
   await press('Contract terms');
   await capture('terms', /not legal advice/);
+  await press('Cancel');
   await device.navigate('/consignors');
   await capture('list-empty', 'No consignors yet');
   await press('Add consignor');
@@ -100,7 +103,7 @@ test('first intake', async ({ openDevice }) => {
   await capture('contract-editor', 'Use 35% for every item');
   await press('Save and preview');
   await capture('contract-draft', 'Ends, if signed today');
-  await device.page.getByText('The consignor may collect').scrollIntoViewIfNeeded();
+  await device.page.getByText('The consignor may collect').last().scrollIntoViewIfNeeded();
   await capture('contract-draft-terms', 'The consignor may collect');
   await press('Mark signed');
   await capture('contract-sign', /It runs from today/);

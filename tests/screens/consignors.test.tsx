@@ -112,7 +112,7 @@ describe('consignors', () => {
 
 it('leads an intake from the first item to the labels', async () => {
   const { press, fill } = await openRoute(consignorUrl);
-  await press('Drop-off');
+  await press('Start drop-off');
   await press('Add first item');
   await fill('Title', 'Wool coat');
   await fill('Price', '100');

@@ -5,15 +5,16 @@ import { View } from 'react-native';
 
 import { BalanceCard } from '@/components/payouts/BalanceCard';
 import { Chip, StatTile, StatTileRow, Text, TextLink } from '@/components/ui';
-import type { Consignor } from '@/db/schema';
 import type { ConsignorDetail } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePaidCents } from '@/hooks/usePayouts';
 
-function ContactLines({ consignor }: { consignor: Consignor }): ReactElement {
+function ContactLines({ detail }: { detail: ConsignorDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id, address, phone, email, deletedAt } = consignor;
+  const { id, address, phone, email, deletedAt } = detail.consignor;
+  // With nothing to pay out, the screen's main action starts the intake instead.
+  const isIntakeShown = !deletedAt && detail.balanceCents > 0;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pb-1">
       <View className="min-w-36 flex-1 items-start">
@@ -32,13 +33,13 @@ function ContactLines({ consignor }: { consignor: Consignor }): ReactElement {
           />
         )}
       </View>
-      {deletedAt ? null : (
+      {isIntakeShown ? (
         <Chip
           icon="plus"
           label={t('consignors.intake.title')}
           onPress={() => router.push(`/consignors/${id}/intake`)}
         />
-      )}
+      ) : null}
     </View>
   );
 }
@@ -51,7 +52,7 @@ export function ConsignorOverview({ detail }: { detail: ConsignorDetail }): Reac
   const paidCents = usePaidCents(consignor.id).data;
   return (
     <View className="gap-2">
-      <ContactLines consignor={consignor} />
+      <ContactLines detail={detail} />
       <BalanceCard consignorId={consignor.id} />
       <StatTileRow>
         <StatTile label={t('consignors.detail.inStock')} value={formatCount(activeItemCount)} />

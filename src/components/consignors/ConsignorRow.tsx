@@ -17,7 +17,7 @@ export function ConsignorRow({ entry }: { entry: ConsignorEntry }): ReactElement
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const { id, name, phone, email, balanceCents } = entry;
-  const isOverpaid = balanceCents < 0;
+  const isNegative = balanceCents < 0;
   return (
     <ListRow
       leading={
@@ -30,9 +30,11 @@ export function ConsignorRow({ entry }: { entry: ConsignorEntry }): ReactElement
       title={name}
       caption={phone ?? email ?? undefined}
       amount={balanceCents === 0 ? undefined : formatMoney(balanceCents)}
-      amountTone={isOverpaid ? 'danger' : undefined}
+      amountTone={isNegative ? 'danger' : undefined}
       detail={balanceCents === 0 ? t('consignors.list.settled') : undefined}
-      badge={isOverpaid ? <Badge tone="danger" label={t('consignors.list.overpaid')} /> : null}
+      badge={
+        isNegative ? <Badge tone="danger" label={t('consignors.list.negativeBalance')} /> : null
+      }
       onPress={() => router.push(`/consignors/${id}`)}
     />
   );

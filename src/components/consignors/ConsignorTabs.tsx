@@ -4,9 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ContractList } from '@/components/contracts/ContractList';
 import { ItemRow } from '@/components/inventory/ItemRow';
+import { AdjustmentSheet } from '@/components/payouts/AdjustmentSheet';
 import { BalanceEntryList } from '@/components/payouts/BalanceEntryList';
 import { ConsignorPayoutList } from '@/components/payouts/ConsignorPayoutList';
-import { EmptyState, PagedList, Section, SegmentedControl } from '@/components/ui';
+import {
+  EmptyState,
+  PagedList,
+  Section,
+  SectionHeader,
+  SegmentedControl,
+  useDisclosure,
+} from '@/components/ui';
 import type { ConsignorDetail } from '@/hooks/useConsignors';
 import { useItemSearch } from '@/hooks/useItemSearch';
 
@@ -51,21 +59,32 @@ const TAB_LISTS = {
 export function ConsignorTabs({ detail }: { detail: ConsignorDetail }): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('balance');
+  const adjustmentSheet = useDisclosure();
+  const consignorId = detail.consignor.id;
   const TabList = TAB_LISTS[tab];
+  const header = (
+    <>
+      <Section className="pb-1">
+        <ConsignorOverview detail={detail} />
+        <SegmentedControl
+          label={t('consignors.detail.tabsLabel')}
+          options={TABS.map((value) => ({ value, label: t(`consignors.detail.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </Section>
+      {tab === 'balance' ? (
+        <SectionHeader
+          title={t('consignors.detail.openEntries')}
+          action={{ label: t('consignors.detail.adjust'), onPress: adjustmentSheet.open }}
+        />
+      ) : null}
+    </>
+  );
   return (
-    <TabList
-      consignorId={detail.consignor.id}
-      header={
-        <Section className="pb-1">
-          <ConsignorOverview detail={detail} />
-          <SegmentedControl
-            label={t('consignors.detail.tabsLabel')}
-            options={TABS.map((value) => ({ value, label: t(`consignors.detail.tabs.${value}`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </Section>
-      }
-    />
+    <>
+      <TabList consignorId={consignorId} header={header} />
+      <AdjustmentSheet {...adjustmentSheet.sheetProps} consignorId={consignorId} />
+    </>
   );
 }

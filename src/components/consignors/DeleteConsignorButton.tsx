@@ -12,7 +12,7 @@ import { getSaveErrorMessage } from './getSaveErrorMessage';
 function BlockingReasons({ balanceCents, activeItemCount }: ConsignorUsage): ReactElement {
   const { t } = useTranslation();
   const amount = useFormatters().formatMoney(Math.abs(balanceCents));
-  const balanceReason = balanceCents > 0 ? 'balanceDue' : 'overpaid';
+  const balanceReason = balanceCents > 0 ? 'balanceDue' : 'negativeBalance';
   return (
     <>
       {balanceCents === 0 ? null : (

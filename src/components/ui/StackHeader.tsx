@@ -48,7 +48,7 @@ export function StackHeader({
         {actions}
       </View>
       {title ? (
-        <Text role="heading" variant="title" numberOfLines={2} className="pb-3">
+        <Text role="heading" variant="title" numberOfLines={2} className="mb-3">
           {title}
         </Text>
       ) : null}
