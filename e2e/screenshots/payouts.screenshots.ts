@@ -1,0 +1,97 @@
+import type { Device } from '../support/Device';
+import { expect, test } from '../support/fixtures';
+
+function getButton({ page }: Device, name: string | RegExp) {
+  return page.getByRole('button', { name }).last();
+}
+
+async function openRecordPayout(device: Device) {
+  await device.navigate('/payouts');
+  await getButton(device, /^Anna Weber/).click();
+  await expect(getButton(device, /^Record payout/)).toBeVisible();
+}
+
+async function recordPayout(device: Device) {
+  await getButton(device, /^Record payout/).click();
+  await expect(getButton(device, 'Share PDF')).toBeVisible();
+  await expect(device.page.getByText('Payout recorded')).toBeHidden();
+}
+
+async function saveAdjustment(device: Device, amount: string, reason: string) {
+  await device.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
+  await device.page.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await getButton(device, 'Save adjustment').click();
+  await expect(device.page.getByRole('dialog')).toBeHidden();
+}
+
+// Stays offline, so that the shared demo shop keeps its balances.
+test('payouts of the demo shop', async ({ openDevice }) => {
+  const device = await openDevice('owner');
+  const { page } = device;
+  await device.navigate('/payouts');
+  await expect(getButton(device, /^Anna Weber/)).toBeVisible();
+  await device.capture('due');
+  await page.getByRole('radio', { name: 'Paid' }).click();
+  await expect(getButton(device, /· Transfer/)).toBeVisible();
+  await device.capture('paid');
+  await page.getByRole('radio', { name: 'Due' }).click();
+
+  await openRecordPayout(device);
+  await device.capture('record');
+  await device.setOffline(true);
+  await recordPayout(device);
+  await device.capture('statement');
+  await getButton(device, /Pay with your banking app/).click();
+  await expect(page.getByText('Scan to transfer')).toBeVisible();
+  await device.capture('qr-code');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await getButton(device, 'More actions').click();
+  await getButton(device, /^Void payout/).click();
+  await page.getByRole('textbox', { name: /Reason/ }).fill('She collects it in cash next week');
+  await device.capture('void');
+  await getButton(device, 'Void payout').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Payout voided')).toBeHidden();
+  await device.capture('statement-voided');
+
+  await device.navigate('/payouts');
+  await getButton(device, /^Anna Weber.*IBAN/).click();
+  await getButton(device, 'Adjust').click();
+  await page.getByRole('radio', { name: 'Deduct' }).click();
+  await getButton(device, 'Save adjustment').click();
+  await expect(page.getByText('Enter an amount above zero.')).toBeVisible();
+  await device.capture('adjustment-errors');
+  await saveAdjustment(device, '99999.99', 'Advance on the estate, '.repeat(8));
+  await expect(page.getByText('Nothing to pay')).toBeVisible();
+  await device.capture('record-negative');
+
+  await device.navigate('/payouts/bank');
+  await page.getByRole('checkbox').nth(1).click();
+  await device.capture('bank');
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText(/^Not in the file/)).toBeVisible();
+  await device.capture('bank-excluded');
+  await getButton(device, /^Record \d+ payouts/).click();
+  await expect(page.getByText(/^Record \d+ payouts\?/)).toBeVisible();
+  await device.capture('bank-confirm');
+  await getButton(device, 'Record payouts').click();
+  await expect(getButton(device, 'Share file')).toBeVisible();
+  await device.capture('transfer-file');
+});
+
+test('payouts of a new shop', async ({ openDevice }) => {
+  const device = await openDevice('emptyShop');
+  const { page } = device;
+  await device.navigate('/payouts');
+  await expect(page.getByText('Nothing due')).toBeVisible();
+  await device.capture('empty');
+  await device.navigate('/payouts/bank');
+  await expect(page.getByText('Pay everyone at once')).toBeVisible();
+  await device.capture('bank-setup');
+  await getButton(device, 'Add your IBAN').click();
+  await page.getByRole('textbox', { name: 'IBAN' }).fill('DE89 3704 0044 0532 0130 01');
+  await getButton(device, 'Save').click();
+  await expect(page.getByText(/isn’t a valid IBAN/)).toBeVisible();
+  await device.capture('bank-account-error');
+});
