@@ -1,3 +1,9 @@
+import { createConsignor } from '@/db/mutations/consignors';
+import { createItem } from '@/db/mutations/items';
+
+import { payOut } from '../../tests/helpers/payOut';
+import { sellItems } from '../../tests/helpers/sellItems';
+import { TestDevice } from '../../tests/helpers/TestDevice';
 import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
 
@@ -5,9 +11,13 @@ function getButton({ page }: Device, name: string | RegExp) {
   return page.getByRole('button', { name }).last();
 }
 
+function getFirstDueRow({ page }: Device) {
+  return page.getByRole('button', { name: /IBAN ending/ }).first();
+}
+
 async function openRecordPayout(device: Device) {
   await device.navigate('/payouts');
-  await getButton(device, /^Anna Weber/).click();
+  await getFirstDueRow(device).click();
   await expect(getButton(device, /^Record payout/)).toBeVisible();
 }
 
@@ -29,7 +39,7 @@ test('payouts of the demo shop', async ({ openDevice }) => {
   const device = await openDevice('owner');
   const { page } = device;
   await device.navigate('/payouts');
-  await expect(getButton(device, /^Anna Weber/)).toBeVisible();
+  await expect(getFirstDueRow(device)).toBeVisible();
   await device.capture('due');
   await page.getByRole('radio', { name: 'Paid' }).click();
   await expect(getButton(device, /· Transfer/)).toBeVisible();
@@ -55,8 +65,7 @@ test('payouts of the demo shop', async ({ openDevice }) => {
   await expect(page.getByText('Payout voided')).toBeHidden();
   await device.capture('statement-voided');
 
-  await device.navigate('/payouts');
-  await getButton(device, /^Anna Weber.*IBAN/).click();
+  await openRecordPayout(device);
   await getButton(device, 'Adjust').click();
   await page.getByRole('radio', { name: 'Deduct' }).click();
   await getButton(device, 'Save adjustment').click();
@@ -70,7 +79,7 @@ test('payouts of the demo shop', async ({ openDevice }) => {
   await page.getByRole('checkbox').nth(1).click();
   await device.capture('bank');
   await page.mouse.wheel(0, 5000);
-  await expect(page.getByText(/^Not in the file/)).toBeVisible();
+  await expect(page.getByText(/^Not in the file/)).toBeInViewport();
   await device.capture('bank-excluded');
   await getButton(device, /^Record \d+ payouts/).click();
   await expect(page.getByText(/^Record \d+ payouts\?/)).toBeVisible();
@@ -94,4 +103,32 @@ test('payouts of a new shop', async ({ openDevice }) => {
   await getButton(device, 'Save').click();
   await expect(page.getByText(/isn’t a valid IBAN/)).toBeVisible();
   await device.capture('bank-account-error');
+});
+
+test('a payout recorded on two devices', async ({ apiUrl, openDevice }) => {
+  const [first, second] = [new TestDevice(apiUrl), new TestDevice(apiUrl)];
+  const login = await first.createShop();
+  const name = 'Maximiliane von Hohenzollern-Sigmaringen und Erbengemeinschaft';
+  const consignorId = await first.mutate(createConsignor, { name });
+  const fields = { title: 'Grand piano', priceCents: 9_999_999, consignorId, commissionPct: 12.5 };
+  await first.mutate(sellItems, [(await first.mutate(createItem, fields)).id]);
+  await first.sync();
+  await second.logIn(login);
+  await second.sync();
+  for (const register of [first, second]) await register.mutate(payOut, { consignorId });
+  for (const register of [first, second]) {
+    await register.sync();
+    await register.dispose();
+  }
+
+  const device = await openDevice(login);
+  await device.navigate('/payouts');
+  await expect(getButton(device, /recorded twice/)).toBeVisible();
+  await device.capture('due-duplicate');
+  await getButton(device, /recorded twice/).click();
+  await expect(getButton(device, 'Both were paid')).toBeVisible();
+  await device.capture('statement-duplicate');
+  await device.navigate(`/consignors/${consignorId}`);
+  await expect(device.page.getByText('Counted twice in earlier payouts')).toBeVisible();
+  await device.capture('consignor-negative');
 });

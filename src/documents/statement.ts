@@ -20,6 +20,10 @@ import { formatConsignorAddress, getDocumentShop } from './parties';
 type Column = TableColumn<LedgerEntry>;
 
 const STATEMENT_STYLES = html`<style>
+  .facts {
+    grid-template-columns: 1fr auto auto;
+    column-gap: 32pt;
+  }
   .note {
     margin-top: -10pt;
     font-size: 8.5pt;

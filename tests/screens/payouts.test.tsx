@@ -1,0 +1,186 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { SyncedRows } from '@/db/syncedTables';
+import { draftPayout } from '@/domain/payout';
+
+import {
+  buildConsignor,
+  buildMember,
+  buildPayout,
+  buildSaleLine,
+  buildShop,
+  TEST_DATE,
+} from '../helpers/builders';
+import { renderApp } from '../helpers/renderApp';
+
+const SHOP_IBAN = 'DE89370400440532013000';
+const claire = buildConsignor({ name: 'Claire Martin', iban: 'FR1420041010050500013M02606' });
+const omar = buildConsignor({ name: 'Omar Haddad' });
+const share = { priceCents: 10000, commissionPct: 40, consignorShareCents: 6000 };
+const coat = buildSaleLine({ ...share, consignorId: claire.id, businessDate: '2027-02-10' });
+const dress = buildSaleLine({ ...share, consignorId: claire.id });
+const lamp = buildSaleLine({ ...share, consignorId: omar.id });
+const coatPayout = buildPayout({
+  ...draftPayout({ lines: [coat], adjustments: [], payouts: [] }, TEST_DATE),
+  consignorId: claire.id,
+  iban: claire.iban,
+});
+const duplicatePayout = { ...coatPayout, id: buildPayout().id, duplicateOfPayoutId: coatPayout.id };
+
+const RECORD_URL = `/payouts/new?consignorId=${claire.id}`;
+const STATEMENT_URL = `/payouts/${coatPayout.id}`;
+
+/** Renders offline, since payouts need no connection. */
+async function openScreen(url: string, rows: SyncedRows = {}) {
+  const app = await renderApp({
+    url,
+    rows: { consignors: [claire, omar], saleLines: [coat, dress, lamp], ...rows },
+    prepare: (adapters) => adapters.network.setOnline(false),
+  });
+  const press = async (name: string | RegExp) =>
+    app.user.press(await screen.findByRole('button', { name }));
+  return { ...app, press };
+}
+
+describe('Payouts', () => {
+  it('lists everyone who is due, and the total', async () => {
+    await openScreen('/payouts');
+    expect(await screen.findByText('€180.00')).toBeVisible();
+    expect(await screen.findByRole('button', { name: /Claire Martin.*€120\.00/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /Omar Haddad.*€60\.00/ })).toBeVisible();
+  });
+
+  it('is closed to staff', async () => {
+    await openScreen('/payouts', { members: [buildMember({ role: 'staff' })] });
+    expect(await screen.findByText('Only for owners')).toBeVisible();
+  });
+
+  it('asks about a payout that was recorded twice until the owner keeps both', async () => {
+    const { press } = await openScreen('/payouts', { payouts: [coatPayout, duplicatePayout] });
+    await press(/A payout was recorded twice/);
+    await press('Both were paid');
+    await waitFor(() => expect(screen.queryByText('A payout was recorded twice')).toBeNull());
+  });
+});
+
+describe('Record payout', () => {
+  it('pays up to the cut-off date and opens the statement', async () => {
+    const { press } = await openScreen(RECORD_URL);
+    await press(/Sales up to and including/);
+    fireEvent.changeText(screen.getByTestId('date-picker'), '2027-02-28');
+    await screen.findByText('€60.00 from after this date stays for the next payout.');
+    await press('Record payout €60.00');
+    expect(await screen.findByText('Paid to Claire Martin')).toBeVisible();
+  });
+
+  it('pays once after a double tap', async () => {
+    await openScreen(RECORD_URL);
+    const button = await screen.findByRole('button', { name: 'Record payout €120.00' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByText('Paid to Claire Martin');
+    expect(await screen.findByText(/1 unsynced change$/, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('shows a failed save and stays open', async () => {
+    const { adapters, press } = await openScreen(RECORD_URL);
+    await screen.findByText('Pay Claire Martin');
+    adapters.databases.failNextWrite();
+    await press('Record payout €120.00');
+    expect(await screen.findByText(/couldn’t be saved/)).toBeVisible();
+  });
+
+  it('explains a negative balance and offers no payout', async () => {
+    await openScreen(RECORD_URL, { saleLines: [{ ...coat, refunded: true }], payouts: [coatPayout] });
+    expect(await screen.findByText(/come to €60\.00 more than is due/)).toBeVisible();
+    expect(screen.getByText('Refunded after payout')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Record payout/ })).toBeNull();
+  });
+
+  it('deducts one adjustment after another', async () => {
+    const { user, press } = await openScreen(RECORD_URL);
+    for (const expectedLabel of ['Record payout €111.50', 'Record payout €103.00']) {
+      await press('Adjust');
+      await user.press(await screen.findByRole('radio', { name: 'Deduct' }));
+      await user.type(screen.getByLabelText('Amount'), '8,50');
+      await user.type(screen.getByLabelText('Reason'), 'Cleaning');
+      await press('Save adjustment');
+      await waitFor(() => expect(screen.queryByText('Adjust balance')).toBeNull());
+      expect(await screen.findByRole('button', { name: expectedLabel })).toBeVisible();
+    }
+  });
+});
+
+describe('Statement', () => {
+  it('is shared as a PDF', async () => {
+    const { adapters, press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
+    await press('Share PDF');
+    await waitFor(() =>
+      expect(adapters.sharing.sharedFiles).toMatchObject([
+        { fileName: 'Statement 2027-03-15 Claire Martin.pdf', text: expect.stringContaining('€60.00') },
+      ]),
+    );
+  });
+
+  it('is voided after a confirmation, and then offers no transfer', async () => {
+    const { press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
+    await press('More actions');
+    await press(/For a payout that was recorded but not paid/);
+    await screen.findByText('Void this payout?');
+    await press('Void payout');
+    expect(await screen.findByText(/^Voided on/)).toBeVisible();
+    expect(screen.queryByText('Pay with your banking app')).toBeNull();
+  });
+
+  it('shows the QR code of a transfer, with details to copy', async () => {
+    const { adapters, press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
+    await press(/Pay with your banking app/);
+    await screen.findByLabelText('QR code for the transfer to Claire Martin');
+    await press('Copy IBAN');
+    await screen.findByText('IBAN copied');
+    expect(adapters.clipboard.copyText).toHaveBeenCalledWith(claire.iban);
+  });
+});
+
+describe('Bank payouts', () => {
+  const shops = [buildShop({ iban: SHOP_IBAN })];
+
+  it("asks for the shop's IBAN first, and accepts it as typed", async () => {
+    const { user, press } = await openScreen('/payouts/bank');
+    await press('Add your IBAN');
+    await user.type(await screen.findByLabelText('IBAN'), 'de89 37040044 0532013000');
+    await press('Save');
+    expect(await screen.findByText('DE89 3704 0044 0532 0130 00')).toBeVisible();
+  });
+
+  it('lists a consignor without an IBAN', async () => {
+    await openScreen('/payouts/bank', { shops });
+    expect(await screen.findByRole('button', { name: /Omar Haddad.*No IBAN/ })).toBeVisible();
+  });
+
+  it('records nobody who is deselected', async () => {
+    const { user } = await openScreen('/payouts/bank', { shops });
+    await user.press(await screen.findByRole('checkbox', { name: /Claire Martin/ }));
+    expect(screen.getByRole('button', { name: 'Record 0 payouts €0.00' })).toBeDisabled();
+  });
+
+  it('records the payouts and shares the same file twice', async () => {
+    const { adapters, press } = await openScreen('/payouts/bank', { shops });
+    const { sharedFiles } = adapters.sharing;
+    await press('Record 1 payout €120.00');
+    await press('Record payouts');
+    for (const fileCount of [1, 2]) {
+      await press('Share file');
+      await waitFor(() => expect(sharedFiles).toHaveLength(fileCount));
+    }
+    expect(sharedFiles[0]?.text).toContain('<InstdAmt Ccy="EUR">120.00</InstdAmt>');
+    expect(sharedFiles[1]?.text).toBe(sharedFiles[0]?.text);
+  });
+
+  it('withholds a file while one of its payouts is an undecided duplicate', async () => {
+    const batchId = buildPayout().id;
+    const payouts = [coatPayout, { ...duplicatePayout, batchId }];
+    await openScreen(`/payouts/batches/${batchId}`, { shops, payouts });
+    expect(await screen.findByRole('button', { name: 'Share file' })).toBeDisabled();
+  });
+});
