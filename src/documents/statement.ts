@@ -2,6 +2,7 @@ import type { Statement } from '@/db/queries/statement';
 import type { Payout } from '@/db/schema';
 import type { Formatter } from '@/domain/format';
 import { formatIban } from '@/domain/iban';
+import { joinFacts } from '@/domain/joinFacts';
 import type { LedgerEntry } from '@/domain/ledger';
 import {
   formatPayoutReference,
@@ -100,7 +101,7 @@ function renderEntries(entries: LedgerEntry[], formatter: Formatter): HtmlValue 
 
 function renderPayoutFacts(payout: Payout, formatter: Formatter): SafeHtml {
   const payment = [
-    `${formatter.formatDate(payout.businessDate)} · ${t(`payouts.methods.${payout.method}`)}`,
+    joinFacts(formatter.formatDate(payout.businessDate), t(`payouts.methods.${payout.method}`)),
     payout.iban && formatIban(payout.iban),
     `${t('payouts.statement.reference')} ${formatPayoutReference(payout.id)}`,
   ];

@@ -1,7 +1,7 @@
 import type { PlainDate } from './period';
 
 /** Why an entry corrects an earlier statement. */
-export type CorrectionReason = 'refunded' | 'conflict' | 'duplicate' | 'restored';
+type CorrectionReason = 'refunded' | 'conflict' | 'duplicate' | 'restored';
 
 /** One row of a statement. A `reversal` takes back an entry of an earlier payout. */
 export interface LedgerEntry {
@@ -32,7 +32,7 @@ export interface LedgerLine {
   conflictStatus: string | null;
 }
 
-export interface LedgerAdjustment {
+interface LedgerAdjustment {
   id: string;
   businessDate: PlainDate;
   reason: string;
@@ -41,7 +41,7 @@ export interface LedgerAdjustment {
   payoutId: string | null;
 }
 
-export interface LedgerPayout {
+interface LedgerPayout {
   id: string;
   amountCents: number;
   periodTo: PlainDate;

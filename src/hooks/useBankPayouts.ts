@@ -15,7 +15,7 @@ import {
   type BatchPayout,
 } from '@/db/queries/bankPayouts';
 import { PAYOUT_TABLES } from '@/db/queries/payouts';
-import { consignors, sales } from '@/db/schema';
+import { consignors } from '@/db/schema';
 import { renderSepaFile, type SepaFileInput } from '@/documents/sepaFile';
 import type { PlainDate } from '@/domain/period';
 
@@ -25,7 +25,7 @@ import { useLocalQuery } from './useLocalQuery';
 export function useBankCandidates(periodTo: PlainDate): UseQueryResult<BankCandidate[]> {
   return useLocalQuery({
     key: ['bankCandidates', periodTo],
-    tables: [...BALANCE_TABLES, consignors, sales],
+    tables: [...BALANCE_TABLES, consignors],
     query: (db) => listBankCandidates(db, periodTo),
   });
 }

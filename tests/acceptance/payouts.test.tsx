@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { act } from 'react';
 
 import { buildConsignor, buildItem } from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';

@@ -14,6 +14,7 @@ import {
   SegmentedControl,
   StackHeader,
 } from '@/components/ui';
+import { joinFacts } from '@/domain/joinFacts';
 import { SEPA_CURRENCY } from '@/domain/sepa';
 import { usePayoutsDue } from '@/hooks/useBalances';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -40,10 +41,7 @@ function PayoutsScreen(): ReactElement {
         <Notice
           tone="danger"
           title={t('payouts.duplicate.title')}
-          message={t('payouts.duplicate.summary', {
-            name: duplicate.consignorName,
-            amount: formatMoney(duplicate.amountCents),
-          })}
+          message={joinFacts(duplicate.consignorName, formatMoney(duplicate.amountCents))}
           onPress={() => router.push(`/payouts/${duplicate.id}`)}
         />
       ) : null}

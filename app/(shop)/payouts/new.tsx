@@ -38,10 +38,14 @@ function RecordPayoutScreen(): ReactElement {
   const query = usePayoutPreview(consignorId, periodTo);
   const recordPayout = useRecordPayout();
   const errorMessage = usePayoutErrorMessage(recordPayout.error);
-  const preview = query.data;
+  // Recording empties the draft, which must not show while the screen is still leaving.
+  const [submittedPreview, setSubmittedPreview] = useState<PayoutPreview>();
+  const isSubmitted = recordPayout.isPending || recordPayout.isSuccess;
+  const preview = isSubmitted ? submittedPreview : query.data;
   const method = chosenMethod ?? (preview?.consignor.iban ? 'transfer' : 'cash');
 
   function record(draft: PayoutPreview): void {
+    setSubmittedPreview(draft);
     const selection = createPayoutSelection(consignorId, draft);
     const onSuccess = (): void => {
       router.replace(`/payouts/${payoutId}`);
@@ -77,13 +81,13 @@ function RecordPayoutScreen(): ReactElement {
           <Button
             label={t('payouts.record.title')}
             amount={formatMoney(preview.amountCents)}
-            isLoading={recordPayout.isPending || recordPayout.isSuccess}
+            isLoading={isSubmitted}
             onPress={() => record(preview)}
           />
         ) : null
       }
     >
-      <QueryState query={query}>
+      <QueryState query={{ ...query, data: preview }}>
         {(draft) => (
           <StatementEntryList
             query={query}

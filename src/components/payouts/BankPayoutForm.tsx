@@ -78,6 +78,7 @@ export function BankPayoutForm(): ReactElement {
       <BankCandidateList query={query} selection={selection} header={header} />
       <ConfirmSheet
         {...confirmSheet.sheetProps}
+        isOpen={confirmSheet.sheetProps.isOpen || recordPayouts.isPending}
         title={t('payouts.bank.confirmTitle', { count: selections.length })}
         message={t('payouts.bank.confirmMessage', { amount: formatMoney(sumAmounts(selections)) })}
         confirmLabel={t('payouts.bank.confirm')}

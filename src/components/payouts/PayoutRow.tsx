@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '@/components/ui';
 import type { PayoutSummary } from '@/db/queries/payouts';
+import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface PayoutRowProps {
@@ -24,7 +25,7 @@ export function PayoutRow({ payout, showsConsignor }: PayoutRowProps): ReactElem
   return (
     <ListRow
       title={showsConsignor ? payout.consignorName : date}
-      caption={`${showsConsignor ? date : period} · ${t(`payouts.methods.${payout.method}`)}`}
+      caption={joinFacts(showsConsignor ? date : period, t(`payouts.methods.${payout.method}`))}
       amount={formatMoney(payout.amountCents)}
       amountTone={payout.isVoided ? 'muted' : undefined}
       badge={

@@ -6,6 +6,7 @@ import { Badge, HeroFigure, KeyValueRow, Notice, Section, SectionHeader } from '
 import type { Statement } from '@/db/queries/statement';
 import { formatStatementPeriod } from '@/documents/statement';
 import { formatIban } from '@/domain/iban';
+import { joinFacts } from '@/domain/joinFacts';
 import { formatPayoutReference } from '@/domain/payout';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -33,9 +34,7 @@ export function StatementSummary({ statement, onVoid }: StatementSummaryProps): 
           value={formatMoney(payout.amountCents)}
           tone={voidAdjustment ? 'muted' : undefined}
           accessory={voidAdjustment ? <Badge label={t('payouts.void.badge')} /> : null}
-          caption={[formatDate(payout.businessDate), method, memberName]
-            .filter(Boolean)
-            .join(' · ')}
+          caption={joinFacts(formatDate(payout.businessDate), method, memberName)}
         />
         {voidAdjustment ? (
           <Notice

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNotNull } from 'drizzle-orm';
+import { desc, eq, gt } from 'drizzle-orm';
 
 import { draftPayout } from '@/domain/payout';
 import type { PlainDate } from '@/domain/period';
@@ -11,7 +11,6 @@ import {
   consignors,
   payouts,
   saleLines,
-  sales,
   type Payout,
 } from '../schema';
 import { getLedgers } from './ledger';
@@ -28,19 +27,12 @@ export interface BankCandidate {
 
 export type BatchPayout = PayoutSummary & Pick<Payout, 'iban' | 'parties'>;
 
-async function findConsignorIdsWithRecordsAfter(db: Db, date: PlainDate): Promise<Set<unknown>> {
+async function findConsignorIdsWithRecordsAfter(db: Db, date: PlainDate): Promise<Set<string | null>> {
   const rows = await db
     .select({ consignorId: saleLines.consignorId })
-    .from(sales)
-    .crossJoin(saleLines)
-    .where(
-      and(
-        gt(sales.businessDate, date),
-        eq(saleLines.saleId, sales.id),
-        isNotNull(saleLines.consignorId),
-      ),
-    )
-    .union(
+    .from(saleLines)
+    .where(gt(saleLines.businessDate, date))
+    .unionAll(
       db
         .select({ consignorId: consignorAdjustments.consignorId })
         .from(consignorAdjustments)

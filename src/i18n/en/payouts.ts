@@ -20,7 +20,7 @@ export const payoutsMessages = {
   },
   balance: {
     due: 'Balance due',
-    negative: 'Owes the shop',
+    negative: 'Negative balance',
     sold_one: '{{count, number}} item sold',
     sold_other: '{{count, number}} items sold',
     soldSince_one: '{{count, number}} item sold since the payout on {{date}}',
@@ -28,7 +28,7 @@ export const payoutsMessages = {
     noSales: 'Nothing sold yet',
     noSalesSince: 'Nothing sold since the payout on {{date}}',
     negativeExplanation:
-      'Refunds and deductions come to {{amount}} more than is due. That comes off the next payout.',
+      'Payouts and deductions come to {{amount}} more than was earned, as after a refund. That comes off the next payout.',
     emptyTitle: 'Nothing outstanding',
     emptyMessage: 'Sales and adjustments appear here until they are paid out.',
   },
@@ -124,7 +124,6 @@ export const payoutsMessages = {
     chip_other: '{{count, number}} double payouts',
     badge: 'Recorded twice',
     title: 'A payout was recorded twice',
-    summary: '{{name}} · {{amount}}',
     explanation:
       'Another device recorded a payout for the same sales. Void the one that wasn’t paid. If both were, the overlap comes off the next payout.',
     openOther: 'See the other payout',
