@@ -15,7 +15,9 @@ const input: SepaFileInput = {
 };
 
 function readValues(xml: string, tagName: string) {
-  return [...xml.matchAll(new RegExp(`<${tagName}\\b[^>]*>([^<]*)<`, 'g'))].map((match) => match[1]);
+  return [...xml.matchAll(new RegExp(`<${tagName}\\b[^>]*>([^<]*)<`, 'g'))].map(
+    (match) => match[1],
+  );
 }
 
 it('uses the pain.001.001.09 namespace', () => {

@@ -114,7 +114,11 @@ function renderPayoutFacts(payout: Payout, formatter: Formatter): SafeHtml {
 
 /** Reads only the payout's own record, so later edits of items, consignor or shop do not show. */
 export function renderStatement(
-  { payout, entries, voidAdjustment }: Pick<Statement, 'payout' | 'voidAdjustment'> & { entries: LedgerEntry[] },
+  {
+    payout,
+    entries,
+    voidAdjustment,
+  }: Pick<Statement, 'payout' | 'voidAdjustment'> & { entries: LedgerEntry[] },
   formatter: Formatter,
 ): PrintJob {
   const { formatDate, formatMoney, formatSignedMoney } = formatter;

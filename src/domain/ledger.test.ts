@@ -128,7 +128,10 @@ describe('draftPayout', () => {
   });
 
   it('deducts a refunded line that was sold after the cut-off date but is paid already', () => {
-    const ledger = { ...addPayout(createLedger(dress)), lines: [coat, { ...dress, refunded: true }] };
+    const ledger = {
+      ...addPayout(createLedger(dress)),
+      lines: [coat, { ...dress, refunded: true }],
+    };
     expect(draftPayout(ledger, '2027-03-31').amountCents).toBe(-3000);
   });
 

@@ -46,7 +46,9 @@ describe('Payouts', () => {
   it('lists everyone who is due, and the total', async () => {
     await openScreen('/payouts');
     expect(await screen.findByText('€180.00')).toBeVisible();
-    expect(await screen.findByRole('button', { name: 'Claire Martin' })).toHaveTextContent(/€120\.00/);
+    expect(await screen.findByRole('button', { name: 'Claire Martin' })).toHaveTextContent(
+      /€120\.00/,
+    );
     expect(screen.getByRole('button', { name: 'Omar Haddad' })).toHaveTextContent(/€60\.00/);
   });
 
@@ -79,7 +81,9 @@ describe('Record payout', () => {
     fireEvent.press(button);
     fireEvent.press(button);
     await screen.findByText('Paid to Claire Martin');
-    expect(await screen.findByText(/1 unsynced change$/, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/1 unsynced change$/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it('shows a failed save and stays open', async () => {
@@ -91,7 +95,10 @@ describe('Record payout', () => {
   });
 
   it('explains a negative balance and offers no payout', async () => {
-    await openScreen(RECORD_URL, { saleLines: [{ ...coat, refunded: true }], payouts: [coatPayout] });
+    await openScreen(RECORD_URL, {
+      saleLines: [{ ...coat, refunded: true }],
+      payouts: [coatPayout],
+    });
     expect(await screen.findByText(/come to €60\.00 more than was earned/)).toBeVisible();
     expect(screen.getByText('Refunded after payout')).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Record payout .*€/ })).toBeNull();
@@ -117,7 +124,10 @@ describe('Statement', () => {
     await press('Share PDF');
     await waitFor(() =>
       expect(adapters.sharing.sharedFiles).toMatchObject([
-        { fileName: 'Statement 2027-03-15 Claire Martin.pdf', text: expect.stringContaining('€60.00') },
+        {
+          fileName: 'Statement 2027-03-15 Claire Martin.pdf',
+          text: expect.stringContaining('€60.00'),
+        },
       ]),
     );
   });

@@ -35,9 +35,15 @@ async function startShop() {
   const syncAll = async () => {
     for (const device of [first, second, first]) await device.sync();
   };
-  const getBalances = () => Promise.all([first, second].map(({ db }) => getBalanceCents(db, consignorId)));
+  const getBalances = () =>
+    Promise.all([first, second].map(({ db }) => getBalanceCents(db, consignorId)));
   const credit = (device: TestDevice, amountCents: number) =>
-    device.mutate(addAdjustment, { adjustmentId: randomUUID(), consignorId, amountCents, reason: 'Lost belt' });
+    device.mutate(addAdjustment, {
+      adjustmentId: randomUUID(),
+      consignorId,
+      amountCents,
+      reason: 'Lost belt',
+    });
   await syncAll();
   return { first, second, consignorId, coatId: coat.id, syncAll, getBalances, credit };
 }
@@ -98,7 +104,8 @@ describe('a payout recorded on two devices', () => {
   });
 
   it('is deducted from the next payout when the owner keeps both', async () => {
-    const { first, second, consignorId, duplicateId, syncAll, credit } = await startShopWithDuplicate();
+    const { first, second, consignorId, duplicateId, syncAll, credit } =
+      await startShopWithDuplicate();
     await first.mutate(keepDuplicatePayout, duplicateId);
     await credit(first, 10000);
     const payoutId = await first.mutate(payOut, { consignorId });
@@ -116,6 +123,8 @@ it("syncs a transfer file's payouts and the shop's account", async () => {
   const selections = await listBankCandidates(first.db, periodTo);
   await first.mutate(recordBankPayouts, { batchId, periodTo, selections });
   await syncAll();
-  expect(await listBatchPayouts(second.db, batchId)).toMatchObject([{ amountCents: 6000, iban: IBAN }]);
+  expect(await listBatchPayouts(second.db, batchId)).toMatchObject([
+    { amountCents: 6000, iban: IBAN },
+  ]);
   expect(await second.listRows('shops')).toMatchObject([{ iban: IBAN, bic: 'COBADEFFXXX' }]);
 });

@@ -22,7 +22,11 @@ async function createShop() {
     consignors: [anna, bea, cleo],
     saleLines: [buildSaleLine({ consignorId: anna.id, consignorShareCents: 6000 })],
     consignorAdjustments: [anna, bea, cleo].map(({ id }, index) =>
-      buildConsignorAdjustment({ consignorId: id, amountCents: 300 - index, businessDate: '2027-02-01' }),
+      buildConsignorAdjustment({
+        consignorId: id,
+        amountCents: 300 - index,
+        businessDate: '2027-02-01',
+      }),
     ),
   });
   const candidates = await listBankCandidates(shop.db, TEST_DATE);

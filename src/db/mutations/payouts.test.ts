@@ -72,7 +72,12 @@ describe('a balance', () => {
 
   it('counts an adjustment once when it is saved twice', async () => {
     const { mutate, getBalance } = await createShopWithSale();
-    const input = { adjustmentId: randomUUID(), consignorId, amountCents: -800, reason: 'Cleaning' };
+    const input = {
+      adjustmentId: randomUUID(),
+      consignorId,
+      amountCents: -800,
+      reason: 'Cleaning',
+    };
     await Promise.all([mutate(addAdjustment, input), mutate(addAdjustment, input)]);
     expect(await getBalance()).toBe(5200);
   });
@@ -87,7 +92,9 @@ describe('a balance', () => {
 
   it('is listed once across pages of equal balances', async () => {
     const consignors = Array.from({ length: PAGE_SIZE + 5 }, () => buildConsignor());
-    const lines = consignors.map(({ id }) => buildSaleLine({ consignorId: id, consignorShareCents: 1 }));
+    const lines = consignors.map(({ id }) =>
+      buildSaleLine({ consignorId: id, consignorShareCents: 1 }),
+    );
     const { db } = await createTestDatabase({ consignors, saleLines: lines });
     const firstPage = await listBalances(db);
     const secondPage = await listBalances(db, firstPage.nextCursor);

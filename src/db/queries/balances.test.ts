@@ -57,7 +57,9 @@ function calculateExpectedBalance(model: Model, consignorId: string) {
       .filter((line) => line.state === 'earning')
       .map((line) => ({
         ...line,
-        amountCents: Math.floor((line.netCents * (10_000 - line.commissionBasisPoints) + 5000) / 10_000),
+        amountCents: Math.floor(
+          (line.netCents * (10_000 - line.commissionBasisPoints) + 5000) / 10_000,
+        ),
       })),
     ...model.adjustments,
     ...model.payouts
@@ -76,7 +78,10 @@ function pickLine(model: Model, { targetIndex }: Step, ...states: ModelLine['sta
   return lines[targetIndex % lines.length];
 }
 
-async function addItem(shop: TestDatabase, { consignorId, priceCents, commissionBasisPoints }: Step) {
+async function addItem(
+  shop: TestDatabase,
+  { consignorId, priceCents, commissionBasisPoints }: Step,
+) {
   const item = buildItem({ consignorId, priceCents, commissionPct: commissionBasisPoints / 100 });
   await shop.putRows({ items: [item] });
   return item.id;

@@ -27,7 +27,10 @@ export interface BankCandidate {
 
 export type BatchPayout = PayoutSummary & Pick<Payout, 'iban' | 'parties'>;
 
-async function findConsignorIdsWithRecordsAfter(db: Db, date: PlainDate): Promise<Set<string | null>> {
+async function findConsignorIdsWithRecordsAfter(
+  db: Db,
+  date: PlainDate,
+): Promise<Set<string | null>> {
   const rows = await db
     .select({ consignorId: saleLines.consignorId })
     .from(saleLines)
