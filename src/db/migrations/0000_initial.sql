@@ -61,6 +61,7 @@ CREATE TABLE `contracts` (
 --> statement-breakpoint
 CREATE INDEX `contracts_consignor` ON `contracts` (`consignor_id`);--> statement-breakpoint
 CREATE INDEX `contracts_created` ON `contracts` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `contracts_end` ON `contracts` (`end_date`,`id`,`decided_item_ids`);--> statement-breakpoint
 CREATE TABLE `counters` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` integer NOT NULL

@@ -27,6 +27,8 @@ export const contracts = sqliteTable(
   (table) => [
     index('contracts_consignor').on(table.consignorId),
     index('contracts_created').on(table.createdAt, table.id),
+    // Covers the attention counts, which would otherwise read past each row's frozen items.
+    index('contracts_end').on(table.endDate, table.id, table.decidedItemIds),
   ],
 );
 
