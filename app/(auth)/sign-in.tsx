@@ -48,12 +48,12 @@ export default function SignInScreen(): ReactElement {
       actions={
         <>
           <Button
-            variant="secondary"
+            isCompact variant="secondary"
             label={t('auth.signIn.createShop')}
             onPress={() => openSignUp('create')}
           />
           <Button
-            variant="secondary"
+            isCompact variant="secondary"
             label={t('auth.signIn.join')}
             onPress={() => openSignUp('join')}
           />

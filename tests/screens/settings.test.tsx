@@ -1,0 +1,205 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildProblem } from '../../dev/memory-server/MemoryServer';
+import { buildItem, buildLocation, buildMember, buildShop } from '../helpers/builders';
+import { renderApp } from '../helpers/renderApp';
+
+const STAFF = { members: [buildMember({ role: 'staff' })] };
+
+/** Opens Settings, then the row `rowName`, whose request to `path` is answered with `body`. */
+async function openRowWithReply(rowName: RegExp, path: string, body: object, rows = {}) {
+  const app = await renderApp({ url: '/settings', rows });
+  app.server.intercept = (request) => (request.path === path ? { status: 200, body } : undefined);
+  await app.user.press(await screen.findByRole('button', { name: rowName }));
+  return app;
+}
+
+describe('Apple sign-in', () => {
+  it('sends the token, nonce and name', async () => {
+    const { user, server } = await renderApp({
+      isSignedIn: false,
+      prepare: ({ appleSignIn }) => {
+        appleSignIn.isSupported = true;
+        appleSignIn.credential = { identityToken: 'token', nonce: 'nonce', fullName: 'Maya' };
+      },
+    });
+    const body = { accessToken: 'a', refreshToken: 'r', user: { id: 'u' }, member: null };
+    server.intercept = () => ({ status: 200, body });
+
+    await user.press(await screen.findByRole('button', { name: 'Sign in with Apple' }));
+    await screen.findByLabelText('Shop name');
+
+    expect(server.requests).toMatchObject([
+      { path: '/auth/apple', body: { identityToken: 'token', nonce: 'nonce', displayName: 'Maya' } },
+    ]);
+  });
+
+  it('is not offered on a device without it', async () => {
+    await renderApp({ isSignedIn: false });
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    expect(screen.queryByText('Sign in with Apple')).not.toBeOnTheScreen();
+  });
+});
+
+describe('route guards', () => {
+  it.each([
+    '/plan',
+    '/team',
+    '/team/devices',
+    '/settings/shop',
+    '/settings/delete-shop',
+    '/settings/contract-terms',
+    '/consignors',
+    '/consignors/new',
+    '/contracts',
+    '/contracts/new',
+    '/payouts',
+    '/payouts/new',
+    '/payouts/bank',
+    '/conflicts',
+    '/locations',
+    '/export',
+  ])('keep staff out of %s', async (url) => {
+    await renderApp({ url, rows: STAFF });
+
+    expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
+  });
+
+  it.each(['/items/new', '/checkout'])('block %s on an expired plan', async (url) => {
+    await renderApp({ url, rows: { shops: [buildShop({ plan: 'expired' })] } });
+
+    expect(await screen.findByRole('heading', { name: 'Your plan has ended' })).toBeOnTheScreen();
+  });
+
+  it('tell a read-only member to ask the owner', async () => {
+    const members = [buildMember({ role: 'staff', isReadOnly: true })];
+    await renderApp({ url: '/items/new', rows: { shops: [buildShop({ plan: 'single' })], members } });
+
+    expect(await screen.findByText(/Ask the shop’s owner to change the plan/)).toBeOnTheScreen();
+  });
+});
+
+describe('the plan', () => {
+  it('counts the trial’s remaining days on More', async () => {
+    const shop = buildShop({ plan: 'trial', trialEndsAt: '2027-03-27T10:00:00.000Z' });
+    await renderApp({ url: '/more', rows: { shops: [shop] } });
+
+    expect(await screen.findByText('Free trial · 12 days left')).toBeOnTheScreen();
+  });
+
+  it('says that the store is unavailable', async () => {
+    await renderApp({ url: '/plan', prepare: ({ billing }) => billing.setPurchaseOutcome('unavailable') });
+
+    expect(await screen.findByText('You can’t subscribe in the app yet')).toBeOnTheScreen();
+  });
+
+  it('reports a failed purchase', async () => {
+    const { user } = await renderApp({ url: '/plan', prepare: ({ billing }) => billing.setPurchaseOutcome('failed') });
+
+    await user.press(await screen.findByRole('button', { name: 'Choose Single store' }));
+
+    expect(await screen.findByText(/purchase didn’t go through/)).toBeOnTheScreen();
+  });
+
+  it('points to Restore when the server misses a purchase', async () => {
+    const { user, server } = await renderApp({ url: '/plan' });
+    server.intercept = ({ path }) =>
+      path === '/subscription/verify' ? buildProblem(503, 'service_unavailable') : undefined;
+
+    await user.press(await screen.findByRole('button', { name: 'Choose Single store' }));
+
+    expect(await screen.findByText(/Your purchase is safe/)).toBeOnTheScreen();
+  });
+
+  it('saves the single plan’s main location', async () => {
+    const harbour = buildLocation({ name: 'Harbour' });
+    const rows = { shops: [buildShop({ plan: 'single' })], locations: [harbour] };
+    const { user, server } = await renderApp({ url: '/plan', rows });
+
+    await user.press(await screen.findByRole('button', { name: /Main location/ }));
+    await user.press(await screen.findByRole('radio', { name: /Harbour/ }));
+
+    await waitFor(() =>
+      expect(server.pushedChanges).toMatchObject([{ payload: { primaryLocationId: harbour.id } }]),
+    );
+  });
+});
+
+describe('shop details', () => {
+  it('pushes only the edited field, normalized', async () => {
+    const { user, server } = await renderApp({ url: '/settings/shop' });
+
+    await user.paste(await screen.findByLabelText('SKU prefix'), ' sec ');
+    await user.press(screen.getByRole('button', { name: 'Save' }));
+
+    await waitFor(() =>
+      expect(server.pushedChanges.map(({ payload }) => payload)).toEqual([{ skuPrefix: 'SEC' }]),
+    );
+  });
+
+  it('fixes the currency once an item exists', async () => {
+    await renderApp({ url: '/settings/shop', rows: { items: [buildItem()] } });
+
+    expect(await screen.findByRole('button', { name: /Currency/ })).toBeDisabled();
+  });
+});
+
+describe('screens that need the server', () => {
+  it('say so offline', async () => {
+    await renderApp({ url: '/team', prepare: ({ network }) => network.setOnline(false) });
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  it('load when the connection returns', async () => {
+    const { adapters, server } = await renderApp({
+      url: '/settings/support',
+      prepare: ({ network }) => network.setOnline(false),
+    });
+    const body = { supportEmail: 'help@relot.example' };
+    server.intercept = ({ path }) => (path === '/config' ? { status: 200, body } : undefined);
+    await screen.findByText('You’re offline');
+
+    act(() => adapters.network.setOnline(true));
+
+    expect(await screen.findByText('help@relot.example')).toBeOnTheScreen();
+  });
+
+  it('show a failed backup', async () => {
+    const status = { lastSucceededAt: null, lastFailedAt: '2027-03-15T02:00:00.000Z', retentionDays: 30 };
+    await openRowWithReply(/Backups/, '/backups/status', status);
+
+    expect(await screen.findByText('The last backup failed')).toBeOnTheScreen();
+  });
+
+  it('show a backup older than two days as overdue', async () => {
+    const status = { lastSucceededAt: '2027-03-12T02:00:00.000Z', lastFailedAt: null, retentionDays: 30 };
+    await openRowWithReply(/Backups/, '/backups/status', status);
+
+    expect(await screen.findByText('The backup is overdue')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['network', 'mailto:help@relot.example?subject=%5BPriority%5D%20Relot'],
+    ['single', 'mailto:help@relot.example?subject=Relot'],
+  ] as const)('address support on the %s plan as %s', async (plan, expectedPrefix) => {
+    const config = { supportEmail: 'help@relot.example' };
+    const rows = { shops: [buildShop({ plan })] };
+    const { user, adapters } = await openRowWithReply(/Contact support/, '/config', config, rows);
+
+    await user.press(await screen.findByRole('button', { name: 'Write an email' }));
+
+    expect(adapters.links.openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedPrefix));
+  });
+});
+
+describe('deleting one’s account', () => {
+  it('asks the only owner to hand the shop over first', async () => {
+    const { user } = await renderApp({ url: '/settings' });
+
+    await user.press(await screen.findByRole('button', { name: 'Delete my account' }));
+
+    expect(await screen.findByText('You’re the only owner')).toBeOnTheScreen();
+  });
+});
