@@ -7,6 +7,7 @@ import { FirstSteps } from '@/components/dashboard/FirstSteps';
 import { RevenueFigure } from '@/components/dashboard/RevenueFigure';
 import { WeekBars } from '@/components/dashboard/WeekBars';
 import { SaleRow } from '@/components/sales/SaleRow';
+import { ShopNotices } from '@/components/settings/ShopNotices';
 import {
   IconButton,
   QueryState,
@@ -122,6 +123,7 @@ export default function DashboardScreen(): ReactElement {
         />
       }
     >
+      <ShopNotices />
       <QueryState query={query}>
         {(dashboard) => <DashboardContent {...dashboard} date={date} />}
       </QueryState>
