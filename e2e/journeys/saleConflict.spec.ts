@@ -21,8 +21,12 @@ test('an item sold offline on two devices gives one sale and one conflict, which
   await second.setOffline(false);
 
   await pressButton(first.page, '1 sale conflict');
-  await expect(first.page.getByRole('button', { name: /^First sale.*B-000001 Has the item/ })).toBeVisible();
-  await expect(first.page.getByRole('button', { name: /^Second sale.*C-000001 Conflict/ })).toBeVisible();
+  await expect(
+    first.page.getByRole('button', { name: /^First sale.*B-000001 Has the item/ }),
+  ).toBeVisible();
+  await expect(
+    first.page.getByRole('button', { name: /^Second sale.*C-000001 Conflict/ }),
+  ).toBeVisible();
   await pressButton(first.page, /^Refund the customer/);
   await pressButton(first.page, 'Refund €60.00');
   await pressButton(first.page, 'Confirm refund');

@@ -1,5 +1,15 @@
 import { expect, test } from '../support/fixtures';
-import { chargeCart, createStockedShop, fillField, openDay, pressButton, refundSale, sellItem, startCart, submitSheet } from '../support/salesSteps';
+import {
+  chargeCart,
+  createStockedShop,
+  fillField,
+  openDay,
+  pressButton,
+  refundSale,
+  sellItem,
+  startCart,
+  submitSheet,
+} from '../support/salesSteps';
 
 test('a whole day closes with a difference of zero', async ({ openDevice, apiUrl }) => {
   const login = await createStockedShop(apiUrl, [
@@ -54,5 +64,7 @@ test('a whole day closes with a difference of zero', async ({ openDevice, apiUrl
   await secondDevice.navigate('/register');
   await pressButton(secondDevice.page, /5 sales €195\.80 Adds up$/);
   await expect(secondDevice.page.getByText('Difference€0.00', { exact: true })).toBeVisible();
-  await expect(secondDevice.page.getByText('Cash€110.00Card€89.50Other€18.00', { exact: true })).toBeVisible();
+  await expect(
+    secondDevice.page.getByText('Cash€110.00Card€89.50Other€18.00', { exact: true }),
+  ).toBeVisible();
 });

@@ -2,9 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { TestDevice } from '../../tests/helpers/TestDevice';
 import { expect, test } from '../support/fixtures';
-import { createStockedShop, fillField, openDay, pressButton, refundSale, sellItem, submitSheet } from '../support/salesSteps';
+import {
+  createStockedShop,
+  fillField,
+  openDay,
+  pressButton,
+  refundSale,
+  sellItem,
+  submitSheet,
+} from '../support/salesSteps';
 
-const LONG_TITLE = 'Hand-embroidered silk evening coat with a velvet collar '.repeat(4).slice(0, 200);
+const LONG_TITLE = 'Hand-embroidered silk evening coat with a velvet collar '
+  .repeat(4)
+  .slice(0, 200);
 
 function waitForText(page: Page, text: string | RegExp) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -41,7 +51,10 @@ test('demo shop', async ({ openDevice }) => {
   await pressButton(page, 'Payment');
   await page.getByRole('radio', { name: 'Split' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByRole('button', { name: /\+ \d more.*Split/ }).first().click();
+  await page
+    .getByRole('button', { name: /\+ \d more.*Split/ })
+    .first()
+    .click();
   await waitForText(page, 'Share receipt');
   await device.capture('sale');
   await pressButton(page, 'Refund');
@@ -55,7 +68,10 @@ test('demo shop', async ({ openDevice }) => {
   await device.navigate('/register');
   await waitForText(page, 'Adds up');
   await device.capture('register-closed');
-  await page.getByRole('button', { name: /sales €/ }).nth(1).click();
+  await page
+    .getByRole('button', { name: /sales €/ })
+    .nth(1)
+    .click();
   await waitForText(page, 'Share PDF');
   await device.capture('closing');
 });
@@ -142,7 +158,10 @@ test('two devices', async ({ openDevice, apiUrl }) => {
   await pressButton(page, /^First refund/);
   await waitForText(page, 'Share receipt');
   await first.capture('sale-refunded');
-  await page.getByRole('button', { name: /-€45\.00$/ }).first().click();
+  await page
+    .getByRole('button', { name: /-€45\.00$/ })
+    .first()
+    .click();
   await waitForText(page, 'Refunded in cash');
   await first.capture('refund-receipt');
 });

@@ -21,7 +21,10 @@ export async function createStockedShop(apiUrl: string, stock: StockItem[]): Pro
     const login = await device.createShop();
     const consignorId = await device.mutate(createConsignor, { name: 'Anna Weber' });
     for (const { isConsigned, ...item } of stock) {
-      await device.mutate(createItem, isConsigned ? { ...item, consignorId, commissionPct: 40 } : item);
+      await device.mutate(
+        createItem,
+        isConsigned ? { ...item, consignorId, commissionPct: 40 } : item,
+      );
     }
     await device.sync();
     return login;
@@ -75,7 +78,10 @@ export async function sellItem(
 export async function refundSale(device: Device, title: string): Promise<void> {
   const { page } = device;
   await device.navigate('/sales');
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).last().click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .last()
+    .click();
   await pressButton(page, 'Refund');
   await pressButton(page, /^Refund €/);
   await pressButton(page, 'Confirm refund');

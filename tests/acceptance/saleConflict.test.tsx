@@ -38,6 +38,10 @@ it('acceptance 8: an item sold offline on two devices gives one completed sale a
   });
 
   await user.press(await screen.findByText('Refund or resolve sale B-000001'));
-  expect(await screen.findByRole('button', { name: /First sale/ })).toHaveTextContent(/A-000001.*Has the item/);
-  expect(screen.getByRole('button', { name: /Second sale/ })).toHaveTextContent(/B-000001.*Conflict/);
+  expect(await screen.findByRole('button', { name: /First sale/ })).toHaveTextContent(
+    /A-000001.*Has the item/,
+  );
+  expect(screen.getByRole('button', { name: /Second sale/ })).toHaveTextContent(
+    /B-000001.*Conflict/,
+  );
 });

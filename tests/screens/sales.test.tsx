@@ -2,14 +2,30 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { SyncedRows } from '@/db/syncedTables';
 
-import { buildCashMovement, buildItem, buildMember, buildRegisterClosing } from '../helpers/builders';
+import {
+  buildCashMovement,
+  buildItem,
+  buildMember,
+  buildRegisterClosing,
+} from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
-import { buildRefundConflictRows, buildSaleConflictRows, buildSaleRows, mergeRows } from '../helpers/saleRows';
+import {
+  buildRefundConflictRows,
+  buildSaleConflictRows,
+  buildSaleRows,
+  mergeRows,
+} from '../helpers/saleRows';
 
 const STAFF = { members: [buildMember({ role: 'staff' })] };
 const SALE = mergeRows(
   buildSaleRows({ id: 'sale', number: 'A-000007' }, [
-    { id: 'coat-line', itemId: 'coat', titleSnapshot: 'Wool coat', priceCents: 8000, discountCents: 1500 },
+    {
+      id: 'coat-line',
+      itemId: 'coat',
+      titleSnapshot: 'Wool coat',
+      priceCents: 8000,
+      discountCents: 1500,
+    },
     { titleSnapshot: 'Untagged item', priceCents: 1000 },
   ]),
   {
@@ -20,7 +36,13 @@ const SALE = mergeRows(
   },
 );
 const OPEN_DAY = {
-  cashMovements: [buildCashMovement({ kind: 'opening', amountCents: 10000, createdAt: '2027-03-15T08:00:00.000Z' })],
+  cashMovements: [
+    buildCashMovement({
+      kind: 'opening',
+      amountCents: 10000,
+      createdAt: '2027-03-15T08:00:00.000Z',
+    }),
+  ],
 };
 
 async function renderOffline(url: string, ...rows: SyncedRows[]) {
@@ -83,7 +105,9 @@ describe('Sale', () => {
   it('shares the receipt again', async () => {
     const { press, adapters } = await renderOffline('/sales/sale', SALE);
     await press('Share receipt');
-    await waitFor(() => expect(adapters.sharing.sharedFiles).toMatchObject([{ fileName: 'Receipt A-000007.pdf' }]));
+    await waitFor(() =>
+      expect(adapters.sharing.sharedFiles).toMatchObject([{ fileName: 'Receipt A-000007.pdf' }]),
+    );
   });
 
   it('links an untagged line to an item', async () => {
@@ -113,7 +137,9 @@ describe('Refund', () => {
   it('warns when a method refunds more than it paid', async () => {
     const split = buildSaleRows({ id: 'sale', method: 'split', cashCents: 1000, cardCents: 1500 });
     await renderOffline('/sales/sale/refund', split);
-    expect(await screen.findByText(/^€10\.00 of this refund was paid another way/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^€10\.00 of this refund was paid another way/),
+    ).toBeOnTheScreen();
   });
 
   it('says so when the refund cannot be saved', async () => {
