@@ -21,6 +21,11 @@ test('list, detail and labels', async ({ openDevice }) => {
 
   await pressButton(page, 'Status');
   await page.getByRole('radio', { name: 'In stock' }).click();
+  await pressButton(page, 'Newest first');
+  await page.getByRole('radio', { name: 'Highest price first' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await device.capture('list-sorted');
+
   await page.getByRole('searchbox').fill('hermes');
   await expect(page.getByRole('button', { name: /Camel wool coat/ })).toHaveCount(0);
   await device.capture('list-search');

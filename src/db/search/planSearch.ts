@@ -31,16 +31,15 @@ const SORT_ORDERS: Record<ItemSort, Pick<SearchPlan, 'sortKey' | 'isDescending'>
 const ITEM_ROWID = sql`${items}.rowid`;
 const TEXT_JOIN = sql`${itemSearchTexts.itemId} = ${items.id}`;
 
-async function hasFewRows(db: Db, source: SQL, condition: SQL): Promise<boolean> {
-  const rows = await db.values(
-    sql`select 1 from ${source} where ${condition} limit 1 offset ${MAX_SORTED_ROW_COUNT}`,
-  );
+async function hasFewRows(db: Db, query: SQL): Promise<boolean> {
+  const rows = await db.values(sql`${query} limit 1 offset ${MAX_SORTED_ROW_COUNT}`);
   return rows.length === 0;
 }
 
 async function findSelectiveFilter(db: Db, filters: Filter[]): Promise<Filter | undefined> {
   for (const filter of filters) {
-    if (await hasFewRows(db, sql`${items}`, filter.indexedCondition)) return filter;
+    if (await hasFewRows(db, sql`select 1 from ${items} where ${filter.indexedCondition}`))
+      return filter;
   }
   return undefined;
 }
@@ -80,8 +79,7 @@ export async function planSearch(db: Db, criteria: ItemCriteria, now: Date): Pro
   if (!match) return planItemScan(sort, conditions, null);
 
   const isTextFirst =
-    !selectiveFilter &&
-    (sort === 'newest' || (await hasFewRows(db, match.source, match.sourceCondition)));
+    !selectiveFilter && (sort === 'newest' || (await hasFewRows(db, match.countingQuery)));
   const plan = (isTextFirst ? planTextScan : planItemScan)(sort, conditions, match);
   if (sort !== 'newest') return plan;
 

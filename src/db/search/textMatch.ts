@@ -15,6 +15,8 @@ export interface TextMatch {
   sourceCondition: SQL;
   /** Tests one row of `itemSearchTexts` without the full-text index. */
   residualCondition: SQL;
+  /** The cheapest SELECT that has one row per match. */
+  countingQuery: SQL;
 }
 
 function parseTerms(text: string): string[] {
@@ -43,14 +45,22 @@ export function buildTextMatch(text: string): TextMatch | null {
       sequence: sql`${itemSearchTexts.sequence}`,
       sourceCondition: residualCondition,
       residualCondition,
+      countingQuery: sql`select 1 from ${itemSearchTexts} where ${residualCondition}`,
     };
   }
 
   const phrases = indexedTerms.map((term) => `"${term.replaceAll('"', '""')}"`).join(' ');
+  const phraseCondition = sql`${itemSearchIndex} match ${phrases}`;
+  const source = sql`${itemSearchIndex} cross join ${itemSearchTexts} on ${itemSearchTexts.sequence} = ${itemSearchIndex.rowid}`;
+  const sourceCondition = sql`${phraseCondition} and ${residualCondition}`;
   return {
-    source: sql`${itemSearchIndex} cross join ${itemSearchTexts} on ${itemSearchTexts.sequence} = ${itemSearchIndex.rowid}`,
+    source,
     sequence: sql`${itemSearchIndex.rowid}`,
-    sourceCondition: sql`${itemSearchIndex} match ${phrases} and ${residualCondition}`,
+    sourceCondition,
     residualCondition,
+    countingQuery:
+      indexedTerms.length === terms.length
+        ? sql`select 1 from ${itemSearchIndex} where ${phraseCondition}`
+        : sql`select 1 from ${source} where ${sourceCondition}`,
   };
 }
