@@ -80,6 +80,18 @@ export function getComparisonRange(
   return { from, to: sameDate, createdUntil };
 }
 
+/** Splits `range` into the whole calendar months that it contains and the days around them. */
+export function splitByMonth(range: DateRange): { months: DateRange | null; rest: DateRange[] } {
+  const from = addPlainDays(getMonthRange(addPlainDays(range.from, -1)).to, 1);
+  const to = addPlainDays(getMonthRange(addPlainDays(range.to, 1)).from, -1);
+  if (from > to) return { months: null, rest: [{ from: range.from, to: range.to }] };
+  const rest = [
+    { from: range.from, to: addPlainDays(from, -1) },
+    { from: addPlainDays(to, 1), to: range.to },
+  ];
+  return { months: { from, to }, rest: rest.filter((part) => part.from <= part.to) };
+}
+
 /** Names `period` in a file name: `2027`, `2027-03`, `2027-03-15` or `2027-03-15_2027-03-21`. */
 export function formatPeriodSlug({ kind, from, to }: ReportPeriod): string {
   if (kind === 'year') return from.slice(0, 4);

@@ -6,6 +6,7 @@ import {
   lineNetCents,
   lineRefundDate,
   lineShareCents,
+  matchScope,
   refundedLinesSource,
   reversedCents,
 } from '../queries/lineFigures';
@@ -20,7 +21,7 @@ import {
 } from './dataSet';
 
 export function createSaleLineDataSet(range: DateRange): DataSet {
-  return createQueryDataSet({
+  const dataSet = createQueryDataSet({
     tables: [sales, saleLines],
     source: sql`${sales} cross join ${saleLines} on ${saleLines.saleId} = ${sales.id}`,
     sortKey: [sales.businessDate, sales.createdAt, sales.id, saleLines.lineIndex, saleLines.id],
@@ -52,6 +53,8 @@ export function createSaleLineDataSet(range: DateRange): DataSet {
       currency: CURRENCY_COLUMN,
     },
   });
+  // A line has its sale's date, so counting needs no join.
+  return { ...dataSet, countRows: async (db) => db.$count(saleLines, matchScope(saleLines, range)) };
 }
 
 export function createSaleDataSet(range: DateRange): DataSet {

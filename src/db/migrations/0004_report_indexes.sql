@@ -1,24 +1,19 @@
--- Covering indexes, so that statistics and exports sum a period without reading table rows.
+-- For statistics and exports. The trailing columns let a sum or count skip the table rows.
 
 CREATE INDEX sales_payment_parts
   ON sales (business_date, location_id, cash_cents, card_cents, other_cents);
 
-CREATE INDEX sale_lines_period ON sale_lines (
-  business_date, price_cents, discount_cents, conflict_status, consignor_share_cents, cost_cents,
-  vat_cents, refunded, location_id, item_id
-);
+CREATE INDEX sale_lines_period
+  ON sale_lines (business_date, price_cents - discount_cents, refunded, conflict_status, item_id);
 
-CREATE INDEX sale_lines_category_period
-  ON sale_lines (category_id, business_date, price_cents, discount_cents, location_id);
+CREATE INDEX sale_lines_category_period ON sale_lines (category_id, business_date);
 
-CREATE INDEX sale_lines_brand_period
-  ON sale_lines (brand_snapshot, business_date, price_cents, discount_cents, location_id)
+CREATE INDEX sale_lines_brand_period ON sale_lines (brand_snapshot, business_date)
   WHERE brand_snapshot IS NOT NULL;
 
-CREATE INDEX sale_lines_consignor_period ON sale_lines (
-  consignor_id, business_date, price_cents, discount_cents, conflict_status, consignor_share_cents,
-  refunded, location_id
-) WHERE consignor_id IS NOT NULL;
+CREATE INDEX sale_lines_consignor_period
+  ON sale_lines (consignor_id, business_date, conflict_status, consignor_share_cents)
+  WHERE consignor_id IS NOT NULL;
 
 CREATE INDEX items_stock_age ON items (intake_date, price_cents, location_id, status, deleted_at)
   WHERE status = 'in_stock' AND deleted_at IS NULL;

@@ -1,5 +1,3 @@
-import { sql } from 'drizzle-orm';
-
 import { sumCents } from '@/domain/money';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/refund';
 import type { ReportPeriod } from '@/domain/reportPeriod';
@@ -11,15 +9,14 @@ import {
 
 import type { Db } from '../localDatabase';
 import {
-  lineCostCents,
-  lineShareCents,
   matchScope,
   type ReportScope,
 } from '../queries/lineFigures';
 import { REVENUE_TABLES, sumColumn, sumRevenue, type RevenueTotals } from '../queries/revenue';
 import { categories, consignors, items, saleLines, sales } from '../schema';
+import { sumSoldLines } from './lineTotals';
 import { listRanking, listTopLines, type RankingEntry, type TopLine } from './rankings';
-import { listRefundedAmounts, matchStandingLines, type RefundedAmounts } from './refundedLines';
+import { listRefundedAmounts, type RefundedAmounts } from './refundedLines';
 import { getRevenueSeries, type RevenueSeries } from './series';
 import { countEndStock } from './stock';
 
@@ -38,7 +35,7 @@ export interface Earnings {
   /** Revenue less consignor shares and cost; it still includes VAT. */
   keptCents: number;
   vatCents: number;
-  /** Lines with neither a recorded cost nor a consignor share. */
+  /** Lines of the shop's own without a recorded cost. */
   missingCostCount: number;
 }
 
@@ -54,20 +51,6 @@ export interface Statistics {
   methods: { method: PaymentMethod; revenueCents: number }[];
   rankings: Record<RankingDimension, RankingEntry[]>;
   topLines: TopLine[];
-}
-
-async function sumSoldLines(
-  db: Db,
-  scope: ReportScope,
-): Promise<Omit<Earnings, 'keptCents'> & { soldItemCount: number }> {
-  const isSoldItem = sql`${saleLines.itemId} is not null and ${matchStandingLines(scope.to)}`;
-  const [shareCents, costCents, vatCents, soldItemCount, missingCostCount] = await db.get<
-    [number, number, number, number, number]
-  >(sql`select ${sumColumn(lineShareCents)}, ${sumColumn(lineCostCents)},
-      ${sumColumn(saleLines.vatCents)}, count(*) filter (where ${isSoldItem}),
-      count(*) filter (where ${saleLines.costCents} is null and ${saleLines.consignorShareCents} = 0)
-    from ${saleLines} where ${matchScope(saleLines, scope)}`);
-  return { shareCents, costCents, vatCents, soldItemCount, missingCostCount };
 }
 
 async function listMethodRevenue(

@@ -1,23 +1,19 @@
 import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
+import { listDates } from '@/domain/period';
 import { RANKING_LENGTH, type RankingDimension } from '@/domain/statistics';
 import { normalizeSearchText } from '@/domain/text';
 
 import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
 import { getCategoryPaths } from '../queries/categoryPaths';
-import { lineNetCents, matchScope, type ReportScope } from '../queries/lineFigures';
+import { isUncontestedLine, lineNetCents, type ReportScope } from '../queries/lineFigures';
 import { consignors, saleLines } from '../schema';
-import { matchStandingLines, type RefundedAmounts } from './refundedLines';
+import { DIMENSION_COLUMNS, listValues, sumNetByValue } from './lineTotals';
+import { selectLinesRefundedAfter, type RefundedAmounts } from './refundedLines';
 
 /** The key of the lines without a category. */
 export const NO_CATEGORY_KEY = 'none';
-
-const DIMENSION_COLUMNS = {
-  category: saleLines.categoryId,
-  consignor: saleLines.consignorId,
-  brand: saleLines.brandSnapshot,
-};
 
 export interface RankingEntry {
   /** An id, NO_CATEGORY_KEY, or a brand without case and accents. */
@@ -34,35 +30,9 @@ export interface TopLine {
   revenueCents: number;
 }
 
-/** Defines `distinct_values(value)` with one index seek for each value, instead of a scan. */
-function withDistinctValues(dimension: RankingDimension): SQL {
-  const column = DIMENSION_COLUMNS[dimension];
-  return sql`with recursive distinct_values(value) as (
-    select min(${column}) from ${saleLines} where ${column} is not null
-    union all
-    select (select min(${column}) from ${saleLines} where ${column} > value)
-    from distinct_values where value is not null
-  )`;
-}
-
-/** Sums one index range for each value. GROUP BY would first sort all lines of the period. */
-async function sumSalesByValue(
-  db: Db,
-  scope: ReportScope,
-  dimension: RankingDimension,
-): Promise<[string | null, number | null][]> {
-  const column = DIMENSION_COLUMNS[dimension];
-  // The recursion ends with null. Only `is` matches it, which gives the lines without a category.
-  const matchValue = dimension === 'category' ? sql`${column} is value` : sql`${column} = value`;
-  return db.all(sql`${withDistinctValues(dimension)}
-    select value, (
-      select sum(${lineNetCents}) from ${saleLines} where ${matchValue} and ${matchScope(saleLines, scope)}
-    ) from distinct_values`);
-}
-
-function getKey(dimension: RankingDimension, value: string | null): string | null {
-  if (value === null) return dimension === 'category' ? NO_CATEGORY_KEY : null;
-  return dimension === 'brand' ? normalizeSearchText(value) || null : value;
+function getKey(dimension: RankingDimension, value: string): string | null {
+  if (dimension === 'brand') return normalizeSearchText(value) || null;
+  return value || (dimension === 'category' ? NO_CATEGORY_KEY : null);
 }
 
 async function getNames(db: Db, dimension: RankingDimension, keys: string[]): Promise<Map<string, string>> {
@@ -87,19 +57,17 @@ export async function listRanking(
   scope: ReportScope,
   { dimension, refundedAmounts, onlyKey }: RankingOptions,
 ): Promise<RankingEntry[]> {
-  const centsByValue = new Map<string | null, number>();
-  for (const [value, cents] of await sumSalesByValue(db, scope, dimension)) {
-    if (cents !== null) centsByValue.set(value, cents);
-  }
-  for (const { [dimension]: value, amountCents } of refundedAmounts) {
-    centsByValue.set(value, (centsByValue.get(value) ?? 0) - amountCents);
+  const centsByValue = await sumNetByValue(db, scope, dimension);
+  for (const refund of refundedAmounts) {
+    const value = refund[dimension] ?? '';
+    centsByValue.set(value, (centsByValue.get(value) ?? 0) - refund.amountCents);
   }
 
   const entriesByKey = new Map<string, RankingEntry>();
   for (const [value, cents] of [...centsByValue].sort((first, second) => second[1] - first[1])) {
     const key = getKey(dimension, value);
     if (key === null || (onlyKey !== undefined && key !== onlyKey)) continue;
-    const entry = entriesByKey.get(key) ?? { key, name: value ?? '', revenueCents: 0 };
+    const entry = entriesByKey.get(key) ?? { key, name: value, revenueCents: 0 };
     entriesByKey.set(key, { ...entry, revenueCents: entry.revenueCents + cents });
   }
   const entries = [...entriesByKey.values()]
@@ -115,17 +83,18 @@ export async function listRanking(
 export async function matchRankingEntry(db: Db, dimension: RankingDimension, key: string): Promise<SQL> {
   const column = DIMENSION_COLUMNS[dimension];
   if (dimension !== 'brand') return key === NO_CATEGORY_KEY ? sql`${column} is null` : eq(column, key);
-  const rows = await db.all<[string]>(
-    sql`${withDistinctValues(dimension)} select value from distinct_values where value is not null`,
-  );
-  const spellings = rows.map(([brand]) => brand).filter((brand) => getKey(dimension, brand) === key);
-  return inArray(column, spellings);
+  const brands = await listValues(db, dimension);
+  return inArray(column, brands.filter((brand) => getKey(dimension, brand) === key));
 }
 
 /** Lists the lines with the highest net amounts, without those refunded within the period. */
 export function listTopLines(db: Db, scope: ReportScope): Promise<TopLine[]> {
+  // With a list of dates, SQLite reads each day from its highest amount down and stops early.
   const topRowIds = sql`select rowid from ${saleLines}
-    where ${matchScope(saleLines, scope)} and ${matchStandingLines(scope.to)}
+    where ${inList(saleLines.businessDate, listDates(scope))}
+      and ${scope.locationId ? eq(saleLines.locationId, scope.locationId) : sql`true`}
+      and ${isUncontestedLine}
+      and (not ${saleLines.refunded} or rowid in (${selectLinesRefundedAfter(scope.to)}))
     order by ${lineNetCents} desc limit ${RANKING_LENGTH}`;
   return db
     .select({

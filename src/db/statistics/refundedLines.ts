@@ -5,7 +5,6 @@ import type { PlainDate } from '@/domain/period';
 import type { Db } from '../localDatabase';
 import {
   isFirstRefundLine,
-  isUncontestedLine,
   matchScope,
   refundedLinesSource,
   reversedCents,
@@ -43,10 +42,4 @@ export async function listRefundedAmounts(db: Db, scope: ReportScope): Promise<R
 export function selectLinesRefundedAfter(date: PlainDate): SQL {
   return sql`select ${saleLines}.rowid from ${refundedLinesSource}
     where ${refunds.businessDate} > ${date} and ${isFirstRefundLine}`;
-}
-
-/** Matches the lines whose goods were with the customer at the end of `date`. */
-export function matchStandingLines(date: PlainDate): SQL {
-  return sql`(${isUncontestedLine}
-    and (not ${saleLines.refunded} or ${saleLines}.rowid in (${selectLinesRefundedAfter(date)})))`;
 }
