@@ -141,6 +141,7 @@ test('categories, locations and containers', async ({ openDevice }) => {
   await device.capture('delete-blocked');
   await getButton(page, 'Show items').click();
   await expect(page.getByRole('heading', { name: 'Rail 2' })).toBeVisible();
+  await expect(page.locator('img').filter({ visible: true }).nth(5)).toBeVisible();
   await device.capture('container');
   await getButton(page, 'QR label').click();
   await expect(page.getByRole('heading', { name: 'QR label' })).toBeVisible();

@@ -24,7 +24,7 @@ test('inventory count', async ({ openDevice }) => {
   await expect(captions.nth(3)).toBeVisible();
   const skus = (await captions.allTextContents()).slice(0, 3).map((text) => text.split(' ')[0]!);
   await press('Keep counting');
-  for (const code of ['9780141187761', '884912129741', ...skus]) await device.scanCode(code);
+  for (const code of ['9783257230475', '884912129741', ...skus]) await device.scanCode(code);
   await expect(page.getByText('Found', { exact: true })).toHaveCount(3);
   await device.capture('scanner');
 

@@ -10,6 +10,7 @@ import {
   undoScan,
 } from '@/db/mutations/inventoryCounts';
 import {
+  getCountProgress,
   getCountSummary,
   INVENTORY_COUNT_TABLES as tables,
   listEntries,
@@ -17,6 +18,7 @@ import {
   listInventoryCounts,
   listLatestScans,
   type CountEntry,
+  type CountProgress,
   type CountSummary,
 } from '@/db/queries/inventoryCounts';
 import type { CountOutcome, InventoryCount } from '@/db/schema';
@@ -34,6 +36,14 @@ export function useInventoryCounts(): UseInfiniteQueryResult<
   (InventoryCount & { scanCount: number })[]
 > {
   return usePagedLocalQuery({ key: ['inventoryCounts'], tables, query: listInventoryCounts });
+}
+
+export function useCountProgress(id: string): UseQueryResult<CountProgress | null> {
+  return useLocalQuery({
+    key: ['countProgress', id],
+    tables,
+    query: (db) => getCountProgress(db, id),
+  });
 }
 
 export function useCountSummary(id: string): UseQueryResult<CountSummary | null> {

@@ -18,12 +18,14 @@ interface CountEntryRowProps {
 export function CountEntryRow({ entry, onPress }: CountEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { item, outcome, priceCents } = entry;
+  const { item, outcome, priceCents, containerName } = entry;
+  // Only a misplaced item can be recorded at another location.
+  const isAtLocation = outcome === 'found' || outcome === 'missing';
   return (
     <ListRow
       leading={item ? <ItemThumbnail item={item} /> : <IconTile icon="help-circle" size="medium" />}
       title={item?.title ?? entry.key}
-      caption={joinFacts(item?.sku, describeRecord(entry))}
+      caption={joinFacts(item?.sku, isAtLocation ? containerName : describeRecord(entry))}
       amount={priceCents === null ? undefined : formatMoney(priceCents)}
       badge={
         outcome && (

@@ -19,7 +19,7 @@ import {
   useGoBack,
   useToast,
 } from '@/components/ui';
-import type { CountEntry, CountSummary } from '@/db/queries/inventoryCounts';
+import type { CountEntry, CountProgress } from '@/db/queries/inventoryCounts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCountCode, useLatestScans } from '@/hooks/useInventoryCounts';
 import type { HapticFeedback } from '@/platform/haptics';
@@ -28,13 +28,13 @@ import { CountEntryMenu } from './CountEntryMenu';
 import { CountEntryRow } from './CountEntryRow';
 import { OUTCOME_TONES } from './outcomeTones';
 
-function RunningCount({ totals }: Pick<CountSummary, 'totals'>): ReactElement {
+function RunningCount({ entryCounts }: Pick<CountProgress, 'entryCounts'>): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const foundCount = totals.found.entryCount;
-  const expectedCount = foundCount + totals.missing.entryCount;
+  const foundCount = entryCounts.found ?? 0;
+  const expectedCount = foundCount + (entryCounts.unscanned ?? 0);
   const surplusOutcomes = (['misplaced', 'unknown'] as const).filter(
-    (outcome) => totals[outcome].entryCount > 0,
+    (outcome) => entryCounts[outcome],
   );
   return (
     <Section className="pb-3 pt-2">
@@ -52,7 +52,7 @@ function RunningCount({ totals }: Pick<CountSummary, 'totals'>): ReactElement {
             <Badge
               key={outcome}
               tone={OUTCOME_TONES[outcome]}
-              label={t(`inventoryCount.surplus.${outcome}`, { count: totals[outcome].entryCount })}
+              label={t(`inventoryCount.surplus.${outcome}`, { count: entryCounts[outcome] ?? 0 })}
             />
           ))}
         </View>
@@ -63,7 +63,7 @@ function RunningCount({ totals }: Pick<CountSummary, 'totals'>): ReactElement {
 }
 
 /** The scanning step of an open count. Each scan is stored, so leaving the screen pauses it. */
-export function CountScanner({ count, totals }: CountSummary): ReactElement {
+export function CountScanner({ count, entryCounts }: CountProgress): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
@@ -113,7 +113,7 @@ export function CountScanner({ count, totals }: CountSummary): ReactElement {
         isPaused={menu.sheetProps.isOpen}
         onScan={handleScan}
       />
-      <RunningCount totals={totals} />
+      <RunningCount entryCounts={entryCounts} />
       <CodeSearchField
         placeholder={t('inventoryCount.codePlaceholder')}
         value={text}

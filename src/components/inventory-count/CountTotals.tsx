@@ -44,7 +44,9 @@ export function CountTotals({
             label={label}
             value={formatCount(totals[value].entryCount)}
             caption={formatMoney(totals[value].valueCents)}
-            tone={totals[value].entryCount > 0 ? OUTCOME_TONES[value] : 'neutral'}
+            tone={
+              value !== 'found' && totals[value].entryCount > 0 ? OUTCOME_TONES[value] : 'neutral'
+            }
           />
         ))}
       </StatTileRow>

@@ -96,6 +96,7 @@ CREATE TABLE `inventory_count_entries` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `inventory_count_entries_key` ON `inventory_count_entries` (`count_id`,`key`);--> statement-breakpoint
 CREATE INDEX `inventory_count_entries_count` ON `inventory_count_entries` (`count_id`);--> statement-breakpoint
+CREATE INDEX `inventory_count_entries_outcome` ON `inventory_count_entries` (`count_id`,`outcome`);--> statement-breakpoint
 CREATE INDEX `inventory_count_entries_scanned` ON `inventory_count_entries` (`count_id`,`scanned_at`);--> statement-breakpoint
 CREATE TABLE `inventory_counts` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -161,6 +162,9 @@ CREATE INDEX `items_created` ON `items` (`created_at`);--> statement-breakpoint
 CREATE INDEX `items_price` ON `items` (`price_cents`);--> statement-breakpoint
 CREATE INDEX `items_status_intake` ON `items` (`status`,`intake_date`) WHERE "items"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX `items_active_contract` ON `items` (`contract_id`,`id`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
+CREATE INDEX `items_active_category` ON `items` (`category_id`,`status`,`deleted_at`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
+CREATE INDEX `items_active_location` ON `items` (`location_id`,`status`,`deleted_at`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
+CREATE INDEX `items_active_container` ON `items` (`container_id`,`created_at`,`price_cents`,`status`,`deleted_at`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
 CREATE INDEX `items_reserved` ON `items` (`reserved_until`) WHERE "items"."reserved_until" is not null;--> statement-breakpoint
 CREATE TABLE `consignor_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,

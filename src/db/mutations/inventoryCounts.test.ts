@@ -10,7 +10,7 @@ import {
   TEST_INSTANT,
 } from '../../../tests/helpers/builders';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
-import { getCountSummary, listEntries } from '../queries/inventoryCounts';
+import { getCountProgress, getCountSummary, listEntries } from '../queries/inventoryCounts';
 import { items, type Item } from '../schema';
 import type { SyncedRows } from '../syncedTables';
 import {
@@ -67,6 +67,13 @@ describe('scanning', () => {
       misplaced: { entryCount: 1, valueCents: 900 },
       unknown: { entryCount: 1, valueCents: 0 },
     });
+  });
+
+  it('keeps a running count of the scans and of the items that are left', async () => {
+    const count = await startCount();
+    for (const code of [vase.sku, vase.sku, 'nothing']) await count.scan(code);
+    const progress = await getCountProgress(count.db, count.countId);
+    expect(progress?.entryCounts).toEqual({ unscanned: 1, misplaced: 1, unknown: 1 });
   });
 
   it('expects the items of every container in a location', async () => {

@@ -104,7 +104,9 @@ async function recordScan(
     .returning({ id: entries.id });
   if (!row) return 'repeated';
   const [entry] = await listEntries(db, { count, now, condition: eq(entries.id, row.id) });
-  return entry?.outcome ?? 'unknown';
+  const outcome = entry?.outcome ?? 'unknown';
+  await db.update(entries).set({ outcome }).where(eq(entries.id, row.id));
+  return outcome;
 }
 
 /** Counts an item once, whichever of its codes is scanned and however often. */
@@ -136,7 +138,7 @@ export async function undoScan(
   await getOpenCount(db, countId);
   const isEntry = and(eq(entries.countId, countId), eq(entries.id, entryId));
   await db.delete(entries).where(and(isEntry, eq(entries.isExpected, false)));
-  await db.update(entries).set({ scannedAt: null }).where(isEntry);
+  await db.update(entries).set({ scannedAt: null, outcome: null }).where(isEntry);
 }
 
 /** Stores each entry's outcome and price, so that the report no longer follows the stock. */

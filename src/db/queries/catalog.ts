@@ -1,14 +1,16 @@
-import { and, count, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import { flattenCategoryTree, type CategoryNode } from '@/domain/categoryTree';
 import { compareNames } from '@/domain/names';
 
 import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
-import { categories, containers, items, type Container } from '../schema';
+import { categories, containers, items, locations, type Container } from '../schema';
+
+const TABLES_BY_FIELD = { categoryId: categories, locationId: locations, containerId: containers };
 
 /** The item fields by which stock is organised. */
-export type CatalogField = 'categoryId' | 'locationId' | 'containerId';
+export type CatalogField = keyof typeof TABLES_BY_FIELD;
 
 /** Matches the items that are physically in the shop: drafts, in stock and reserved. */
 export const isActiveItem = sql`(${items.status} in ('draft', 'in_stock') and ${items.deletedAt} is null)`;
@@ -28,17 +30,17 @@ export function countActiveItems(db: Db, field: CatalogField, ids: string[]): Pr
   return db.$count(items, and(inList(items[field], ids), isActiveItem));
 }
 
-/** Resolves to the number of active items for each value of `field` that has any. */
+/** Resolves to the number of active items for each row that `field` refers to. */
 export async function countActiveItemsBy(
   db: Db,
   field: CatalogField,
 ): Promise<Record<string, number>> {
+  const table = TABLES_BY_FIELD[field];
+  // A join, because SQLite does not choose the covering index for a plain GROUP BY on items.
   const rows = await db
-    .select({ id: items[field], itemCount: count() })
-    .from(items)
-    .where(isActiveItem)
-    .groupBy(items[field]);
-  return Object.fromEntries(
-    rows.flatMap(({ id, itemCount }) => (id === null ? [] : [[id, itemCount]])),
-  );
+    .select({ id: table.id, itemCount: count(items[field]) })
+    .from(table)
+    .leftJoin(items, and(eq(items[field], table.id), isActiveItem))
+    .groupBy(table.id);
+  return Object.fromEntries(rows.map(({ id, itemCount }) => [id, itemCount]));
 }

@@ -20,7 +20,7 @@ export async function getContainerSummary(db: Db, id: string): Promise<Container
     .select({
       container: containers,
       locationName: locations.name,
-      itemCount: count(items.id),
+      itemCount: count(items.containerId),
       valueCents: sql<number>`coalesce(sum(${items.priceCents}), 0)`,
     })
     .from(containers)

@@ -38,6 +38,12 @@ export interface CountSummary {
   totals: Record<CountOutcome, OutcomeTotal>;
 }
 
+export interface CountProgress {
+  count: InventoryCount;
+  /** The scans by their outcome at that time, and the expected items that are left. */
+  entryCounts: Partial<Record<CountOutcome | 'unscanned', number>>;
+}
+
 export interface CountEntry {
   id: number;
   key: string;
@@ -71,6 +77,21 @@ export async function listInventoryCounts(
     .limit(PAGE_SIZE);
   const counts = rows.map(({ count, scanCount }) => ({ ...count, scanCount }));
   return createPage(counts, ({ createdAt }) => createdAt);
+}
+
+/** Reads only an index, so it can follow every scan in a large location. */
+export async function getCountProgress(db: Db, id: string): Promise<CountProgress | null> {
+  const count = await findInventoryCount(db, id);
+  if (!count) return null;
+  const rows = await db
+    .select({ outcome: entries.outcome, entryCount: countRows() })
+    .from(entries)
+    .where(eq(entries.countId, id))
+    .groupBy(entries.outcome);
+  const pairs = rows.map(
+    ({ outcome, entryCount }) => [outcome ?? 'unscanned', entryCount] as const,
+  );
+  return { count, entryCounts: Object.fromEntries(pairs) };
 }
 
 export async function getCountSummary(

@@ -30,13 +30,14 @@ export const inventoryCountEntries = sqliteTable(
     wasActive: booleanColumn(),
     locationId: text(),
     containerId: text(),
-    /** This and the price are stored when the count is completed. */
+    /** As of the scan. Completing the count stores the final outcome, and the price. */
     outcome: text().$type<CountOutcome>(),
     priceCents: integer(),
   },
   (table) => [
     uniqueIndex('inventory_count_entries_key').on(table.countId, table.key),
     index('inventory_count_entries_count').on(table.countId),
+    index('inventory_count_entries_outcome').on(table.countId, table.outcome),
     index('inventory_count_entries_scanned').on(table.countId, table.scannedAt),
   ],
 );

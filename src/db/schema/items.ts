@@ -5,6 +5,9 @@ import type { StoredItemStatus } from '@/domain/itemStatus';
 
 import { idListColumn } from './columns';
 
+/** Repeats `isActiveItem`, so that queries with that condition can use a partial index. */
+const IS_ACTIVE = sql`status in ('draft', 'in_stock') and deleted_at is null`;
+
 export const items = sqliteTable(
   'items',
   {
@@ -48,10 +51,17 @@ export const items = sqliteTable(
     index('items_created').on(table.createdAt),
     index('items_price').on(table.priceCents),
     index('items_status_intake').on(table.status, table.intakeDate).where(isNull(table.deletedAt)),
-    // The condition repeats `isActiveItem`, so that queries with it can use this index.
-    index('items_active_contract')
-      .on(table.contractId, table.id)
-      .where(sql`status in ('draft', 'in_stock') and deleted_at is null`),
+    index('items_active_contract').on(table.contractId, table.id).where(IS_ACTIVE),
+    // Covering indexes for the item counts of the catalog screens.
+    index('items_active_category')
+      .on(table.categoryId, table.status, table.deletedAt)
+      .where(IS_ACTIVE),
+    index('items_active_location')
+      .on(table.locationId, table.status, table.deletedAt)
+      .where(IS_ACTIVE),
+    index('items_active_container')
+      .on(table.containerId, table.createdAt, table.priceCents, table.status, table.deletedAt)
+      .where(IS_ACTIVE),
     index('items_reserved').on(table.reservedUntil).where(isNotNull(table.reservedUntil)),
   ],
 );

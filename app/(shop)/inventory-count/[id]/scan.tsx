@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import { CountScanner } from '@/components/inventory-count/CountScanner';
 import { QueryScreen } from '@/components/ui';
-import { useCountSummary } from '@/hooks/useInventoryCounts';
+import { useCountProgress } from '@/hooks/useInventoryCounts';
 
 export default function CountScanScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useCountSummary(id)}>
-      {(summary) =>
-        summary.count.completedAt === null ? (
-          <CountScanner {...summary} />
+    <QueryScreen query={useCountProgress(id)}>
+      {(progress) =>
+        progress.count.completedAt === null ? (
+          <CountScanner {...progress} />
         ) : (
           <Redirect href={`/inventory-count/${id}`} />
         )
