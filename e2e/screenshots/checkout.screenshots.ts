@@ -23,7 +23,7 @@ async function addCustomLine(page: Page, price: string, title = '') {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-// The sales use custom lines where they can, because all screenshot files share the demo shop.
+// The sale has only custom lines, because all screenshot files share the demo shop.
 test('cart and payment', async ({ openDevice }) => {
   const device = await openDevice('owner');
   const { page } = device;

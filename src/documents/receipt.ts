@@ -3,6 +3,7 @@ import type { Sale, SaleLine } from '@/db/schema';
 import type { Formatter } from '@/domain/format';
 import { sumCents } from '@/domain/money';
 import { calculateChangeCents } from '@/domain/payment';
+import { getNetCents } from '@/domain/refund';
 import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
@@ -73,7 +74,7 @@ function listColumns(sale: Sale, { formatMoney }: Formatter): TableColumn<SaleLi
     {
       header: t('checkout.receipt.amount'),
       kind: 'amount',
-      getCell: (line) => formatMoney(line.priceCents - line.discountCents),
+      getCell: (line) => formatMoney(getNetCents(line)),
     },
   ];
 }

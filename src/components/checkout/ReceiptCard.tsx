@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, KeyValueRow, Text } from '@/components/ui';
 import type { Receipt } from '@/db/queries/receipt';
 import { getMarginSchemeNote, listPaymentRows, listVatRows } from '@/documents/receipt';
+import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
 
@@ -14,7 +15,6 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
   const formatters = useFormatters();
   const { formatMoney, formatDateTime } = formatters;
   const { sale, lines, locationName, sellerName } = receipt;
-  const facts = [formatDateTime(sale.createdAt), locationName, sellerName].filter(Boolean);
   const marginSchemeNote = getMarginSchemeNote(lines);
   const footerRows = [
     ...listVatRows(lines, formatters),
@@ -29,7 +29,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
         <Text variant="label">{sale.number}</Text>
       </View>
       <Text variant="caption" className="pb-1">
-        {facts.join(' · ')}
+        {joinFacts(formatDateTime(sale.createdAt), locationName, sellerName)}
       </Text>
       {lines.map((line) => (
         <KeyValueRow

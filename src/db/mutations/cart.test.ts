@@ -3,8 +3,15 @@ import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { AccessDeniedError } from '../errors';
 import type { Db } from '../localDatabase';
 import { getCart } from '../queries/cart';
-import type { Item } from '../schema';
-import { addCustomSaleLine, addItemToCart, removeCartLine, replaceCart, setDiscount } from './cart';
+import { items, type Item } from '../schema';
+import {
+  addCustomSaleLine,
+  addItemToCart,
+  clearCart,
+  removeCartLine,
+  replaceCart,
+  setDiscount,
+} from './cart';
 
 const LEASE = { reservedByDeviceId: 'other-device', reservedUntil: '2027-03-15T10:10:00.000Z' };
 const CUSTOM_LINE = { title: 'Button', priceCents: 100, categoryId: null };
@@ -24,6 +31,14 @@ describe('addItemToCart', () => {
     await mutate(addItemToCart, { itemId });
     expect(await mutate(addItemToCart, { itemId })).toMatchObject({ outcome: 'already_in_cart' });
     expect((await readCart(db))?.totalCents).toBe(2500);
+  });
+
+  it('reserves the item on this device for 15 minutes', async () => {
+    const { db, mutate, itemId } = await setUpItem();
+    await mutate(addItemToCart, { itemId });
+    expect(await db.select().from(items)).toMatchObject([
+      { reservedByDeviceId: DEVICE_ID, reservedUntil: '2027-03-15T10:15:00.000Z' },
+    ]);
   });
 
   it('queues no change', async () => {
@@ -76,6 +91,13 @@ describe('the cart', () => {
     await mutate(addItemToCart, { itemId, isTakeOver: true });
     await putRows({ items: [{ ...item, reservedUntil: '2027-03-15T10:15:00.000Z' }] });
     expect((await readCart(db))?.lines).toMatchObject([{ unavailableReason: 'reserved' }]);
+  });
+
+  it('releases its items when cleared', async () => {
+    const { db, mutate, itemId } = await setUpItem();
+    await mutate(addItemToCart, { itemId });
+    await mutate(clearCart, undefined);
+    expect(await db.select().from(items)).toMatchObject([{ reservedUntil: null }]);
   });
 
   it('follows a price edit', async () => {

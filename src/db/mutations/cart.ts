@@ -9,9 +9,10 @@ import {
 } from '@/domain/saleAvailability';
 
 import { RowNotFoundError } from '../errors';
-import { findStoredCart } from '../queries/cart';
+import { findStoredCart, listItemIds } from '../queries/cart';
 import { carts, items, type StoredCart, type StoredCartLine } from '../schema';
 import { assertWithinLimit, type MutationContext } from './context';
+import { releaseItemsLocally, reserveItemsLocally } from './leases';
 
 export type AddItemOutcome = 'added' | 'already_in_cart' | UnavailableReason;
 
@@ -38,8 +39,10 @@ async function readCart(context: MutationContext): Promise<StoredCart> {
   return storedCart ?? { saleId: context.createId(), lines: [], discount: null };
 }
 
-export async function clearCart({ db }: MutationContext): Promise<void> {
-  await db.delete(carts);
+export async function clearCart(context: MutationContext): Promise<void> {
+  const { lines } = await readCart(context);
+  await releaseItemsLocally(context, listItemIds(lines));
+  await context.db.delete(carts);
 }
 
 /** A cart without lines is not stored, so its discount does not reach the next customer. */
@@ -47,7 +50,9 @@ export async function replaceCart(context: MutationContext, cart: StoredCart): P
   assertWithinLimit('maxSaleLineCount', cart.lines.length);
   assertWithinLimit('maxAmountCents', sumCents(cart.lines.map((line) => line.priceCents)));
   await clearCart(context);
-  if (cart.lines.length > 0) await context.db.insert(carts).values(cart);
+  if (cart.lines.length === 0) return;
+  await context.db.insert(carts).values(cart);
+  await reserveItemsLocally(context, listItemIds(cart.lines));
 }
 
 async function updateLines(

@@ -9,8 +9,8 @@ import { inJsonList, insertRows } from '../bulk';
 import { cachePreparedQuery } from '../prepared';
 import { getCart, listItemIds, type Cart, type CartLine } from '../queries/cart';
 import { getItemSnapshot, type ItemSnapshot } from '../queries/itemSnapshot';
-import { items, saleLines, sales } from '../schema';
-import { clearCart, getAvailabilityContext } from './cart';
+import { carts, items, saleLines, sales } from '../schema';
+import { getAvailabilityContext } from './cart';
 import { assertWithinLimit, type MutationContext } from './context';
 
 type LinePayload = Required<Schemas['SaleLineCreatePayload']>;
@@ -135,5 +135,5 @@ export async function createSale(context: MutationContext, input: CreateSaleInpu
     payload: { ...sale, lines },
     relatedRows: { items: itemIds, saleLines: lines.map(({ id }) => id) },
   });
-  await clearCart(context);
+  await db.delete(carts);
 }
