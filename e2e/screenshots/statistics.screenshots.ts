@@ -38,7 +38,7 @@ test('statistics', async ({ openDevice }) => {
   await page.getByRole('radio', { name: 'Month' }).click();
   await expect(page.getByText(/the month before/)).toBeVisible();
   await page.getByRole('slider').click();
-  await expect(page.getByText(/Period before/)).toBeVisible();
+  await expect(page.getByText(/Previous: /)).toBeVisible();
   await device.capture('month-point');
 
   await scrollToHeading(page, 'What the shop keeps');

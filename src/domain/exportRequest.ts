@@ -1,4 +1,4 @@
-import { addPlainDays, EARLIEST_DATE, getBusinessDateStart, LATEST_DATE, type DateRange } from './period';
+import { EARLIEST_DATE, LATEST_DATE, type DateRange } from './period';
 import { formatPeriodSlug, type ReportPeriod } from './reportPeriod';
 
 /** In display order. Each name is part of its file's name. */
@@ -27,19 +27,4 @@ export function getExportRange({ period }: ExportRequest): DateRange {
 
 export function getExportFileName({ dataSetName, period }: ExportRequest): string {
   return `relot-${dataSetName}-${period ? formatPeriodSlug(period) : 'all'}.csv`;
-}
-
-interface DeviceSyncTimes {
-  signedInAt: string;
-  lastSyncedAt: string | null;
-}
-
-/** Returns the devices that may still hold records of `range`, which must have ended. */
-export function listStaleDevices<Device extends DeviceSyncTimes>(
-  devices: readonly Device[],
-  range: DateRange,
-  timeZone: string,
-): Device[] {
-  const rangeEnd = getBusinessDateStart(addPlainDays(range.to, 1), timeZone).toISOString();
-  return devices.filter((device) => (device.lastSyncedAt ?? device.signedInAt) < rangeEnd);
 }

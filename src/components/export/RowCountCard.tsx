@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconTile, Notice, ProgressBar, Text } from '@/components/ui';
+import { Card, Icon, Notice, ProgressBar, Text } from '@/components/ui';
 
 interface RowCountCardProps {
   fileName: string;
@@ -32,7 +32,7 @@ export function RowCountCard({
           </Text>
           <Text variant="caption">{rowCount === 0 ? t('export.noRows') : fileName}</Text>
         </View>
-        <IconTile icon="file-text" />
+        <Icon name="file-text" size={24} />
       </View>
       {writtenRowCount === null ? null : (
         <View className="mt-3 gap-2">

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
-import { listStaleDevices } from '@/domain/exportRequest';
-import type { DateRange } from '@/domain/period';
+import { getBusinessDate, type DateRange } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
 import { useSignedInDevices } from '@/hooks/useSignedInDevices';
@@ -19,27 +18,30 @@ export function SyncNotice({ range }: { range: DateRange }): ReactElement | null
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
   const isOnline = useSyncStatus((status) => status.isOnline);
   const devicesQuery = useSignedInDevices();
+  const isStale = (instant: string): boolean => getBusinessDate(new Date(instant), timeZone) <= range.to;
 
   if (isRunning) {
     return <Notice icon="clock" title={t('export.sync.running')} message={t('export.sync.runningMessage')} />;
   }
-  if (lastSyncedAt && listStaleDevices([{ signedInAt: lastSyncedAt, lastSyncedAt }], range, timeZone).length > 0) {
+  if (lastSyncedAt && isStale(lastSyncedAt)) {
     const message = t('export.sync.ownMessage', { time: formatDateTime(lastSyncedAt) });
     return <Notice tone="warning" title={t('export.sync.own')} message={message} />;
   }
   if (!isOnline || devicesQuery.isError) {
+    const retry = { label: t('common.actions.retry'), onPress: () => void devicesQuery.refetch() };
     return (
       <Notice
         icon="wifi-off"
         title={t('export.sync.unknown')}
         message={t('export.sync.unknownMessage')}
-        action={{ label: t('common.actions.retry'), onPress: () => void devicesQuery.refetch() }}
+        action={isOnline ? retry : undefined}
       />
     );
   }
 
-  const otherDevices = devicesQuery.data?.filter((device) => !device.isCurrent) ?? [];
-  const staleDevices = listStaleDevices(otherDevices, range, timeZone);
+  const staleDevices = (devicesQuery.data ?? []).filter(
+    (device) => !device.isCurrent && isStale(device.lastSyncedAt ?? device.signedInAt),
+  );
   if (staleDevices.length === 0) return null;
   const deviceLines = staleDevices.map((device) =>
     t('export.sync.device', {

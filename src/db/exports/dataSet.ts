@@ -59,6 +59,10 @@ export const CURRENCY_COLUMN: ColumnDefinition = [
   sql`(select ${shops.currency} from ${shops})`,
 ];
 
+function listCsvColumns(columns: Record<string, [CsvType, ...unknown[]]>): CsvColumn[] {
+  return Object.entries(columns).map(([header, [type]]) => ({ header, type }));
+}
+
 function joinList(values: SQLWrapper[]): SQL {
   return sql.join(values, sql`, `);
 }
@@ -97,7 +101,7 @@ async function* readQueryChunks(db: Db, definition: QueryDefinition): AsyncGener
 /** Reads with one keyset query for each chunk, so that sales and syncs can run in between. */
 export function createQueryDataSet(definition: QueryDefinition): DataSet {
   return {
-    columns: Object.entries(definition.columns).map(([header, [type]]) => ({ header, type })),
+    columns: listCsvColumns(definition.columns),
     tables: definition.tables,
     async countRows(db) {
       const [rowCount] = await db.get<[number]>(
@@ -106,5 +110,25 @@ export function createQueryDataSet(definition: QueryDefinition): DataSet {
       return rowCount;
     },
     readChunks: (db) => readQueryChunks(db, definition),
+  };
+}
+
+interface ListDefinition<Row> {
+  columns: Record<string, [type: CsvType, getValue: (row: Row) => CsvRow[number]]>;
+  tables: SQLiteTable[];
+  listRows: (db: Db) => Promise<Row[]>;
+}
+
+/** Reads all rows at once, for a list that does not grow with sales. Appends the currency. */
+export function createListDataSet<Row>({ columns, tables, listRows }: ListDefinition<Row>): DataSet {
+  return {
+    columns: listCsvColumns({ ...columns, currency: CURRENCY_COLUMN }),
+    tables,
+    countRows: async (db) => (await listRows(db)).length,
+    async *readChunks(db) {
+      const [currency] = await db.get<[string]>(sql`select ${CURRENCY_COLUMN[1]}`);
+      const getters = Object.values(columns).map(([, getValue]) => getValue);
+      yield (await listRows(db)).map((row) => [...getters.map((getValue) => getValue(row)), currency]);
+    },
   };
 }

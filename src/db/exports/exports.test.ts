@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+
+import { DATA_SET_NAMES } from '@/domain/exportRequest';
+
 import {
   buildCategory,
   buildConsignor,
@@ -296,4 +300,11 @@ it('sums VAT by scheme and rate, less the refunds of the period', async () => {
     ['margin', '20', '106.00', '100.00', '11.00', '6.67', '4.33', '1', 'EUR'],
     ['standard', '5.5', '10.55', '0.00', '0.55', '0.00', '0.55', '0', 'EUR'],
   ]);
+});
+
+it.each(DATA_SET_NAMES)('documents the headers of %s in their order', (name) => {
+  const page = readFileSync('docs/export-formats.md', 'utf8');
+  const section = page.split('\n## ').find((text) => text.startsWith(`\`${name}\``)) ?? '';
+  const documentedHeaders = [...section.matchAll(/^\| (`[^|]+)\|/gm)].flatMap(([, cell]) => cell?.match(/\w+/g));
+  expect(createDataSet(name, MARCH).columns.map(({ header }) => header)).toEqual(documentedHeaders);
 });

@@ -1,43 +1,35 @@
-import { sql } from 'drizzle-orm';
-
 import type { DateRange } from '@/domain/period';
+import { getDifferenceCents } from '@/domain/registerClosing';
 
-import { locations, registerClosings as closings } from '../schema';
-import {
-  createQueryDataSet,
-  CURRENCY_COLUMN,
-  lookUp,
-  lookUpMemberName,
-  type DataSet,
-} from './dataSet';
+import { listClosingsInPeriod } from '../queries/registerClosings';
+import { registerClosings } from '../schema';
+import { createListDataSet, type DataSet } from './dataSet';
 
 export function createRegisterClosingDataSet(range: DateRange): DataSet {
-  return createQueryDataSet({
-    tables: [closings],
-    source: closings,
-    sortKey: [closings.businessDate, closings.createdAt, closings.id],
-    range,
+  return createListDataSet({
+    tables: [registerClosings],
+    listRows: (db) => listClosingsInPeriod(db, range),
     columns: {
-      date: ['text', closings.businessDate],
-      time: ['time', closings.createdAt],
-      location: ['text', lookUp(locations.name, closings.locationId)],
-      closed_by: lookUpMemberName(closings.memberId),
-      sale_count: ['number', sql`json_array_length(${closings.saleIds})`],
-      opening_cash: ['money', closings.openingCashCents],
-      cash_sales: ['money', closings.cashSalesCents],
-      card_sales: ['money', closings.cardSalesCents],
-      other_sales: ['money', closings.otherSalesCents],
-      cash_refunds: ['money', closings.cashRefundsCents],
-      card_refunds: ['money', closings.cardRefundsCents],
-      other_refunds: ['money', closings.otherRefundsCents],
-      cash_payouts: ['money', closings.cashPayoutsCents],
-      cash_in: ['money', closings.cashInCents],
-      cash_out: ['money', closings.cashOutCents],
-      expected_cash: ['money', closings.expectedCashCents],
-      counted_cash: ['money', closings.countedCashCents],
-      difference: ['money', sql`${closings.countedCashCents} - ${closings.expectedCashCents}`],
-      note: ['text', closings.note],
-      currency: CURRENCY_COLUMN,
+      date: ['text', (closing) => closing.businessDate],
+      time: ['time', (closing) => closing.createdAt],
+      location: ['text', (closing) => closing.locationName],
+      closed_by: ['text', (closing) => closing.memberName],
+      sale_count: ['number', (closing) => closing.saleCount],
+      late_sale_count: ['number', (closing) => closing.lateSaleCount],
+      opening_cash: ['money', (closing) => closing.openingCashCents],
+      cash_sales: ['money', (closing) => closing.cashSalesCents],
+      card_sales: ['money', (closing) => closing.cardSalesCents],
+      other_sales: ['money', (closing) => closing.otherSalesCents],
+      cash_refunds: ['money', (closing) => closing.cashRefundsCents],
+      card_refunds: ['money', (closing) => closing.cardRefundsCents],
+      other_refunds: ['money', (closing) => closing.otherRefundsCents],
+      cash_payouts: ['money', (closing) => closing.cashPayoutsCents],
+      cash_in: ['money', (closing) => closing.cashInCents],
+      cash_out: ['money', (closing) => closing.cashOutCents],
+      expected_cash: ['money', (closing) => closing.expectedCashCents],
+      counted_cash: ['money', (closing) => closing.countedCashCents],
+      difference: ['money', getDifferenceCents],
+      note: ['text', (closing) => closing.note],
     },
   });
 }

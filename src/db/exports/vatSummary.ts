@@ -1,33 +1,21 @@
-import type { CsvColumn } from '@/documents/csv';
 import type { DateRange } from '@/domain/period';
 
-import { listVatGroups, VAT_TABLES, type VatGroup } from '../queries/vatSummary';
-import { shops } from '../schema';
-import type { DataSet } from './dataSet';
-
-const GROUP_COLUMNS: (CsvColumn & { field: keyof VatGroup })[] = [
-  { header: 'vat_scheme', type: 'text', field: 'vatScheme' },
-  { header: 'vat_rate_pct', type: 'number', field: 'vatRatePct' },
-  { header: 'sales', type: 'money', field: 'salesCents' },
-  { header: 'refunds', type: 'money', field: 'refundsCents' },
-  { header: 'sales_vat', type: 'money', field: 'salesVatCents' },
-  { header: 'refunded_vat', type: 'money', field: 'refundedVatCents' },
-  { header: 'vat', type: 'money', field: 'vatCents' },
-  { header: 'lines_without_cost', type: 'number', field: 'missingCostCount' },
-];
+import { listVatGroups, VAT_TABLES } from '../queries/vatSummary';
+import { createListDataSet, type DataSet } from './dataSet';
 
 export function createVatSummaryDataSet(range: DateRange): DataSet {
-  return {
-    columns: [...GROUP_COLUMNS, { header: 'currency', type: 'text' }],
+  return createListDataSet({
     tables: VAT_TABLES,
-    countRows: async (db) => (await listVatGroups(db, range)).length,
-    async *readChunks(db) {
-      const shop = await db.select({ currency: shops.currency }).from(shops).get();
-      const groups = await listVatGroups(db, range);
-      yield groups.map((group) => [
-        ...GROUP_COLUMNS.map(({ field }) => group[field]),
-        shop?.currency ?? null,
-      ]);
+    listRows: (db) => listVatGroups(db, range),
+    columns: {
+      vat_scheme: ['text', (group) => group.vatScheme],
+      vat_rate_pct: ['number', (group) => group.vatRatePct],
+      sales: ['money', (group) => group.salesCents],
+      refunds: ['money', (group) => group.refundsCents],
+      sales_vat: ['money', (group) => group.salesVatCents],
+      refunded_vat: ['money', (group) => group.refundedVatCents],
+      vat: ['money', (group) => group.vatCents],
+      lines_without_cost: ['number', (group) => group.missingCostCount],
     },
-  };
+  });
 }

@@ -24,10 +24,10 @@ export const exportMessages = {
   writtenRowCount_other: '{{count, number}} rows written',
   dialect: 'Separator',
   dialects: {
-    comma: { label: 'Comma', hint: 'Amounts read 12.50, as Excel expects in the UK and the US.' },
+    comma: { label: 'Comma', hint: '12.50, as Excel expects in the UK and the US.' },
     semicolon: {
       label: 'Semicolon',
-      hint: 'Amounts read 12,50, as Excel expects in most of Europe.',
+      hint: '12,50, as Excel expects in most of Europe.',
     },
   },
   share: 'Export CSV',
@@ -53,6 +53,6 @@ export const exportMessages = {
     missingCost_one: '{{count, number}} line had no cost',
     missingCost_other: '{{count, number}} lines had no cost',
     missingCostMessage:
-      'Without a cost, the whole price is taxed as margin. The cost_missing column of the sales by line marks which.',
+      'Without a cost, the whole price is taxed as margin. The export of sales by line marks them under “cost_missing”.',
   },
 } as const;

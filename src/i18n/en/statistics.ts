@@ -36,7 +36,7 @@ export const statisticsMessages = {
     point_one: '{{name}} · {{count, number}} sale',
     point_other: '{{name}} · {{count, number}} sales',
     refunds: '{{amount}} refunded',
-    previous: 'Period before: {{amount}}',
+    previous: 'Previous: {{amount}}',
   },
   rankings: {
     category: 'Top categories',
