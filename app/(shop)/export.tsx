@@ -31,9 +31,14 @@ function ExportForm(): ReactElement {
   const [period, setPeriod] = useState(useRoutePeriod());
   const [dataSetName, setDataSetName] = useState<DataSetName>('sale-lines');
   const [includesAllItems, setIncludesAllItems] = useState(false);
-  const [dialect, setDialect] = useState<CsvDialect>(decimalSeparator === ',' ? 'semicolon' : 'comma');
+  const [dialect, setDialect] = useState<CsvDialect>(
+    decimalSeparator === ',' ? 'semicolon' : 'comma',
+  );
 
-  const request = { dataSetName, period: dataSetName === 'items' && includesAllItems ? null : period };
+  const request = {
+    dataSetName,
+    period: dataSetName === 'items' && includesAllItems ? null : period,
+  };
   const rowCountQuery = useExportRowCount(request);
   const { startExport, cancelExport, writtenRowCount, isExporting, hasFailed } = useCsvExport();
   const vatGroups = useVatGroups(period).data ?? [];
@@ -74,7 +79,11 @@ function ExportForm(): ReactElement {
           onChange={setDataSetName}
         />
         {dataSetName === 'items' ? (
-          <SwitchRow label={t('export.allItems')} value={includesAllItems} onChange={setIncludesAllItems} />
+          <SwitchRow
+            label={t('export.allItems')}
+            value={includesAllItems}
+            onChange={setIncludesAllItems}
+          />
         ) : null}
         {request.period ? <PeriodPicker value={period} onChange={setPeriod} /> : null}
         <RowCountCard

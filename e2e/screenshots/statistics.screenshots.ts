@@ -66,7 +66,12 @@ test('statistics', async ({ openDevice }) => {
 
   await pressButton(page, /, €/);
   await expect(page.getByRole('button', { name: 'Back to Statistics' })).toBeVisible();
-  await expect(page.getByText(/ · \d+:\d\d/).filter({ visible: true }).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/ · \d+:\d\d/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
   await device.capture('category-lines');
 
   await device.navigate('/export');

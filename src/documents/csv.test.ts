@@ -4,7 +4,8 @@ async function writeCsv(types: CsvType[], rows: CsvRow[], options: Partial<CsvOp
   const columns = types.map((type) => ({ header: type, type }));
   const defaults = { dialect: 'comma', fractionDigits: 2, timeZone: 'Europe/Berlin' } as const;
   let text = '';
-  for await (const chunk of generateCsv(columns, [rows], { ...defaults, ...options })) text += chunk;
+  for await (const chunk of generateCsv(columns, [rows], { ...defaults, ...options }))
+    text += chunk;
   return text;
 }
 
@@ -14,7 +15,9 @@ async function writeBody(...parameters: Parameters<typeof writeCsv>) {
 }
 
 it('starts with a byte order mark and ends each line with CRLF', async () => {
-  expect(await writeCsv(['text', 'money'], [['Hermès', 1250]])).toBe('\uFEFFtext,money\r\nHermès,12.50\r\n');
+  expect(await writeCsv(['text', 'money'], [['Hermès', 1250]])).toBe(
+    '\uFEFFtext,money\r\nHermès,12.50\r\n',
+  );
 });
 
 it('writes only the header for no rows', async () => {
@@ -22,7 +25,9 @@ it('writes only the header for no rows', async () => {
 });
 
 it('pairs semicolons with decimal commas', async () => {
-  expect(await writeBody(['money', 'number'], [[123_450, 37.5]], { dialect: 'semicolon' })).toBe('1234,50;37,5');
+  expect(await writeBody(['money', 'number'], [[123_450, 37.5]], { dialect: 'semicolon' })).toBe(
+    '1234,50;37,5',
+  );
 });
 
 it('writes no decimals for a currency without minor units', async () => {

@@ -102,8 +102,7 @@ export function getBusinessDateStart(date: PlainDate, timeZone: string): Date {
 
 /** Returns the instant on `date` at which the wall clock of `timeZone` reads as at `instant`. */
 export function getSameTimeOnDate(instant: Date, date: PlainDate, timeZone: string): Date {
-  const shiftMs =
-    countDaysBetween(getBusinessDate(instant, timeZone), date) * MILLISECONDS_PER_DAY;
+  const shiftMs = countDaysBetween(getBusinessDate(instant, timeZone), date) * MILLISECONDS_PER_DAY;
   const shiftedMs = instant.getTime() + shiftMs;
   const expectedWallClockMs = getWallClock(instant, timeZone).getTime() + shiftMs;
   const offsetChangeMs =

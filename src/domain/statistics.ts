@@ -30,7 +30,10 @@ export function getIntakeRange({ minDays, maxDays }: AgeBand, today: PlainDate):
 }
 
 /** Null without a sale. `salesCents` is the amount before refunds. */
-export function calculateAverageBasket(totals: { salesCents: number; saleCount: number }): number | null {
+export function calculateAverageBasket(totals: {
+  salesCents: number;
+  saleCount: number;
+}): number | null {
   return totals.saleCount === 0 ? null : scaleAmount(totals.salesCents, 1, totals.saleCount);
 }
 

@@ -2,10 +2,25 @@ import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-que
 
 import { getRevenueTotals, REVENUE_TABLES, type RevenueTotals } from '@/db/queries/revenue';
 import { items, saleLines, type Item } from '@/db/schema';
-import { findRankingEntry, getStatistics, STATISTICS_TABLES, type Statistics } from '@/db/statistics';
-import { listLineEntries, type LineCursor, type LineEntry, type LineFilter } from '@/db/statistics/lineEntries';
+import {
+  findRankingEntry,
+  getStatistics,
+  STATISTICS_TABLES,
+  type Statistics,
+} from '@/db/statistics';
+import {
+  listLineEntries,
+  type LineCursor,
+  type LineEntry,
+  type LineFilter,
+} from '@/db/statistics/lineEntries';
 import type { RankingEntry } from '@/db/statistics/rankings';
-import { listBandItems, listStockBands, type StockBand, type StockCursor } from '@/db/statistics/stock';
+import {
+  listBandItems,
+  listStockBands,
+  type StockBand,
+  type StockCursor,
+} from '@/db/statistics/stock';
 import { getComparisonRange, type ReportPeriod } from '@/domain/reportPeriod';
 import type { AgeBand } from '@/domain/statistics';
 
@@ -29,8 +44,14 @@ export function useStatistics(scope: StatisticsScope): UseQueryResult<Statistics
 }
 
 /** The revenue that the period is compared with. While the period runs, it follows the clock. */
-export function useComparedRevenue({ period, locationId }: StatisticsScope): UseQueryResult<RevenueTotals> {
-  const filter = { ...getComparisonRange(period, useCurrentTime(), useShop().timeZone), locationId };
+export function useComparedRevenue({
+  period,
+  locationId,
+}: StatisticsScope): UseQueryResult<RevenueTotals> {
+  const filter = {
+    ...getComparisonRange(period, useCurrentTime(), useShop().timeZone),
+    locationId,
+  };
   return useLocalQuery({
     key: ['comparedRevenue', filter],
     tables: REVENUE_TABLES,
@@ -65,7 +86,10 @@ export function useStockBands(locationId: string | null): UseQueryResult<StockBa
   });
 }
 
-export function useBandItems(band: AgeBand, locationId: string | null): UseInfiniteQueryResult<Item[]> {
+export function useBandItems(
+  band: AgeBand,
+  locationId: string | null,
+): UseInfiniteQueryResult<Item[]> {
   const scope = { band, locationId, today: useToday() };
   return usePagedLocalQuery({
     key: ['bandItems', scope],

@@ -15,7 +15,10 @@ async function recordSales(titlesByInstant: Record<string, string[]>) {
     const items = titles.map((title) => buildItem({ title }));
     await putRows({ items });
     adapters.clock.setTime(instant);
-    await mutate(sellItems, items.map(({ id }) => id));
+    await mutate(
+      sellItems,
+      items.map(({ id }) => id),
+    );
   }
   return { sales: await db.select().from(sales), saleLines: await db.select().from(saleLines) };
 }
@@ -52,8 +55,13 @@ it('acceptance 11: exporting March gives one row per sale line with date, price,
 
 it('acceptance 11: a sale at 00:30 on 1 April in the shop’s zone stays out of March', async () => {
   const { records } = await exportMarch(
-    { '2027-03-31T21:30:00.000Z': ['Before midnight'], '2027-03-31T22:30:00.000Z': ['After midnight'] },
+    {
+      '2027-03-31T21:30:00.000Z': ['Before midnight'],
+      '2027-03-31T22:30:00.000Z': ['After midnight'],
+    },
     '1 row',
   );
-  expect(records).toMatchObject([{ date: '2027-03-31', time: '23:30:00', title: 'Before midnight' }]);
+  expect(records).toMatchObject([
+    { date: '2027-03-31', time: '23:30:00', title: 'Before midnight' },
+  ]);
 });

@@ -33,7 +33,14 @@ export function buildSaleRows(
 
   for (const [lineIndex, { refundDate, ...fields }] of lines.entries()) {
     const refunded = refundDate !== undefined;
-    const line = buildSaleLine({ saleId, lineIndex, businessDate, locationId, refunded, ...fields });
+    const line = buildSaleLine({
+      saleId,
+      lineIndex,
+      businessDate,
+      locationId,
+      refunded,
+      ...fields,
+    });
     rows.saleLines.push(line);
     if (!refunded) continue;
     const amountCents = getNetCents(line);
@@ -45,7 +52,9 @@ export function buildSaleRows(
       createdAt: `${refundDate}T14:00:00.000Z`,
     });
     rows.refunds.push(refund);
-    rows.refundLines.push(buildRefundLine({ refundId: refund.id, saleLineId: line.id, amountCents }));
+    rows.refundLines.push(
+      buildRefundLine({ refundId: refund.id, saleLineId: line.id, amountCents }),
+    );
   }
 
   const totalCents = sumCents(rows.saleLines.map(getNetCents));
@@ -69,7 +78,11 @@ export function parseCsv(text: string): CsvRecord[] {
 }
 
 /** Exports with commas, in euros and in the test shop's zone, and parses the file again. */
-export async function readExport(db: Db, name: DataSetName, range: DateRange): Promise<CsvRecord[]> {
+export async function readExport(
+  db: Db,
+  name: DataSetName,
+  range: DateRange,
+): Promise<CsvRecord[]> {
   const options = { dialect: 'comma', fractionDigits: 2, timeZone: 'Europe/Paris' } as const;
   let text = '';
   for await (const chunk of generateExport(db, createDataSet(name, range), options)) text += chunk;

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildCategory, buildItem, buildLocation, buildMember, buildShop } from '../helpers/builders';
+import {
+  buildCategory,
+  buildItem,
+  buildLocation,
+  buildMember,
+  buildShop,
+} from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
 import { buildSaleRows, mergeSaleRows } from '../helpers/reportRows';
 
@@ -11,8 +17,12 @@ const ROWS = {
   ...mergeSaleRows(
     buildSaleRows('2027-02-10', [{ priceCents: 5000, refundDate: '2027-03-02' }]),
     buildSaleRows('2027-02-20', [{ priceCents: 90_000 }]),
-    buildSaleRows('2027-03-01', [{ titleSnapshot: 'Parka', priceCents: 8000, categoryId: category.id }]),
-    buildSaleRows('2027-03-15', [{ titleSnapshot: 'Vase', priceCents: 3000 }], { locationId: branch.id }),
+    buildSaleRows('2027-03-01', [
+      { titleSnapshot: 'Parka', priceCents: 8000, categoryId: category.id },
+    ]),
+    buildSaleRows('2027-03-15', [{ titleSnapshot: 'Vase', priceCents: 3000 }], {
+      locationId: branch.id,
+    }),
   ),
   categories: [category],
 };
@@ -45,7 +55,9 @@ describe('statistics', () => {
   it('stops a drag at today', async () => {
     await renderApp({ url: '/statistics', rows: ROWS });
     await findChart();
-    await act(async () => fireGestureHandler(getByGestureTestId('chart-drag'), [{ x: 50 }, { x: 60 }, { x: 349 }]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('chart-drag'), [{ x: 50 }, { x: 60 }, { x: 349 }]),
+    );
     expect(await screen.findByText(/15 Mar · 1 sale/)).toBeOnTheScreen();
   });
 
@@ -53,7 +65,9 @@ describe('statistics', () => {
     await renderApp({ url: '/statistics', rows: ROWS });
     const chart = await findChart();
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-    expect(chart).toHaveAccessibilityValue({ text: /^-€50.00, .*2 Mar · 0 sales, €50.00 refunded/ });
+    expect(chart).toHaveAccessibilityValue({
+      text: /^-€50.00, .*2 Mar · 0 sales, €50.00 refunded/,
+    });
   });
 
   it('opens the lines behind a category', async () => {
@@ -76,7 +90,10 @@ describe('statistics', () => {
   });
 
   it('filters by location', async () => {
-    const { user } = await renderApp({ url: '/statistics', rows: { ...ROWS, locations: [branch] } });
+    const { user } = await renderApp({
+      url: '/statistics',
+      rows: { ...ROWS, locations: [branch] },
+    });
     await user.press(await screen.findByRole('button', { name: 'Location' }));
     await user.press(await screen.findByRole('radio', { name: 'Market stall' }));
     expect(await screen.findByRole('button', { name: 'Cash, €30.00' })).toBeOnTheScreen();
@@ -90,10 +107,13 @@ describe('statistics', () => {
     expect(await screen.findByRole('button', { name: 'Cash, €960.00' })).toBeOnTheScreen();
   });
 
-  it.each(['from=2027-02-30&to=2027-03-01', 'from=2027-02-01&to=9999-01-01'])('falls back to this month for a link with %s', async (range) => {
-    await renderApp({ url: `/statistics?kind=custom&${range}` });
-    expect(await screen.findByText('March 2027')).toBeOnTheScreen();
-  });
+  it.each(['from=2027-02-30&to=2027-03-01', 'from=2027-02-01&to=9999-01-01'])(
+    'falls back to this month for a link with %s',
+    async (range) => {
+      await renderApp({ url: `/statistics?kind=custom&${range}` });
+      expect(await screen.findByText('March 2027')).toBeOnTheScreen();
+    },
+  );
 
   it('works offline after the plan has expired', async () => {
     await renderApp({
@@ -105,10 +125,13 @@ describe('statistics', () => {
   });
 });
 
-it.each(['/statistics', '/statistics/earnings', '/export'])('keeps staff out of %s', async (url) => {
-  await renderApp({ url, rows: { members: [buildMember({ role: 'staff' })] } });
-  expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
-});
+it.each(['/statistics', '/statistics/earnings', '/export'])(
+  'keeps staff out of %s',
+  async (url) => {
+    await renderApp({ url, rows: { members: [buildMember({ role: 'staff' })] } });
+    expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
+  },
+);
 
 describe('export', () => {
   const FEBRUARY_URL = '/export?kind=month&from=2027-02-01&to=2027-02-28';
@@ -124,7 +147,9 @@ describe('export', () => {
   });
 
   it('exports the items of all periods on request', async () => {
-    const items = [buildItem({ intakeDate: '2020-01-01', status: 'removed', removedDate: '2020-02-01' })];
+    const items = [
+      buildItem({ intakeDate: '2020-01-01', status: 'removed', removedDate: '2020-02-01' }),
+    ];
     const { user } = await renderApp({ url: '/export', rows: { items } });
     await user.press(await screen.findByRole('button', { name: /^Data/ }));
     await user.press(await screen.findByRole('radio', { name: /^Items/ }));
@@ -143,7 +168,9 @@ describe('export', () => {
       path === '/devices' && !body.id ? { status: 200, body: { devices } } : undefined;
     await user.press(await screen.findByRole('button', { name: 'Export' }));
     await user.press(await screen.findByRole('button', { name: 'Previous period' }));
-    expect(await screen.findByText('1 device hasn’t synced since the period ended')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('1 device hasn’t synced since the period ended'),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/Sam · Old tablet/)).toBeOnTheScreen();
   });
 
@@ -153,7 +180,9 @@ describe('export', () => {
   });
 
   it('points out margin-scheme lines without a cost', async () => {
-    const rows = buildSaleRows('2027-03-01', [{ vatScheme: 'margin', vatRatePct: 20, vatCents: 417 }]);
+    const rows = buildSaleRows('2027-03-01', [
+      { vatScheme: 'margin', vatRatePct: 20, vatCents: 417 },
+    ]);
     await renderApp({ url: '/export', rows });
     expect(await screen.findByText('1 line had no cost')).toBeOnTheScreen();
   });

@@ -12,7 +12,15 @@ import { RevenueOverview } from '@/components/statistics/RevenueOverview';
 import { StatisticsSkeleton } from '@/components/statistics/StatisticsSkeleton';
 import { StockAgeSection } from '@/components/statistics/StockAgeSection';
 import { useRoutePeriod } from '@/components/statistics/useRoutePeriod';
-import { FilterChip, IconButton, Notice, QueryState, Screen, Section, StackHeader } from '@/components/ui';
+import {
+  FilterChip,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+  Section,
+  StackHeader,
+} from '@/components/ui';
 import type { Statistics } from '@/db/statistics';
 import { useLocations } from '@/hooks/useLocations';
 import { useStatistics } from '@/hooks/useStatistics';
@@ -76,7 +84,15 @@ function StatisticsReport(): ReactElement {
     </>
   );
   return (
-    <Screen header={<StackHeader backLabel={t('common.tabs.more')} title={t('statistics.title')} actions={actions} />}>
+    <Screen
+      header={
+        <StackHeader
+          backLabel={t('common.tabs.more')}
+          title={t('statistics.title')}
+          actions={actions}
+        />
+      }
+    >
       <Section>
         <PeriodPicker value={period} onChange={setPeriod} />
       </Section>

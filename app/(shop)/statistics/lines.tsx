@@ -2,7 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DrillDownHeader, DrillDownScreen, NoSalesState } from '@/components/statistics/DrillDownScreen';
+import {
+  DrillDownHeader,
+  DrillDownScreen,
+  NoSalesState,
+} from '@/components/statistics/DrillDownScreen';
 import { LineEntryList } from '@/components/statistics/LineEntryList';
 import { useRouteScope } from '@/components/statistics/scopeParams';
 import { RANKING_DIMENSIONS } from '@/domain/statistics';

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SaleRow } from '@/components/sales/SaleRow';
-import { DrillDownHeader, DrillDownScreen, NoSalesState } from '@/components/statistics/DrillDownScreen';
+import {
+  DrillDownHeader,
+  DrillDownScreen,
+  NoSalesState,
+} from '@/components/statistics/DrillDownScreen';
 import { useRouteScope } from '@/components/statistics/scopeParams';
 import { PagedList } from '@/components/ui';
 import { PAYMENT_METHODS } from '@/domain/refund';
@@ -17,7 +21,9 @@ function PeriodSales(): ReactElement {
   const scope = useRouteScope();
   const statistics = useStatistics(scope).data;
   const query = useSalesHistory({ ...scope, method });
-  const totals = method ? statistics?.methods.find((entry) => entry.method === method) : statistics?.totals;
+  const totals = method
+    ? statistics?.methods.find((entry) => entry.method === method)
+    : statistics?.totals;
   const title = t(method ? `checkout.methods.${method}` : 'statistics.revenue');
   return (
     <PagedList

@@ -30,14 +30,26 @@ function BandItems(): ReactElement {
         <DrillDownHeader
           title={formatAgeBand(band)}
           amountCents={totals?.valueCents}
-          caption={totals ? t('statistics.stock.caption', { count: totals.itemCount }) : t('common.loading')}
+          caption={
+            totals
+              ? t('statistics.stock.caption', { count: totals.itemCount })
+              : t('common.loading')
+          }
         />
       }
-      empty={<EmptyState icon="box" title={t('statistics.stock.emptyTitle')} message={t('statistics.stock.emptyMessage')} />}
+      empty={
+        <EmptyState
+          icon="box"
+          title={t('statistics.stock.emptyTitle')}
+          message={t('statistics.stock.emptyMessage')}
+        />
+      }
       renderRow={(item) => (
         <ItemRow
           item={item}
-          caption={t('statistics.stock.age', { count: Math.max(0, countDaysBetween(item.intakeDate, today)) })}
+          caption={t('statistics.stock.age', {
+            count: Math.max(0, countDaysBetween(item.intakeDate, today)),
+          })}
           onPress={({ id }) => router.push(`/items/${id}`)}
         />
       )}

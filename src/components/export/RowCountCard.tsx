@@ -28,7 +28,9 @@ export function RowCountCard({
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
           <Text variant="heading" aria-live="polite">
-            {rowCount === undefined ? t('export.counting') : t('export.rowCount', { count: rowCount })}
+            {rowCount === undefined
+              ? t('export.counting')
+              : t('export.rowCount', { count: rowCount })}
           </Text>
           <Text variant="caption">{rowCount === 0 ? t('export.noRows') : fileName}</Text>
         </View>
@@ -36,7 +38,10 @@ export function RowCountCard({
       </View>
       {writtenRowCount === null ? null : (
         <View className="mt-3 gap-2">
-          <ProgressBar label={t('export.writing')} ratio={writtenRowCount / (rowCount ?? Infinity)} />
+          <ProgressBar
+            label={t('export.writing')}
+            ratio={writtenRowCount / (rowCount ?? Infinity)}
+          />
           <Text variant="caption">{t('export.writtenRowCount', { count: writtenRowCount })}</Text>
         </View>
       )}

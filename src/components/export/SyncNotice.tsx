@@ -18,10 +18,17 @@ export function SyncNotice({ range }: { range: DateRange }): ReactElement | null
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
   const isOnline = useSyncStatus((status) => status.isOnline);
   const devicesQuery = useSignedInDevices();
-  const isStale = (instant: string): boolean => getBusinessDate(new Date(instant), timeZone) <= range.to;
+  const isStale = (instant: string): boolean =>
+    getBusinessDate(new Date(instant), timeZone) <= range.to;
 
   if (isRunning) {
-    return <Notice icon="clock" title={t('export.sync.running')} message={t('export.sync.runningMessage')} />;
+    return (
+      <Notice
+        icon="clock"
+        title={t('export.sync.running')}
+        message={t('export.sync.runningMessage')}
+      />
+    );
   }
   if (lastSyncedAt && isStale(lastSyncedAt)) {
     const message = t('export.sync.ownMessage', { time: formatDateTime(lastSyncedAt) });

@@ -25,8 +25,15 @@ export function VatSummary({ groups }: { groups: VatGroup[] }): ReactElement {
           value={formatMoney(salesVatCents)}
         />
       ))}
-      <KeyValueRow label={t('export.vat.refunded')} value={formatMoney(-sumField('refundedVatCents'))} />
-      <KeyValueRow isTotal label={t('export.vat.total')} value={formatMoney(sumField('vatCents'))} />
+      <KeyValueRow
+        label={t('export.vat.refunded')}
+        value={formatMoney(-sumField('refundedVatCents'))}
+      />
+      <KeyValueRow
+        isTotal
+        label={t('export.vat.total')}
+        value={formatMoney(sumField('vatCents'))}
+      />
       {missingCostCount > 0 ? (
         <Notice
           tone="warning"

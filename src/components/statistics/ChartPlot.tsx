@@ -20,10 +20,20 @@ interface ChartPlotProps {
   selectedIndex: number | null;
 }
 
-export function ChartPlot({ width, layout, points, lastIndex, selectedIndex }: ChartPlotProps): ReactElement {
+export function ChartPlot({
+  width,
+  layout,
+  points,
+  lastIndex,
+  selectedIndex,
+}: ChartPlotProps): ReactElement {
   const { colors } = useTheme();
   const { plotLeft, plotRight, getX, getY } = layout;
-  const textProps = { fill: colors.muted, fontSize: AXIS_FONT_SIZE, fontFamily: FONT_FAMILIES.body };
+  const textProps = {
+    fill: colors.muted,
+    fontSize: AXIS_FONT_SIZE,
+    fontFamily: FONT_FAMILIES.body,
+  };
   const axisLabels = points.map((point) => point.axisLabel);
   const locatePoint = (index: number): { cx: number; cy: number } => ({
     cx: getX(index),
@@ -57,8 +67,17 @@ export function ChartPlot({ width, layout, points, lastIndex, selectedIndex }: C
       })}
       <Path d={layout.areaPath} fill={colors.accent} fillOpacity={0.1} />
       <Path d={layout.previousPath} fill="none" stroke={colors.muted} strokeDasharray="3 4" />
-      <Path d={layout.currentPath} fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinejoin="round" strokeLinecap="round" />
-      {lastIndex < points.length - 1 ? <Circle {...locatePoint(lastIndex)} r={4} fill={colors.accent} /> : null}
+      <Path
+        d={layout.currentPath}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+      {lastIndex < points.length - 1 ? (
+        <Circle {...locatePoint(lastIndex)} r={4} fill={colors.accent} />
+      ) : null}
       {selection ? (
         <G stroke={colors.foreground}>
           <Line x1={selection.cx} x2={selection.cx} y1={selection.cy} y2={PLOT_BOTTOM} />

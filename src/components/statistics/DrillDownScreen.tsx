@@ -31,7 +31,11 @@ interface DrillDownHeaderProps {
   caption?: string;
 }
 
-export function DrillDownHeader({ title, amountCents, caption }: DrillDownHeaderProps): ReactElement {
+export function DrillDownHeader({
+  title,
+  amountCents,
+  caption,
+}: DrillDownHeaderProps): ReactElement {
   const { formatMoney } = useFormatters();
   const { period, locationId } = useRouteScope();
   const periodLabel = usePeriodLabel(period);
@@ -51,5 +55,11 @@ export function DrillDownHeader({ title, amountCents, caption }: DrillDownHeader
 
 export function NoSalesState(): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="bar-chart-2" title={t('statistics.empty.title')} message={t('statistics.empty.drillDown')} />;
+  return (
+    <EmptyState
+      icon="bar-chart-2"
+      title={t('statistics.empty.title')}
+      message={t('statistics.empty.drillDown')}
+    />
+  );
 }

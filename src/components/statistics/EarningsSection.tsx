@@ -24,8 +24,14 @@ export function EarningsSection({ statistics }: { statistics: Statistics }): Rea
     <View className="px-gutter pt-2">
       <SectionHeader isFlush title={t('statistics.earnings.title')} />
       <KeyValueRow label={t('statistics.sales')} value={formatMoney(totals.salesCents)} />
-      <KeyValueRow label={t('statistics.earnings.refunds')} value={formatMoney(-totals.refundsCents)} />
-      <KeyValueRow label={t('statistics.earnings.shares')} value={formatMoney(-earnings.shareCents)} />
+      <KeyValueRow
+        label={t('statistics.earnings.refunds')}
+        value={formatMoney(-totals.refundsCents)}
+      />
+      <KeyValueRow
+        label={t('statistics.earnings.shares')}
+        value={formatMoney(-earnings.shareCents)}
+      />
       <KeyValueRow label={t('statistics.earnings.cost')} value={formatMoney(-earnings.costCents)} />
       <KeyValueRow
         isTotal

@@ -32,7 +32,10 @@ export function LineEntryList({ filter, amountField, header }: LineEntryListProp
       renderRow={(entry) => (
         <ListRow
           title={entry.isRefund ? t('sales.refundOf', { title: entry.title }) : entry.title}
-          caption={joinFacts(formatDate(entry.businessDate, 'weekdayDayMonth'), formatTime(entry.createdAt))}
+          caption={joinFacts(
+            formatDate(entry.businessDate, 'weekdayDayMonth'),
+            formatTime(entry.createdAt),
+          )}
           amount={formatMoney(entry[amountField])}
           amountTone={entry[amountField] < 0 ? 'danger' : undefined}
           detail={

@@ -24,7 +24,8 @@ export function MethodSection({ statistics }: { statistics: Statistics }): React
           name: t(`checkout.methods.${method}`),
           amount: formatMoney(revenueCents),
           value: revenueCents,
-          onPress: () => router.push({ pathname: '/statistics/sales', params: { ...params, method } }),
+          onPress: () =>
+            router.push({ pathname: '/statistics/sales', params: { ...params, method } }),
         }))}
       />
     </View>

@@ -55,7 +55,12 @@ export function RankingSection({ statistics, names }: RankingSectionProps): Reac
     <View className="pt-2">
       <SectionHeader
         title={t(`statistics.rankings.${shownName}`)}
-        action={otherName && { label: t(`statistics.rankings.${otherName}`), onPress: () => setPreferredName(otherName) }}
+        action={
+          otherName && {
+            label: t(`statistics.rankings.${otherName}`),
+            onPress: () => setPreferredName(otherName),
+          }
+        }
       />
       <BarList bars={listBars(shownName)} />
     </View>

@@ -12,7 +12,11 @@ export function ReportMenuRows(): ReactElement {
   return (
     <>
       {isAllowedForRole('viewStatistics') ? (
-        <MenuRow icon="bar-chart-2" title={t('statistics.title')} onPress={() => router.push('/statistics')} />
+        <MenuRow
+          icon="bar-chart-2"
+          title={t('statistics.title')}
+          onPress={() => router.push('/statistics')}
+        />
       ) : null}
       {isAllowedForRole('exportData') ? (
         <MenuRow icon="download" title={t('export.title')} onPress={() => router.push('/export')} />

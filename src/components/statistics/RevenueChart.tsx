@@ -19,13 +19,25 @@ const TOOLTIP_GAP = 10;
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Stands on the wider side of the point, so that neither covers the other. */
-function Tooltip({ point, x, width }: { point: ChartPoint; x: number; width: number }): ReactElement {
+function Tooltip({
+  point,
+  x,
+  width,
+}: {
+  point: ChartPoint;
+  x: number;
+  width: number;
+}): ReactElement {
   const isLeftOfPoint = x > width / 2;
   return (
     <View
       pointerEvents="none"
       className={clsx('absolute top-0', isLeftOfPoint ? 'items-end' : 'items-start')}
-      style={isLeftOfPoint ? { left: 0, right: width - x + TOOLTIP_GAP } : { left: x + TOOLTIP_GAP, right: 0 }}
+      style={
+        isLeftOfPoint
+          ? { left: 0, right: width - x + TOOLTIP_GAP }
+          : { left: x + TOOLTIP_GAP, right: 0 }
+      }
     >
       <View className="max-w-full rounded-chip bg-primary px-2.5 py-1.5">
         <Text variant="strong" tone="primary-foreground">
@@ -97,10 +109,18 @@ export function RevenueChart({ statistics }: { statistics: Statistics }): ReactE
       >
         {width > 0 ? (
           <View pointerEvents="none" className="absolute inset-0">
-            <ChartPlot width={width} layout={layout} points={points} lastIndex={lastIndex} selectedIndex={selectedIndex} />
+            <ChartPlot
+              width={width}
+              layout={layout}
+              points={points}
+              lastIndex={lastIndex}
+              selectedIndex={selectedIndex}
+            />
           </View>
         ) : null}
-        {point && selectedIndex !== null ? <Tooltip point={point} x={layout.getX(selectedIndex)} width={width} /> : null}
+        {point && selectedIndex !== null ? (
+          <Tooltip point={point} x={layout.getX(selectedIndex)} width={width} />
+        ) : null}
       </View>
     </GestureDetector>
   );

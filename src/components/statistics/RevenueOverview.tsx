@@ -63,7 +63,11 @@ export function RevenueOverview({ statistics }: { statistics: Statistics }): Rea
         />
         <StatTile
           label={t('statistics.sellThrough')}
-          value={sellThroughPct === null ? NO_VALUE : formatPercentage(sellThroughPct, sellThroughPct < 10 ? 1 : 0)}
+          value={
+            sellThroughPct === null
+              ? NO_VALUE
+              : formatPercentage(sellThroughPct, sellThroughPct < 10 ? 1 : 0)
+          }
         />
       </StatTileRow>
     </Section>

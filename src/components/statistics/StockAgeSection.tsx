@@ -10,7 +10,11 @@ import { useStockBands } from '@/hooks/useStatistics';
 import { BarList } from './BarList';
 import { formatAgeBand } from './formatAgeBand';
 
-export function StockAgeSection({ locationId }: { locationId: string | null }): ReactElement | null {
+export function StockAgeSection({
+  locationId,
+}: {
+  locationId: string | null;
+}): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatWholeMoney } = useFormatters();

@@ -2,7 +2,13 @@ import { calculateChartLayout, listLabeledIndexes } from './chartLayout';
 
 function layOut(currentCents: (number | null)[], previousCents: (number | null)[] = []) {
   const formatAmount = (amountCents: number) => String(amountCents / 100);
-  return calculateChartLayout({ width: 350, currentCents, previousCents, minorUnitsPerMajor: 100, formatAmount });
+  return calculateChartLayout({
+    width: 350,
+    currentCents,
+    previousCents,
+    minorUnitsPerMajor: 100,
+    formatAmount,
+  });
 }
 
 function listTickLabels(...series: Parameters<typeof layOut>) {

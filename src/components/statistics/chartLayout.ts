@@ -40,11 +40,19 @@ export function calculateChartLayout(input: ChartInput): ChartLayout {
   const { width, currentCents, previousCents, minorUnitsPerMajor, formatAmount } = input;
   const amountsCents = [...currentCents, ...previousCents].map((cents) => cents ?? 0);
   const minCents = Math.min(0, ...amountsCents);
-  const maxCents = Math.max(0, minCents + MIN_AXIS_MAJOR_UNITS * minorUnitsPerMajor, ...amountsCents);
+  const maxCents = Math.max(
+    0,
+    minCents + MIN_AXIS_MAJOR_UNITS * minorUnitsPerMajor,
+    ...amountsCents,
+  );
   const yScale = scaleLinear([minCents, maxCents], [PLOT_BOTTOM, PLOT_TOP]).nice(AMOUNT_TICK_COUNT);
   const amountTicks = yScale
     .ticks(AMOUNT_TICK_COUNT)
-    .map((amountCents) => ({ amountCents, label: formatAmount(amountCents), y: yScale(amountCents) }));
+    .map((amountCents) => ({
+      amountCents,
+      label: formatAmount(amountCents),
+      y: yScale(amountCents),
+    }));
 
   const labelLength = Math.max(...amountTicks.map(({ label }) => label.length));
   const plotLeft = labelLength * AXIS_CHARACTER_WIDTH + AXIS_GAP;
@@ -70,7 +78,8 @@ export function calculateChartLayout(input: ChartInput): ChartLayout {
 
 /** Picks evenly spaced labels that do not overlap. Steps of 7 keep days on one weekday. */
 export function listLabeledIndexes(labels: string[], plotWidth: number): number[] {
-  const labelWidth = Math.max(...labels.map((label) => label.length)) * AXIS_CHARACTER_WIDTH + 2 * AXIS_GAP;
+  const labelWidth =
+    Math.max(...labels.map((label) => label.length)) * AXIS_CHARACTER_WIDTH + 2 * AXIS_GAP;
   const minStep = Math.ceil(labelWidth / (plotWidth / Math.max(1, labels.length - 1)));
   const step = labels.length > 24 ? Math.ceil(minStep / 7) * 7 : minStep;
   return [...labels.keys()].filter((index) => index % step === 0);

@@ -61,7 +61,13 @@ export function useChartPoints({ period, series }: Statistics): ChartPoint[] {
         facts.push(t('statistics.chart.previous', { amount: formatMoney(previousRevenueCents) }));
       }
       const revenueCents = index <= lastElapsedIndex ? totals.revenueCents : null;
-      return { axisLabel, revenueCents, previousRevenueCents, amount: formatMoney(totals.revenueCents), facts };
+      return {
+        axisLabel,
+        revenueCents,
+        previousRevenueCents,
+        amount: formatMoney(totals.revenueCents),
+        facts,
+      };
     });
   }, [period.kind, series, today, currentHour, locale, t, formatDate, formatMoney, formatCount]);
 }

@@ -17,5 +17,7 @@ function isSelectable({ from, to }: ReportPeriod, today: string): boolean {
 export function useRoutePeriod(): ReportPeriod {
   const today = useToday();
   const period = periodSchema.safeParse(useLocalSearchParams()).data;
-  return period && isSelectable(period, today) ? period : { kind: 'month', ...getMonthRange(today) };
+  return period && isSelectable(period, today)
+    ? period
+    : { kind: 'month', ...getMonthRange(today) };
 }

@@ -120,7 +120,11 @@ interface ListDefinition<Row> {
 }
 
 /** Reads all rows at once, for a list that does not grow with sales. Appends the currency. */
-export function createListDataSet<Row>({ columns, tables, listRows }: ListDefinition<Row>): DataSet {
+export function createListDataSet<Row>({
+  columns,
+  tables,
+  listRows,
+}: ListDefinition<Row>): DataSet {
   return {
     columns: listCsvColumns({ ...columns, currency: CURRENCY_COLUMN }),
     tables,
@@ -128,7 +132,10 @@ export function createListDataSet<Row>({ columns, tables, listRows }: ListDefini
     async *readChunks(db) {
       const [currency] = await db.get<[string]>(sql`select ${CURRENCY_COLUMN[1]}`);
       const getters = Object.values(columns).map(([, getValue]) => getValue);
-      yield (await listRows(db)).map((row) => [...getters.map((getValue) => getValue(row)), currency]);
+      yield (await listRows(db)).map((row) => [
+        ...getters.map((getValue) => getValue(row)),
+        currency,
+      ]);
     },
   };
 }

@@ -125,7 +125,11 @@ describe('generateExport', () => {
   it('stops after the current chunk when aborted', async () => {
     const { db } = await createTestDatabase(buildLongSale());
     const controller = new AbortController();
-    const options = { ...CSV_OPTIONS, signal: controller.signal, onProgress: () => controller.abort() };
+    const options = {
+      ...CSV_OPTIONS,
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    };
     const chunks = [];
     for await (const chunk of generateExport(db, createDataSet('sale-lines', MARCH), options)) {
       chunks.push(chunk);
@@ -138,7 +142,14 @@ it('writes the parts of a split payment on its receipt', async () => {
   const payment = { method: 'split', cashCents: 1000, cardCents: 4000 } as const;
   const { db } = await createTestDatabase(buildSaleRows('2027-03-10', [{}, {}], payment));
   expect(await readExport(db, 'sales', MARCH)).toMatchObject([
-    { line_count: '2', total: '50.00', method: 'split', cash: '10.00', card: '40.00', other: '0.00' },
+    {
+      line_count: '2',
+      total: '50.00',
+      method: 'split',
+      cash: '10.00',
+      card: '40.00',
+      other: '0.00',
+    },
   ]);
 });
 
@@ -216,7 +227,12 @@ describe('items', () => {
         buildItem({ title: 'In stock', intakeDate }),
         buildItem({ title: 'Sold during', intakeDate, status: 'sold', soldByLineId: 'march' }),
         buildItem({ title: 'Sold before', intakeDate, status: 'sold', soldByLineId: 'february' }),
-        buildItem({ title: 'Removed before', intakeDate, status: 'removed', removedDate: intakeDate }),
+        buildItem({
+          title: 'Removed before',
+          intakeDate,
+          status: 'removed',
+          removedDate: intakeDate,
+        }),
         buildItem({ title: 'Taken in after', intakeDate: '2027-04-01' }),
         buildItem({ title: 'Deleted', intakeDate, deletedAt: '2027-03-05T10:00:00.000Z' }),
       ],
@@ -227,7 +243,10 @@ describe('items', () => {
 });
 
 it('marks a voided payout', async () => {
-  const payout = buildPayout({ id: '00000000-0000-4000-8000-0000000abc12', consignorId: claire.id });
+  const payout = buildPayout({
+    id: '00000000-0000-4000-8000-0000000abc12',
+    consignorId: claire.id,
+  });
   const { db } = await createTestDatabase({
     consignors: [claire],
     payouts: [payout],
@@ -252,7 +271,13 @@ describe('consignor balances', () => {
   it('leads from the opening to the closing balance', async () => {
     const { db } = await createTestDatabase(rows);
     expect(await readExport(db, 'consignor-balances', MARCH)).toMatchObject([
-      { opening: '60.00', shares: '60.00', adjustments: '-5.00', payouts: '115.00', closing: '0.00' },
+      {
+        opening: '60.00',
+        shares: '60.00',
+        adjustments: '-5.00',
+        payouts: '115.00',
+        closing: '0.00',
+      },
     ]);
   });
 
@@ -305,6 +330,8 @@ it('sums VAT by scheme and rate, less the refunds of the period', async () => {
 it.each(DATA_SET_NAMES)('documents the headers of %s in their order', (name) => {
   const page = readFileSync('docs/export-formats.md', 'utf8');
   const section = page.split('\n## ').find((text) => text.startsWith(`\`${name}\``)) ?? '';
-  const documentedHeaders = [...section.matchAll(/^\| (`[^|]+)\|/gm)].flatMap(([, cell]) => cell?.match(/\w+/g));
+  const documentedHeaders = [...section.matchAll(/^\| (`[^|]+)\|/gm)].flatMap(([, cell]) =>
+    cell?.match(/\w+/g),
+  );
   expect(createDataSet(name, MARCH).columns.map(({ header }) => header)).toEqual(documentedHeaders);
 });

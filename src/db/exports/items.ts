@@ -3,7 +3,13 @@ import { sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/period';
 
 import { consignors, containers, items, locations, saleLines } from '../schema';
-import { createQueryDataSet, CURRENCY_COLUMN, lookUp, lookUpCategoryPath, type DataSet } from './dataSet';
+import {
+  createQueryDataSet,
+  CURRENCY_COLUMN,
+  lookUp,
+  lookUpCategoryPath,
+  type DataSet,
+} from './dataSet';
 
 const soldDate = lookUp(saleLines.businessDate, items.soldByLineId);
 

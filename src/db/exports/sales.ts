@@ -15,7 +15,8 @@ import { consignors, locations, refundLines, refunds, saleLines, sales } from '.
 import {
   createQueryDataSet,
   CURRENCY_COLUMN,
-  lookUp, lookUpCategoryPath,
+  lookUp,
+  lookUpCategoryPath,
   lookUpMemberName,
   type DataSet,
 } from './dataSet';
@@ -54,7 +55,10 @@ export function createSaleLineDataSet(range: DateRange): DataSet {
     },
   });
   // A line has its sale's date, so counting needs no join.
-  return { ...dataSet, countRows: async (db) => db.$count(saleLines, matchScope(saleLines, range)) };
+  return {
+    ...dataSet,
+    countRows: async (db) => db.$count(saleLines, matchScope(saleLines, range)),
+  };
 }
 
 export function createSaleDataSet(range: DateRange): DataSet {

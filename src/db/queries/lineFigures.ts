@@ -29,7 +29,9 @@ export const isUncontestedLine = sql`(${saleLines.conflictStatus} is null
 export const lineShareCents = sql<number>`iif(${isUncontestedLine}, ${saleLines.consignorShareCents}, 0)`;
 
 /** Null when the cost is unknown. */
-export const lineCostCents = sql<number | null>`iif(${isUncontestedLine}, ${saleLines.costCents}, 0)`;
+export const lineCostCents = sql<
+  number | null
+>`iif(${isUncontestedLine}, ${saleLines.costCents}, 0)`;
 
 /** An item of the shop's own whose cost was not recorded. */
 export const isCostMissing = sql`(${saleLines.costCents} is null and ${saleLines.consignorId} is null)`;

@@ -31,7 +31,9 @@ export const isMarginCostMissing = sql`(${saleLines.vatScheme} = 'margin' and ${
 /** Sums the sales and the refunds made in `range`, for each scheme and rate that occurs. */
 export async function listVatGroups(db: Db, range: DateRange): Promise<VatGroup[]> {
   const settings = sql`${saleLines.vatScheme} as scheme, ${saleLines.vatRatePct} as rate`;
-  const rows = await db.all<[VatSettings['vatScheme'], number, number, number, number, number, number]>(sql`
+  const rows = await db.all<
+    [VatSettings['vatScheme'], number, number, number, number, number, number]
+  >(sql`
     select scheme, rate, sum(sold), sum(returned), sum(sold_vat), sum(returned_vat), sum(missing)
     from (
       select ${settings}, ${sumColumn(lineNetCents)} as sold, 0 as returned,
@@ -44,7 +46,15 @@ export async function listVatGroups(db: Db, range: DateRange): Promise<VatGroup[
     )
     where scheme is not null group by scheme, rate`);
   return rows.map(
-    ([vatScheme, vatRatePct, salesCents, refundsCents, salesVatCents, refundedVatCents, missingCostCount]) => ({
+    ([
+      vatScheme,
+      vatRatePct,
+      salesCents,
+      refundsCents,
+      salesVatCents,
+      refundedVatCents,
+      missingCostCount,
+    ]) => ({
       vatScheme,
       vatRatePct,
       salesCents,

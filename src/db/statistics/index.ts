@@ -8,10 +8,7 @@ import {
 } from '@/domain/statistics';
 
 import type { Db } from '../localDatabase';
-import {
-  matchScope,
-  type ReportScope,
-} from '../queries/lineFigures';
+import { matchScope, type ReportScope } from '../queries/lineFigures';
 import { REVENUE_TABLES, sumColumn, sumRevenue, type RevenueTotals } from '../queries/revenue';
 import { categories, consignors, items, saleLines, sales } from '../schema';
 import { sumSoldLines } from './lineTotals';

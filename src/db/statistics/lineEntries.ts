@@ -72,7 +72,14 @@ export async function listLineEntries(
   );
   return createPage(
     rows.map(([businessDate, createdAt, id, saleId, title, isRefund, revenueCents, keptCents]) => ({
-      businessDate, createdAt, id, saleId, title, isRefund: Boolean(isRefund), revenueCents, keptCents,
+      businessDate,
+      createdAt,
+      id,
+      saleId,
+      title,
+      isRefund: Boolean(isRefund),
+      revenueCents,
+      keptCents,
     })),
     ({ businessDate, createdAt, id }) => ({ businessDate, createdAt, id }),
   );

@@ -66,21 +66,35 @@ function selectFigures(scope: ReportScope, dimension: RankingDimension, names: F
 }
 
 /** Sums the lines sold in `scope`, before refunds. The key is '' for lines without a value. */
-export async function sumNetByValue(db: Db, scope: ReportScope, dimension: RankingDimension): Promise<Map<string, number>> {
+export async function sumNetByValue(
+  db: Db,
+  scope: ReportScope,
+  dimension: RankingDimension,
+): Promise<Map<string, number>> {
   const figures = selectFigures(scope, dimension, ['net_cents']);
   return new Map(
-    await db.all<[string, number]>(sql`select value, sum(net_cents) from (${figures}) group by value`),
+    await db.all<[string, number]>(
+      sql`select value, sum(net_cents) from (${figures}) group by value`,
+    ),
   );
 }
 
 /** Sums the lines sold in `scope`; the amounts are before refunds. */
 export async function sumSoldLines(db: Db, scope: ReportScope): Promise<SoldLineTotals> {
-  const names: FigureName[] = ['share_cents', 'cost_cents', 'vat_cents', 'sold_item_count', 'missing_cost_count'];
+  const names: FigureName[] = [
+    'share_cents',
+    'cost_cents',
+    'vat_cents',
+    'sold_item_count',
+    'missing_cost_count',
+  ];
   const sums = names.map((name) => sumColumn(sql.raw(name)));
   const [shareCents, costCents, vatCents, unrefundedCount, missingCostCount] = await db.get<
     [number, number, number, number, number]
   >(sql`select ${sql.join(sums, sql`, `)} from (${selectFigures(scope, 'category', names)})`);
-  const [laterRefundedCount] = await db.get<[number]>(sql`select count(*) from ${saleLines} not indexed
+  const [laterRefundedCount] = await db.get<
+    [number]
+  >(sql`select count(*) from ${saleLines} not indexed
     where rowid in (${selectLinesRefundedAfter(scope.to)})
       and ${matchScope(saleLines, scope)} and ${isItemLine}`);
   const soldItemCount = unrefundedCount + laterRefundedCount;

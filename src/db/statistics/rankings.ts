@@ -35,7 +35,11 @@ function getKey(dimension: RankingDimension, value: string): string | null {
   return value || (dimension === 'category' ? NO_CATEGORY_KEY : null);
 }
 
-async function getNames(db: Db, dimension: RankingDimension, keys: string[]): Promise<Map<string, string>> {
+async function getNames(
+  db: Db,
+  dimension: RankingDimension,
+  keys: string[],
+): Promise<Map<string, string>> {
   if (dimension === 'category') return getCategoryPaths(db);
   const rows = await db
     .select({ id: consignors.id, name: consignors.name })
@@ -75,16 +79,28 @@ export async function listRanking(
     .slice(0, RANKING_LENGTH);
   if (dimension === 'brand') return entries;
 
-  const names = await getNames(db, dimension, entries.map(({ key }) => key));
+  const names = await getNames(
+    db,
+    dimension,
+    entries.map(({ key }) => key),
+  );
   return entries.map((entry) => ({ ...entry, name: names.get(entry.key) ?? '' }));
 }
 
 /** Matches the sale lines behind the ranking entry with `key`. */
-export async function matchRankingEntry(db: Db, dimension: RankingDimension, key: string): Promise<SQL> {
+export async function matchRankingEntry(
+  db: Db,
+  dimension: RankingDimension,
+  key: string,
+): Promise<SQL> {
   const column = DIMENSION_COLUMNS[dimension];
-  if (dimension !== 'brand') return key === NO_CATEGORY_KEY ? sql`${column} is null` : eq(column, key);
+  if (dimension !== 'brand')
+    return key === NO_CATEGORY_KEY ? sql`${column} is null` : eq(column, key);
   const brands = await listValues(db, dimension);
-  return inArray(column, brands.filter((brand) => getKey(dimension, brand) === key));
+  return inArray(
+    column,
+    brands.filter((brand) => getKey(dimension, brand) === key),
+  );
 }
 
 /** Lists the lines with the highest net amounts, without those refunded within the period. */

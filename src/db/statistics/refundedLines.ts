@@ -24,7 +24,16 @@ export interface RefundedAmounts {
   vatCents: number;
 }
 
-type RefundedRow = [string | null, string | null, string | null, Refund['method'], number, number, number, number];
+type RefundedRow = [
+  string | null,
+  string | null,
+  string | null,
+  Refund['method'],
+  number,
+  number,
+  number,
+  number,
+];
 
 /** Refunds are few, so every breakdown subtracts them from this one read. */
 export async function listRefundedAmounts(db: Db, scope: ReportScope): Promise<RefundedAmounts[]> {
@@ -33,9 +42,18 @@ export async function listRefundedAmounts(db: Db, scope: ReportScope): Promise<R
       ${refunds.method}, ${refundLines.amountCents}, coalesce(${reversedCents.share}, 0),
       ${reversedCents.cost}, coalesce(${reversedCents.vat}, 0)
     from ${refundedLinesSource} where ${matchScope(refunds, scope)}`);
-  return rows.map(([category, consignor, brand, method, amountCents, shareCents, costCents, vatCents]) => ({
-    category, consignor, brand, method, amountCents, shareCents, costCents, vatCents,
-  }));
+  return rows.map(
+    ([category, consignor, brand, method, amountCents, shareCents, costCents, vatCents]) => ({
+      category,
+      consignor,
+      brand,
+      method,
+      amountCents,
+      shareCents,
+      costCents,
+      vatCents,
+    }),
+  );
 }
 
 /** Selects the rowid of each sale line that was first refunded after `date`. */

@@ -33,7 +33,11 @@ export interface RevenueSeries {
   points: SeriesPoint[];
 }
 
-async function listHourlyRevenue(db: Db, scope: ReportScope, timeZone: string): Promise<RevenueTotals[]> {
+async function listHourlyRevenue(
+  db: Db,
+  scope: ReportScope,
+  timeZone: string,
+): Promise<RevenueTotals[]> {
   const [saleRows, refundRows] = await Promise.all([
     db
       .select({ createdAt: sales.createdAt, cents: sales.totalCents })
@@ -58,7 +62,11 @@ async function listHourlyRevenue(db: Db, scope: ReportScope, timeZone: string): 
   return entriesByHour.map(sumRevenue);
 }
 
-function buildHourlyPoints(date: PlainDate, hours: RevenueTotals[], previousHours: RevenueTotals[]): SeriesPoint[] {
+function buildHourlyPoints(
+  date: PlainDate,
+  hours: RevenueTotals[],
+  previousHours: RevenueTotals[],
+): SeriesPoint[] {
   const activeHours = [hours, previousHours].flatMap((entries) =>
     entries.flatMap((entry, hour) => (entry.saleCount > 0 || entry.refundsCents > 0 ? [hour] : [])),
   );
@@ -70,12 +78,16 @@ function buildHourlyPoints(date: PlainDate, hours: RevenueTotals[], previousHour
       totals,
       previousRevenueCents: previousHours[hour]?.revenueCents ?? null,
     }))
-    .slice(Math.min(USUAL_HOURS.first, ...activeHours), Math.max(USUAL_HOURS.last, ...activeHours) + 1);
+    .slice(
+      Math.min(USUAL_HOURS.first, ...activeHours),
+      Math.max(USUAL_HOURS.last, ...activeHours) + 1,
+    );
 }
 
 /** Returns `[start, end)` for each run of days whose dates share their first `prefixLength` characters. */
 function listRuns(days: DailyRevenue[], prefixLength: number): [number, number][] {
-  const getPrefix = (index: number): string | undefined => days[index]?.businessDate.slice(0, prefixLength);
+  const getPrefix = (index: number): string | undefined =>
+    days[index]?.businessDate.slice(0, prefixLength);
   const starts = [...days.keys()].filter((index) => getPrefix(index) !== getPrefix(index - 1));
   return starts.map((start, index) => [start, starts[index + 1] ?? days.length]);
 }
@@ -107,7 +119,8 @@ export async function getRevenueSeries(
       from: addPlainDays(period.from, start),
       to: addPlainDays(period.from, end - 1),
       totals: sumRevenue(days.slice(start, end)),
-      previousRevenueCents: previousEntries.length > 0 ? sumRevenue(previousEntries).revenueCents : null,
+      previousRevenueCents:
+        previousEntries.length > 0 ? sumRevenue(previousEntries).revenueCents : null,
     };
   });
   return { unit, points };

@@ -53,7 +53,9 @@ it('counts a split payment by its parts, less refunds by their method', async ()
 
 describe('series', () => {
   it('makes a day with only a refund negative', async () => {
-    const { series } = await readStatistics(buildSaleRows('2027-02-10', [{ refundDate: '2027-03-02' }]));
+    const { series } = await readStatistics(
+      buildSaleRows('2027-02-10', [{ refundDate: '2027-03-02' }]),
+    );
     expect(series.points[1]?.totals.revenueCents).toBe(-2500);
   });
 
@@ -92,7 +94,9 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
 
     it('takes share and VAT back in the period of the refund', async () => {
       const line = { ...CONSIGNED_LINE, vatCents: 667, refundDate: '2027-03-02' };
-      expect((await readStatistics(buildSaleRows('2027-02-10', [line]), period)).earnings).toMatchObject({
+      expect(
+        (await readStatistics(buildSaleRows('2027-02-10', [line]), period)).earnings,
+      ).toMatchObject({
         shareCents: -6000,
         keptCents: -4000,
         vatCents: -667,
@@ -135,7 +139,9 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
         buildSaleRows('2027-03-02', [CONSIGNED_LINE], { locationId: branch.id }),
         buildSaleRows('2027-03-02', [{ ...CONSIGNED_LINE, priceCents: 20_000 }]),
       );
-      expect(await readStatistics({ ...rows, consignors: [claire] }, period, branch.id)).toMatchObject({
+      expect(
+        await readStatistics({ ...rows, consignors: [claire] }, period, branch.id),
+      ).toMatchObject({
         totals: { revenueCents: 10_000 },
         rankings: { consignor: [{ name: 'Claire Martin', revenueCents: 10_000 }] },
         topLines: [{ revenueCents: 10_000 }],
@@ -174,8 +180,12 @@ describe('monthly totals', () => {
 
   it('follow a line that is reassigned', async () => {
     const { db, putRows } = await createTestDatabase(rows);
-    await putRows({ saleLines: rows.saleLines.map((line) => ({ ...line, brandSnapshot: 'Mango' })) });
-    expect((await getStatistics(db, REQUEST)).rankings.brand).toMatchObject([{ name: 'Mango', revenueCents: 2500 }]);
+    await putRows({
+      saleLines: rows.saleLines.map((line) => ({ ...line, brandSnapshot: 'Mango' })),
+    });
+    expect((await getStatistics(db, REQUEST)).rankings.brand).toMatchObject([
+      { name: 'Mango', revenueCents: 2500 },
+    ]);
   });
 
   it('follow a line that is deleted', async () => {
@@ -207,10 +217,16 @@ it('lists the lines of every spelling of a brand, with refunds', async () => {
   const { db } = await createTestDatabase(
     mergeSaleRows(
       buildSaleRows('2027-03-02', [{ brandSnapshot: 'Hermès', refundDate: '2027-03-09' }]),
-      buildSaleRows('2027-03-05', [{ brandSnapshot: 'hermes', priceCents: 100 }, { brandSnapshot: 'Zara' }]),
+      buildSaleRows('2027-03-05', [
+        { brandSnapshot: 'hermes', priceCents: 100 },
+        { brandSnapshot: 'Zara' },
+      ]),
     ),
   );
-  const { rows } = await listLineEntries(db, { ...MARCH, rankingEntry: { dimension: 'brand', key: 'hermes' } });
+  const { rows } = await listLineEntries(db, {
+    ...MARCH,
+    rankingEntry: { dimension: 'brand', key: 'hermes' },
+  });
   expect(rows.map((row) => row.revenueCents)).toEqual([-2500, 100, 2500]);
 });
 
@@ -226,7 +242,9 @@ describe('stock by age', () => {
 
   it('counts each item in stock in one band', async () => {
     const { db } = await createTestDatabase({ items });
-    expect((await listStockBands(db, scope)).map((band) => band.itemCount)).toEqual([1, 2, 0, 0, 1]);
+    expect((await listStockBands(db, scope)).map((band) => band.itemCount)).toEqual([
+      1, 2, 0, 0, 1,
+    ]);
   });
 
   it('lists a band with its oldest item first', async () => {

@@ -3,7 +3,10 @@ export const exportMessages = {
   dataSet: 'Data',
   dataSets: {
     'sale-lines': { title: 'Sales, by line', caption: 'One row for each thing sold' },
-    sales: { title: 'Sales, by receipt', caption: 'One row for each receipt, with how it was paid' },
+    sales: {
+      title: 'Sales, by receipt',
+      caption: 'One row for each receipt, with how it was paid',
+    },
     refunds: { title: 'Refunds', caption: 'One row for each thing refunded' },
     items: { title: 'Items', caption: 'What was in the shop during the period' },
     payouts: { title: 'Payouts', caption: 'One row for each payment to a consignor' },
@@ -11,7 +14,10 @@ export const exportMessages = {
       title: 'Consignor balances',
       caption: 'Opening, shares, adjustments, payouts and closing',
     },
-    'day-closes': { title: 'Day closes', caption: 'Expected and counted cash, and totals by method' },
+    'day-closes': {
+      title: 'Day closes',
+      caption: 'Expected and counted cash, and totals by method',
+    },
     'vat-summary': { title: 'VAT summary', caption: 'Sales, refunds and VAT by scheme and rate' },
   },
   allItems: 'All items, whatever the period',
