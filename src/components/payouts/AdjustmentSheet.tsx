@@ -86,7 +86,7 @@ export function AdjustmentSheet({
         <Button
           label={t('payouts.adjustment.save')}
           isLoading={addAdjustment.isPending}
-          onPress={save}
+          onPress={() => void save()}
         />
       }
     >
@@ -112,7 +112,7 @@ export function AdjustmentSheet({
         name="reason"
         label={t('payouts.adjustment.reason')}
         hint={t('payouts.adjustment.reasonHint')}
-        onSubmit={save}
+        onSubmit={() => void save()}
       />
       {errorMessage ? <Notice tone="danger" title={errorMessage} /> : null}
     </Sheet>

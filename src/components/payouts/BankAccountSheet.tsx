@@ -69,7 +69,7 @@ export function BankAccountSheet(sheetProps: SheetControlProps): ReactElement {
         <Button
           label={t('common.actions.save')}
           isLoading={setBankAccount.isPending}
-          onPress={save}
+          onPress={() => void save()}
         />
       }
     >
@@ -85,7 +85,7 @@ export function BankAccountSheet(sheetProps: SheetControlProps): ReactElement {
         name="bic"
         label={t('payouts.bank.bic')}
         hint={t('payouts.bank.bicHint')}
-        onSubmit={save}
+        onSubmit={() => void save()}
       />
       {errorMessage ? <Notice tone="danger" title={errorMessage} /> : null}
     </Sheet>
