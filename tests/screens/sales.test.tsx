@@ -128,6 +128,16 @@ describe('Refund', () => {
     expect(await screen.findByText('Refund for sale A-000007')).toBeOnTheScreen();
   });
 
+  it('offers an adjustment after a consigned item came back damaged', async () => {
+    const line = { itemId: 'coat', consignorId: 'anna', consignorShareCents: 1500 };
+    const { press } = await renderOffline('/sales/sale/refund', buildSaleRows({ id: 'sale' }, [line]));
+    await press('Damaged', 'switch');
+    await press('Refund €25.00');
+    await press('Confirm refund');
+    await press('Adjust their balance');
+    expect(await screen.findByDisplayValue('15.00')).toBeOnTheScreen();
+  });
+
   it('asks for a line when none is chosen', async () => {
     const { press } = await renderOffline('/sales/sale/refund', SALE);
     await press('Refund €0.00');

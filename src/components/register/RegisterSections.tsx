@@ -3,15 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinFacts } from '@/domain/joinFacts';
-import {
-  KeyValueRow,
-  ListRow,
-  Section,
-  SectionHeader,
-  StatTile,
-  StatTileRow,
-} from '@/components/ui';
+import { KeyValueRow, ListRow, SectionHeader } from '@/components/ui';
 import type { MovementEntry } from '@/db/queries/registerDay';
+import { sumCents } from '@/domain/money';
 import { PAYMENT_METHODS } from '@/domain/refund';
 import { getNetTakingsCents, listCashTerms, type RegisterTotals } from '@/domain/registerClosing';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -53,20 +47,20 @@ export function CashSection({
 export function MethodSection({ totals }: { totals: RegisterTotals }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const totalCents = sumCents(PAYMENT_METHODS.map((method) => getNetTakingsCents(totals, method)));
   return (
     <>
       <SectionHeader title={t('register.methodSection')} />
-      <Section>
-        <StatTileRow>
-          {PAYMENT_METHODS.map((method) => (
-            <StatTile
-              key={method}
-              label={t(`checkout.methods.${method}`)}
-              value={formatMoney(getNetTakingsCents(totals, method))}
-            />
-          ))}
-        </StatTileRow>
-      </Section>
+      <View className="px-gutter">
+        {PAYMENT_METHODS.map((method) => (
+          <KeyValueRow
+            key={method}
+            label={t(`checkout.methods.${method}`)}
+            value={formatMoney(getNetTakingsCents(totals, method))}
+          />
+        ))}
+        <KeyValueRow isTotal label={t('register.report.total')} value={formatMoney(totalCents)} />
+      </View>
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { and, asc, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
 
-import { calculateRegisterTotals, type RegisterRecords } from '@/domain/registerClosing';
-import type { RegisterTotals } from '@/domain/registerClosing';
+import { calculateRegisterTotals, type RegisterRecords, type RegisterTotals } from '@/domain/registerClosing';
 
 import type { Db } from '../localDatabase';
 import { cashMovements, members, refundLines, refunds, registerClosings, sales } from '../schema';

@@ -31,14 +31,14 @@ function PaymentSection({ sale, lines }: SaleDetail): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const rows = [
-    sale.discountCents > 0 && {
-      label: t('sales.detail.discounts'),
-      value: formatters.formatMoney(-sale.discountCents),
-    },
     ...listPaymentRows(sale, formatters),
     !!sale.cardPaymentRef && {
       label: t('checkout.receipt.cardReference'),
       value: sale.cardPaymentRef,
+    },
+    sale.discountCents > 0 && {
+      label: t('sales.detail.discounts'),
+      value: formatters.formatMoney(sale.discountCents),
     },
     ...listVatRows(lines, formatters),
   ].filter((row) => row !== false);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
 import { joinFacts } from '@/domain/joinFacts';
+import { DamageAdjustmentOffer } from '@/components/sales/DamageAdjustmentOffer';
 import { SaleLoader } from '@/components/sales/SaleLoader';
 import {
   Button,
@@ -65,6 +66,11 @@ function RefundReceipt({ sale, refund }: { sale: Sale; refund: RefundDetail }): 
           render={() => renderRefundReceipt({ sale, refund }, shop, formatters)}
         />
       </ButtonRow>
+      {lines
+        .filter((line) => line.removeItem)
+        .map(({ id, saleLine }) => (
+          <DamageAdjustmentOffer key={id} line={saleLine} />
+        ))}
     </Screen>
   );
 }
