@@ -22,7 +22,7 @@ test('list, detail and labels', async ({ openDevice }) => {
   await pressButton(page, 'Status');
   await page.getByRole('radio', { name: 'In stock' }).click();
   await pressButton(page, 'Newest first');
-  await page.getByRole('radio', { name: 'Highest price first' }).click();
+  await page.getByRole('radio', { name: 'Highest price' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await device.capture('list-sorted');
 

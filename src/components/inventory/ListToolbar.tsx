@@ -14,13 +14,13 @@ export function ListToolbar({ action }: { action: ReactNode }): ReactElement {
   const sortSheet = useDisclosure();
   const { sort = 'newest' } = params;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-4 border-b border-border px-gutter">
+    <View className="flex-row items-center gap-x-3 border-b border-border px-gutter">
       <TextLink
         icon="sliders"
         tone="muted"
         label={t(`inventory.sort.${sort}`)}
         onPress={sortSheet.open}
-        className="mr-auto"
+        className="mr-auto shrink"
       />
       {hasFilters(params) ? (
         <TextLink

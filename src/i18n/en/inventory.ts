@@ -14,8 +14,8 @@ export const inventoryMessages = {
   sort: {
     title: 'Sort by',
     newest: 'Newest first',
-    priceAscending: 'Lowest price first',
-    priceDescending: 'Highest price first',
+    priceAscending: 'Lowest price',
+    priceDescending: 'Highest price',
     longestInStock: 'Longest in stock',
   },
   empty: {
@@ -53,6 +53,7 @@ export const inventoryMessages = {
     finishDraft: 'Finish draft',
     addCopy: 'Add another copy',
     deletedTitle: 'This item was deleted',
+    deletedMessage: 'Someone may have deleted it on another device.',
   },
   history: {
     title: 'History',

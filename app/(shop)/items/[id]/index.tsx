@@ -32,7 +32,12 @@ export default function ItemDetailScreen(): ReactElement {
     >
       <QueryState
         query={query}
-        deleted={<DeletedState title={t('inventory.detail.deletedTitle')} />}
+        deleted={
+          <DeletedState
+            title={t('inventory.detail.deletedTitle')}
+            message={t('inventory.detail.deletedMessage')}
+          />
+        }
       >
         {(detail) => (
           <>
