@@ -123,6 +123,8 @@ export class MemoryServer {
     const { id = '', deviceId = '', changes = [] } = body;
     switch (path) {
       case '/devices': {
+        // A request without a body is the GET that lists the signed-in devices.
+        if (!id) return { status: 200, body: { devices: [] } };
         const nextCode = String.fromCharCode('A'.charCodeAt(0) + this.registerCodes.size);
         const registerCode = this.registerCodes.get(id) ?? body.registerCode ?? nextCode;
         this.registerCodes.set(id, registerCode);

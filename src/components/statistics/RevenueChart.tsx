@@ -90,25 +90,25 @@ export function RevenueChart({ statistics }: { statistics: Statistics }): ReactE
     });
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={t('statistics.chart.label')}
-        aria-valuemin={0}
-        aria-valuemax={lastIndex}
-        aria-valuenow={announcedIndex}
-        aria-valuetext={point && [point.amount, ...point.facts].join(', ')}
-        accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          setChosenIndex(announcedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
-        // A hidden screen reports a width of 0.
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-        style={{ height: CHART_HEIGHT }}
-      >
-        {width > 0 ? (
-          <View pointerEvents="none" className="absolute inset-0">
+    <View
+      accessible
+      role="slider"
+      aria-label={t('statistics.chart.label')}
+      aria-valuemin={0}
+      aria-valuemax={lastIndex}
+      aria-valuenow={announcedIndex}
+      aria-valuetext={point && [point.amount, ...point.facts].join(', ')}
+      accessibilityActions={SCREEN_READER_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        setChosenIndex(announcedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      // A hidden screen reports a width of 0.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      style={{ height: CHART_HEIGHT }}
+    >
+      {width > 0 ? (
+        <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+          <View pointerEvents="box-only" collapsable={false} className="absolute inset-0">
             <ChartPlot
               width={width}
               layout={layout}
@@ -117,11 +117,11 @@ export function RevenueChart({ statistics }: { statistics: Statistics }): ReactE
               selectedIndex={selectedIndex}
             />
           </View>
-        ) : null}
-        {point && selectedIndex !== null ? (
-          <Tooltip point={point} x={layout.getX(selectedIndex)} width={width} />
-        ) : null}
-      </View>
-    </GestureDetector>
+        </GestureDetector>
+      ) : null}
+      {point && selectedIndex !== null ? (
+        <Tooltip point={point} x={layout.getX(selectedIndex)} width={width} />
+      ) : null}
+    </View>
   );
 }
