@@ -2,10 +2,19 @@ import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsShortWindow } from '@/components/checkout/useIsShortWindow';
 import { PaymentEntry } from '@/components/payment/PaymentEntry';
 import { usePaymentDraft } from '@/components/payment/usePaymentDraft';
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import { Button, EmptyState, HeroFigure, QueryState, Screen, StackHeader } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  HeroFigure,
+  QueryState,
+  Screen,
+  StackHeader,
+  Text,
+} from '@/components/ui';
 import type { Cart } from '@/db/queries/cart';
 import { allocatePayment, findPaymentProblem } from '@/domain/payment';
 import { isCartPayable } from '@/domain/saleAvailability';
@@ -39,13 +48,20 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
   const { formatMoney } = useFormatters();
   const getErrorMessage = useCartErrorMessage();
   const isOnline = useSyncStatus((status) => status.isOnline);
+  const isShortWindow = useIsShortWindow();
   const currentCart = useCart().data ?? chargedCart;
   const { saleId, totalCents, lines } = chargedCart;
   const form = usePaymentDraft(totalCents);
   const { payment } = form;
   const { mutate, isPending, isSuccess, error } = useCreateSale();
 
-  const header = <StackHeader backLabel={t('checkout.cart.title', { count: lines.length })} />;
+  const total = formatMoney(totalCents);
+  const header = (
+    <StackHeader
+      backLabel={t('checkout.cart.title', { count: lines.length })}
+      actions={isShortWindow ? <Text variant="heading">{total}</Text> : null}
+    />
+  );
   const hasCartChanged = currentCart.totalCents !== totalCents || !isCartPayable(currentCart);
   if (hasCartChanged || error instanceof CartChangedError) {
     return (
@@ -84,7 +100,7 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
         />
       }
     >
-      <HeroFigure label={t('checkout.total')} value={formatMoney(totalCents)} />
+      {isShortWindow ? null : <HeroFigure label={t('checkout.total')} value={total} />}
       <PaymentEntry form={form} totalCents={totalCents} isOnline={isOnline} />
     </Screen>
   );

@@ -26,14 +26,13 @@ import { HoldCartSheet } from './HoldCartSheet';
 import { RefusalNotice } from './RefusalNotice';
 import { SearchResults } from './SearchResults';
 import { useCartEntry } from './useCartEntry';
-
-/** Below this window height the camera shrinks, to leave room for the cart. */
-const TALL_WINDOW_HEIGHT = 740;
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** Scanner, search and cart: stacked on a phone, side by side on a tablet. */
 export function CheckoutView(): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const cameraHeightClass = useIsShortWindow() ? 'h-36' : 'h-48';
   const cart = useCart().data;
   const entry = useCartEntry();
   const discountSheet = useTargetSheet<string | null>();
@@ -56,7 +55,6 @@ export function CheckoutView(): ReactElement {
       onClear={clearSheet.open}
     />
   );
-  const cameraHeightClass = height >= TALL_WINDOW_HEIGHT ? 'h-48' : 'h-28';
 
   return (
     <Screen

@@ -112,7 +112,7 @@ export const checkoutMessages = {
     cashPart: 'Cash part',
     remainderPart: { card: 'Card part', other: 'Other part' },
     splitWith: { card: 'Cash + card', other: 'Cash + other' },
-    splitHint: 'Type either part. Each must be less than the total.',
+    splitHint: 'Type either part, below the total.',
     cardOffline: 'Card needs a connection. Take cash or another method.',
     cardTitle: 'Take {{amount}} on your card terminal',
     cardMessage: 'Confirm here once it is approved.',
