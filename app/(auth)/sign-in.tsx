@@ -48,12 +48,14 @@ export default function SignInScreen(): ReactElement {
       actions={
         <>
           <Button
-            isCompact variant="secondary"
+            isCompact
+            variant="secondary"
             label={t('auth.signIn.createShop')}
             onPress={() => openSignUp('create')}
           />
           <Button
-            isCompact variant="secondary"
+            isCompact
+            variant="secondary"
             label={t('auth.signIn.join')}
             onPress={() => openSignUp('join')}
           />

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import axios, { type AxiosRequestConfig } from 'axios';
 
+import type { AuthSession } from '@/api/types';
+
 import type { Login } from './createShopAccount';
 
 /** Sends one request to the real server in a session of its own, and resolves to the body. */
@@ -11,7 +13,7 @@ export async function requestAs<Body>(
   config: AxiosRequestConfig,
 ): Promise<Body> {
   const http = axios.create({ baseURL: apiUrl, adapter: 'fetch' });
-  const { data: session } = await http.post('/auth/login', login);
+  const { data: session } = await http.post<AuthSession>('/auth/login', login);
   const headers = { Authorization: `Bearer ${session.accessToken}` };
   const response = await http.request<Body>({ ...config, headers });
   await http.post('/auth/logout', { refreshToken: session.refreshToken });
@@ -19,14 +21,21 @@ export async function requestAs<Body>(
 }
 
 export async function createInviteCode(apiUrl: string, owner: Login): Promise<string> {
-  const invite = await requestAs<{ code: string }>(apiUrl, owner, { method: 'POST', url: '/invites' });
+  const invite = await requestAs<{ code: string }>(apiUrl, owner, {
+    method: 'POST',
+    url: '/invites',
+  });
   return invite.code;
 }
 
 /** Signs up "Jonas Berg" as staff of `owner`'s shop. */
 export async function joinShop(apiUrl: string, owner: Login): Promise<Login> {
   const login = { email: `staff-${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
-  await axios.post(`${apiUrl}/auth/signup`, { ...login, displayName: 'Jonas Berg' }, { adapter: 'fetch' });
+  await axios.post(
+    `${apiUrl}/auth/signup`,
+    { ...login, displayName: 'Jonas Berg' },
+    { adapter: 'fetch' },
+  );
   const data = { code: await createInviteCode(apiUrl, owner) };
   await requestAs(apiUrl, login, { method: 'POST', url: '/invites/accept', data });
   return login;

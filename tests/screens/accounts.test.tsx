@@ -102,7 +102,11 @@ describe('the team', () => {
     const app = await openApp(undefined);
 
     await pressButtons(app, 'Join with invite code');
-    await fillFields(app, { 'Your name': 'Ida', Email: 'ida@example.com', Password: 'correct horse' });
+    await fillFields(app, {
+      'Your name': 'Ida',
+      Email: 'ida@example.com',
+      Password: 'correct horse',
+    });
     await pressButtons(app, 'Continue');
     await fillFields(app, { 'Invite code': code.toLowerCase() });
     await pressButtons(app, 'Join shop');
@@ -115,7 +119,9 @@ describe('the team', () => {
 
     await pressButtons(app, 'Invite someone', 'Copy');
 
-    expect(app.adapters.clipboard.copyText).toHaveBeenCalledWith(expect.stringMatching(/^\w{5}-\w{5}$/));
+    expect(app.adapters.clipboard.copyText).toHaveBeenCalledWith(
+      expect.stringMatching(/^\w{5}-\w{5}$/),
+    );
   });
 
   it('shares an invite code with the shop’s name', async () => {

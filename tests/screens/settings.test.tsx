@@ -30,7 +30,10 @@ describe('Apple sign-in', () => {
     await screen.findByLabelText('Shop name');
 
     expect(server.requests).toMatchObject([
-      { path: '/auth/apple', body: { identityToken: 'token', nonce: 'nonce', displayName: 'Maya' } },
+      {
+        path: '/auth/apple',
+        body: { identityToken: 'token', nonce: 'nonce', displayName: 'Maya' },
+      },
     ]);
   });
 
@@ -60,6 +63,8 @@ describe('route guards', () => {
     '/conflicts',
     '/locations',
     '/export',
+    '/statistics',
+    '/settings/vat',
   ])('keep staff out of %s', async (url) => {
     await renderApp({ url, rows: STAFF });
 
@@ -74,7 +79,10 @@ describe('route guards', () => {
 
   it('tell a read-only member to ask the owner', async () => {
     const members = [buildMember({ role: 'staff', isReadOnly: true })];
-    await renderApp({ url: '/items/new', rows: { shops: [buildShop({ plan: 'single' })], members } });
+    await renderApp({
+      url: '/items/new',
+      rows: { shops: [buildShop({ plan: 'single' })], members },
+    });
 
     expect(await screen.findByText(/Ask the shop’s owner to change the plan/)).toBeOnTheScreen();
   });
@@ -89,13 +97,19 @@ describe('the plan', () => {
   });
 
   it('says that the store is unavailable', async () => {
-    await renderApp({ url: '/plan', prepare: ({ billing }) => billing.setPurchaseOutcome('unavailable') });
+    await renderApp({
+      url: '/plan',
+      prepare: ({ billing }) => billing.setPurchaseOutcome('unavailable'),
+    });
 
     expect(await screen.findByText('You can’t subscribe in the app yet')).toBeOnTheScreen();
   });
 
   it('reports a failed purchase', async () => {
-    const { user } = await renderApp({ url: '/plan', prepare: ({ billing }) => billing.setPurchaseOutcome('failed') });
+    const { user } = await renderApp({
+      url: '/plan',
+      prepare: ({ billing }) => billing.setPurchaseOutcome('failed'),
+    });
 
     await user.press(await screen.findByRole('button', { name: 'Choose Single store' }));
 
@@ -167,14 +181,22 @@ describe('screens that need the server', () => {
   });
 
   it('show a failed backup', async () => {
-    const status = { lastSucceededAt: null, lastFailedAt: '2027-03-15T02:00:00.000Z', retentionDays: 30 };
+    const status = {
+      lastSucceededAt: null,
+      lastFailedAt: '2027-03-15T02:00:00.000Z',
+      retentionDays: 30,
+    };
     await openRowWithReply(/Backups/, '/backups/status', status);
 
     expect(await screen.findByText('The last backup failed')).toBeOnTheScreen();
   });
 
   it('show a backup older than two days as overdue', async () => {
-    const status = { lastSucceededAt: '2027-03-12T02:00:00.000Z', lastFailedAt: null, retentionDays: 30 };
+    const status = {
+      lastSucceededAt: '2027-03-12T02:00:00.000Z',
+      lastFailedAt: null,
+      retentionDays: 30,
+    };
     await openRowWithReply(/Backups/, '/backups/status', status);
 
     expect(await screen.findByText('The backup is overdue')).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export function MemberList({ members }: { members: TeamMember[] }): ReactElement
         key={member.id}
         icon="user"
         title={isSelf ? t('team.you', { name: member.displayName }) : member.displayName}
-        caption={[member.email, !isSelf && getLastSyncText(member.lastSyncedAt)]
+        caption={[!isSelf && getLastSyncText(member.lastSyncedAt), member.email]
           .filter(Boolean)
           .join('\n')}
         badge={
