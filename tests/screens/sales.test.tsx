@@ -130,7 +130,10 @@ describe('Refund', () => {
 
   it('offers an adjustment after a consigned item came back damaged', async () => {
     const line = { itemId: 'coat', consignorId: 'anna', consignorShareCents: 1500 };
-    const { press } = await renderOffline('/sales/sale/refund', buildSaleRows({ id: 'sale' }, [line]));
+    const { press } = await renderOffline(
+      '/sales/sale/refund',
+      buildSaleRows({ id: 'sale' }, [line]),
+    );
     await press('Damaged', 'switch');
     await press('Refund €25.00');
     await press('Confirm refund');

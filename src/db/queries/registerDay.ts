@@ -1,11 +1,15 @@
-import { and, asc, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, type SQL } from 'drizzle-orm';
 
-import { calculateRegisterTotals, type RegisterRecords, type RegisterTotals } from '@/domain/registerClosing';
+import {
+  calculateRegisterTotals,
+  type RegisterRecords,
+  type RegisterTotals,
+} from '@/domain/registerClosing';
 
 import type { Db } from '../localDatabase';
 import { cashMovements, members, refundLines, refunds, registerClosings, sales } from '../schema';
 import type { CashMovement } from '../schema';
-import { isCountedRefundLine, sumColumn } from './revenue';
+import { countedRefundCents } from './revenue';
 
 export type RecordTable = typeof sales | typeof refunds | typeof cashMovements;
 
@@ -63,12 +67,10 @@ export async function listDayRecords(
         id: refunds.id,
         createdAt: refunds.createdAt,
         method: refunds.method,
-        amountCents: sumColumn(refundLines.amountCents),
+        amountCents: countedRefundCents,
       })
       .from(refunds)
-      .leftJoin(refundLines, and(eq(refundLines.refundId, refunds.id), isCountedRefundLine))
-      .where(getCondition(refunds))
-      .groupBy(sql`${refunds.businessDate}, ${refunds.id}`),
+      .where(getCondition(refunds)),
     listMovements(db, getCondition(cashMovements)),
   ]);
   return { sales: saleRows, refunds: refundRows, movements };

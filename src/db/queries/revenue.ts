@@ -33,6 +33,10 @@ export const REVENUE_TABLES = [sales, refunds, refundLines];
 /** Matches the refund lines that count in cash and revenue. */
 export const isCountedRefundLine = sql`${refundLines.conflictStatus} is not 'voided'`;
 
+/** A refund's amount without its voided lines, for a select from `refunds`. */
+export const countedRefundCents = sql<number>`(select coalesce(sum(amount_cents), 0)
+  from ${refundLines} where refund_id = ${refunds}.id and ${isCountedRefundLine})`;
+
 const SALE_PART_COLUMNS = {
   cash: sales.cashCents,
   card: sales.cardCents,

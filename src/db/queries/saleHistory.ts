@@ -5,7 +5,13 @@ import type { DateRange } from '@/domain/period';
 import type { Db } from '../localDatabase';
 import { members, refundLines, refunds, saleLines, sales, type Refund, type Sale } from '../schema';
 import { createPage, PAGE_SIZE, type Page } from './page';
-import { isCountedRefundLine, isPaidWith, listDailyRevenue, type DailyRevenue } from './revenue';
+import {
+  countedRefundCents,
+  isCountedRefundLine,
+  isPaidWith,
+  listDailyRevenue,
+  type DailyRevenue,
+} from './revenue';
 import { matchSaleSearch } from './saleSearch';
 
 export interface HistoryFilter {
@@ -95,8 +101,7 @@ export async function listRefundEntries(
       title: sql<string>`coalesce((select title_snapshot from ${saleLines}
         where ${saleLines.id} in (select sale_line_id ${ownLines}) order by line_index), '')`,
       lineCount: sql<number>`(select count(*) ${ownLines})`,
-      amountCents: sql<number>`(select coalesce(sum(${refundLines.amountCents}), 0)
-        ${ownLines} and ${isCountedRefundLine})`,
+      amountCents: countedRefundCents,
       isVoided: sql`not exists (select 1 ${ownLines} and ${isCountedRefundLine})`.mapWith(Boolean),
       hasConflict: sql`(select max(conflict_status = 'open') ${ownLines})`.mapWith(Boolean),
     })
