@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '@/components/providers/SettingsProvider';
+import { SyncMenuRow } from '@/components/sync/SyncMenuRow';
 import { MenuRow, OptionSheet, SectionHeader, useDisclosure, useToast } from '@/components/ui';
 import { useDeviceLocationId, useLocations, useSetDeviceLocation } from '@/hooks/useLocations';
 
@@ -73,6 +74,7 @@ export function DeviceSection(): ReactElement {
       <SectionHeader title={t('settings.sections.device')} />
       <LocationRow />
       <ThemeRow />
+      <SyncMenuRow />
     </>
   );
 }
