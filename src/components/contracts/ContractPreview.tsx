@@ -34,7 +34,7 @@ function ContractFacts({ detail }: { detail: ContractDetail }): ReactElement {
     <Card>
       <View className="flex-row flex-wrap gap-4 pb-2">
         {listPartyFacts(detail.content.parties).map(({ label, value }) => (
-          <View key={label} className="min-w-36 flex-1 gap-1">
+          <View key={label} className="max-w-full grow gap-1">
             <Text variant="label">{label}</Text>
             <Text variant="caption" tone="foreground">
               {value}
