@@ -81,6 +81,9 @@ test('statistics', async ({ openDevice }) => {
   await device.capture('export');
   await scrollToHeading(page, 'VAT for the period');
   await device.capture('export-vat');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Export CSV');
+  expect((await download).suggestedFilename()).toMatch(/^relot-sale-lines-\d{4}-\d\d\.csv$/);
   await chooseDataSet(page, 'Items');
   await device.capture('export-items');
 });

@@ -4,12 +4,16 @@ import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { useTheme } from '@/components/ui';
 import { FONT_FAMILIES } from '@/constants/theme';
 
-import { CHART_HEIGHT, listLabeledIndexes, PLOT_BOTTOM, type ChartLayout } from './chartLayout';
+import {
+  CHART_HEIGHT,
+  estimateLabelWidth,
+  listLabeledIndexes,
+  PLOT_BOTTOM,
+  type ChartLayout,
+} from './chartLayout';
 import type { ChartPoint } from './useChartPoints';
 
 const AXIS_FONT_SIZE = 12;
-/** A label this near to the plot's end is aligned to it instead of centred on its point. */
-const END_LABEL_DISTANCE = 16;
 
 interface ChartPlotProps {
   width: number;
@@ -52,7 +56,7 @@ export function ChartPlot({
         </G>
       ))}
       {listLabeledIndexes(axisLabels, plotRight - plotLeft).map((index) => {
-        const isAtEnd = plotRight - getX(index) < END_LABEL_DISTANCE;
+        const isAtEnd = getX(index) + estimateLabelWidth(axisLabels[index] ?? '') / 2 > width;
         return (
           <Text
             {...textProps}

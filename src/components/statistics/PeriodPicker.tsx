@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import { DateField, FieldRow, IconButton, SegmentedControl, Text } from '@/components/ui';
+import { DateField, IconButton, SegmentedControl, Text } from '@/components/ui';
 import {
   changePeriodKind,
   EARLIEST_REPORT_DATE,
@@ -53,21 +53,23 @@ function CustomRangeFields({ value, onChange }: PeriodPickerProps): ReactElement
   const { t } = useTranslation();
   const bounds = { minimumDate: EARLIEST_REPORT_DATE, maximumDate: useToday() };
   return (
-    <View className="pb-3">
-      <FieldRow>
+    <View className="flex-row flex-wrap gap-3 pb-3">
+      <View className="min-w-40 flex-1">
         <DateField
           {...bounds}
           label={t('statistics.period.from')}
           value={value.from}
           onChange={(from) => onChange({ ...value, from, to: from > value.to ? from : value.to })}
         />
+      </View>
+      <View className="min-w-40 flex-1">
         <DateField
           {...bounds}
           label={t('statistics.period.to')}
           value={value.to}
           onChange={(to) => onChange({ ...value, to, from: to < value.from ? to : value.from })}
         />
-      </FieldRow>
+      </View>
     </View>
   );
 }

@@ -35,6 +35,10 @@ export interface ChartLayout {
   getNearestIndex: (x: number) => number;
 }
 
+export function estimateLabelWidth(label: string): number {
+  return label.length * AXIS_CHARACTER_WIDTH;
+}
+
 /** The amount axis always includes zero. */
 export function calculateChartLayout(input: ChartInput): ChartLayout {
   const { width, currentCents, previousCents, minorUnitsPerMajor, formatAmount } = input;
@@ -46,16 +50,14 @@ export function calculateChartLayout(input: ChartInput): ChartLayout {
     ...amountsCents,
   );
   const yScale = scaleLinear([minCents, maxCents], [PLOT_BOTTOM, PLOT_TOP]).nice(AMOUNT_TICK_COUNT);
-  const amountTicks = yScale
-    .ticks(AMOUNT_TICK_COUNT)
-    .map((amountCents) => ({
-      amountCents,
-      label: formatAmount(amountCents),
-      y: yScale(amountCents),
-    }));
+  const amountTicks = yScale.ticks(AMOUNT_TICK_COUNT).map((amountCents) => ({
+    amountCents,
+    label: formatAmount(amountCents),
+    y: yScale(amountCents),
+  }));
 
-  const labelLength = Math.max(...amountTicks.map(({ label }) => label.length));
-  const plotLeft = labelLength * AXIS_CHARACTER_WIDTH + AXIS_GAP;
+  const plotLeft =
+    Math.max(...amountTicks.map(({ label }) => estimateLabelWidth(label))) + AXIS_GAP;
   const plotRight = width - PLOT_RIGHT_INSET;
   const xScale = scaleLinear([0, currentCents.length - 1], [plotLeft, plotRight]);
 
@@ -78,8 +80,7 @@ export function calculateChartLayout(input: ChartInput): ChartLayout {
 
 /** Picks evenly spaced labels that do not overlap. Steps of 7 keep days on one weekday. */
 export function listLabeledIndexes(labels: string[], plotWidth: number): number[] {
-  const labelWidth =
-    Math.max(...labels.map((label) => label.length)) * AXIS_CHARACTER_WIDTH + 2 * AXIS_GAP;
+  const labelWidth = Math.max(...labels.map(estimateLabelWidth)) + 2 * AXIS_GAP;
   const minStep = Math.ceil(labelWidth / (plotWidth / Math.max(1, labels.length - 1)));
   const step = labels.length > 24 ? Math.ceil(minStep / 7) * 7 : minStep;
   return [...labels.keys()].filter((index) => index % step === 0);
