@@ -49,9 +49,7 @@ export function RecordCard({
       className="flex-1 gap-1 bg-surface p-3.5"
     >
       <Text variant="label">{label}</Text>
-      <Text variant="heading" adjustsFontSizeToFit numberOfLines={1}>
-        {formatMoney(amountCents)}
-      </Text>
+      <Text variant="amount">{formatMoney(amountCents)}</Text>
       <Text variant="caption" className="grow">
         {lines.filter(Boolean).join('\n')}
       </Text>
