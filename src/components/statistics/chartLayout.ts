@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
 export const CHART_HEIGHT = 184;
-export const PLOT_TOP = 10;
+const PLOT_TOP = 10;
 export const PLOT_BOTTOM = CHART_HEIGHT - 26;
 
 /** Leaves room for the marker on the last point. */

@@ -13,7 +13,7 @@ import { DIMENSION_COLUMNS, listValues, sumNetByValue } from './lineTotals';
 import { selectLinesRefundedAfter, type RefundedAmounts } from './refundedLines';
 
 /** The key of the lines without a category. */
-export const NO_CATEGORY_KEY = 'none';
+const NO_CATEGORY_KEY = 'none';
 
 export interface RankingEntry {
   /** An id, NO_CATEGORY_KEY, or a brand without case and accents. */
