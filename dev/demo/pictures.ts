@@ -8,7 +8,7 @@ import sharp from 'sharp';
 
 import { memoize } from '@/domain/memoize';
 
-import type { PhotoPlan } from './generator/generateShopHistory';
+import type { PhotoPlan } from './generator/photos';
 import { getElement } from './generator/SeededRandom';
 
 /** Rendering costs more than the rest of the seeding, so pictures are kept between runs. */

@@ -4,10 +4,10 @@ import type { DemoClient } from './client';
 import type { GeneratorOptions } from './generator/context';
 import {
   generateShopHistory,
-  type PhotoPlan,
   type ShopHistory,
   type ShopRows,
 } from './generator/generateShopHistory';
+import type { PhotoPlan } from './generator/photos';
 import { FINAL_PHOTO_ID } from './generator/products/featured';
 import { SeededRandom } from './generator/SeededRandom';
 import { loadPicture } from './pictures';

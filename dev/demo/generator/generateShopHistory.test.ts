@@ -63,6 +63,18 @@ describe('generateShopHistory', () => {
     expect(new Set(rows.items.map((item) => item.sku)).size).toBe(2520);
   });
 
+  it('leaves only one item without a photo', () => {
+    const titles = rows.items
+      .filter((item) => item.photoIds.length === 0)
+      .map(({ title }) => title);
+    expect(titles).toEqual(['Studio pottery jug']);
+  });
+
+  it('has more than 200 different titles in stock', () => {
+    const stock = rows.items.filter((item) => item.status === 'in_stock');
+    expect(new Set(stock.map((item) => item.title)).size).toBeGreaterThan(200);
+  });
+
   it('has one open conflict', () => {
     expect(rows.saleLines.filter((line) => line.conflictStatus === 'open')).toHaveLength(1);
   });

@@ -7,7 +7,6 @@ import {
   compareByCreation,
   createContext,
   createRegisterCounter,
-  type GeneratorContext,
   type GeneratorOptions,
   SHOP_SETTINGS,
 } from './context';
@@ -15,15 +14,12 @@ import { generateContracts, planIntakes } from './contracts';
 import { generateItemEvents } from './itemEvents';
 import type { StockEntry } from './items';
 import { generateAdjustments, generatePayouts } from './payouts';
+import { assignPhotos, type PhotoPlan } from './photos';
 import { generateRefunds } from './refunds';
 import { generateRegisterClosings, type RegisterRows } from './registerClosings';
 import { generateSales } from './sales';
 import { scheduleSales } from './schedule';
 import { generateBaskets, generateUnsoldStock } from './stock';
-
-/** Items that have left stock keep a photo only if a first page of some list shows them. */
-const RECENT_INTAKE_DAY_COUNT = 21;
-const RECENT_SALE_DAY_COUNT = 4;
 
 /** The rows as a pull returns them once the whole history is pushed, each table oldest first. */
 export interface ShopRows extends RegisterRows {
@@ -41,15 +37,6 @@ export interface ShopRows extends RegisterRows {
   payouts: Schemas['Payout'][];
 }
 
-export interface PhotoPlan {
-  id: string;
-  itemId: string;
-  icon: string;
-  hueRotationDegrees: number;
-  /** 0 for the cover. */
-  photoIndex: number;
-}
-
 export interface ShopHistory {
   rows: ShopRows;
   photos: PhotoPlan[];
@@ -63,34 +50,6 @@ function assignSkus(stock: StockEntry[]): void {
   } of stock) {
     item.sku = formatSku(SHOP_SETTINGS.skuPrefix, registerCode, getNextSequence(registerCode));
   }
-}
-
-/** Gives a cover to each item that needs one. The featured items, from yesterday, bring their own. */
-function assignPhotos(
-  context: GeneratorContext,
-  stock: StockEntry[],
-  saleLines: Schemas['SaleLine'][],
-): PhotoPlan[] {
-  const recentLines = saleLines.filter(
-    (line) => line.businessDate >= context.getDateBefore(RECENT_SALE_DAY_COUNT),
-  );
-  const recentlySoldItemIds = new Set(recentLines.map((line) => line.itemId));
-
-  return stock.flatMap(({ item, icon, hueRotationDegrees }) => {
-    const isFeatured = item.intakeDate === context.getDateBefore(1);
-    const isVisible =
-      item.status === 'in_stock' ||
-      item.intakeDate >= context.getDateBefore(RECENT_INTAKE_DAY_COUNT) ||
-      recentlySoldItemIds.has(item.id);
-    if (isVisible && !isFeatured) item.photoIds = [context.random.nextUuid()];
-    return item.photoIds.map((id, photoIndex) => ({
-      id,
-      itemId: item.id,
-      icon,
-      hueRotationDegrees,
-      photoIndex,
-    }));
-  });
 }
 
 /** Generates a year of a shop's records. The same options always give the same result. */

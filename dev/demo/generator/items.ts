@@ -6,6 +6,7 @@ import type { PlainDate } from '@/domain/period';
 import type { Catalog, CatalogProduct } from './catalog';
 import type { GeneratorContext, Register } from './context';
 import type { Intake } from './contracts';
+import { getElement } from './SeededRandom';
 
 const CONDITIONS = [
   'new',
@@ -18,6 +19,22 @@ const CONDITIONS = [
   'fair',
 ] as const;
 const HUE_ROTATIONS_DEGREES = [0, 140, 220];
+const TITLE_PREFIXES = [
+  null,
+  null,
+  '1960s',
+  '1970s',
+  '1980s',
+  '1990s',
+  'Vintage',
+  'Classic',
+  'Italian',
+  'French',
+  'Danish',
+  'Swedish',
+  'English',
+  'Japanese',
+];
 const NOTES = [
   'Light wear, see photos.',
   'From a house clearance.',
@@ -50,6 +67,13 @@ function pickPriceCents(
   const priceCents = (min + (max - min) * random.nextFloat() ** 2) * 100;
   const stepCents = priceCents > 5000 ? 500 : random.pickElement([50, 100, 100]);
   return Math.round(priceCents / stepCents) * stepCents;
+}
+
+/** Gives most titles a period or an origin, chosen by `itemId`, so that a list seldom repeats one. */
+function addTitlePrefix(title: string, itemId: string): string {
+  const prefix = getElement(TITLE_PREFIXES, parseInt(itemId.slice(0, 4), 16));
+  if (prefix === null || /^\d/.test(title)) return title;
+  return `${prefix} ${title.charAt(0).toLowerCase()}${title.slice(1)}`;
 }
 
 function generateBarcode({ random }: GeneratorContext): string {
@@ -107,6 +131,7 @@ export function generateItem(
     updatedBy: register.memberId,
     deletedAt: null,
   };
+  if (!product.hasBarcode) item.title = addTitlePrefix(item.title, item.id);
   const hueRotationDegrees = product.isRecolorable ? random.pickElement(HUE_ROTATIONS_DEGREES) : 0;
   return { item, intake, register, icon: product.icon, hueRotationDegrees };
 }

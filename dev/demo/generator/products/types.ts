@@ -6,6 +6,7 @@ export interface Product {
   /** Lowest and highest price, in major units. */
   priceRange: [number, number];
   sizes?: string[];
+  /** A book or record, whose title takes no prefix. */
   hasBarcode?: boolean;
   /** The icon is plausible in any hue. */
   isRecolorable?: boolean;
