@@ -1,12 +1,13 @@
 import { Semaphore } from 'async-mutex';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, getTableName, notInArray } from 'drizzle-orm';
 
 import { checkPhoto, getPhotoUrlPath, type PhotoVariant } from '@/api/endpoints/photos';
 import { inList } from '@/db/bulk';
 import { listUnusedPhotoIds } from '@/db/queries/photoFiles';
-import { photoFiles, photos } from '@/db/schema';
+import { photoFiles, photos, staleRows } from '@/db/schema';
 
 import type { SyncContext } from './context';
+import { hasStaleRows } from './fullPull';
 import { createPhotoUploader, type PhotoUploader } from './photoUploader';
 
 type PhotoFileRow = typeof photoFiles.$inferInsert;
@@ -31,6 +32,7 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
   const uploader = createPhotoUploader(context, (photoId) => getFilePath(photoId, 'full'));
   const downloadSlots = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
   const activeDownloads = new Map<string, Promise<void>>();
+  let downloadCount = 0;
   let openBatch: { rows: PhotoFileRow[]; commit: Promise<void> } | undefined;
 
   /** Rows join a transaction that has yet to start, so a list of thumbnails costs one disk flush. */
@@ -70,7 +72,9 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
     const photo = await database.db.select().from(photos).where(eq(photos.id, photoId)).get();
     if (!photo) return;
     await recordFile({ id: photoId, itemId: photo.itemId, uploaded: true });
-    await downloadSlots.runExclusive(() => transferFile(photoId, variant));
+    // The latest request has priority, since earlier rows may have been scrolled out of view.
+    downloadCount += 1;
+    await downloadSlots.runExclusive(() => transferFile(photoId, variant), 1, downloadCount);
   }
 
   async function getUri(photoId: string, variant: PhotoVariant): Promise<string | null> {
@@ -99,9 +103,10 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
     );
   }
 
-  /** A server that was restored from a backup lacks the photos uploaded since. */
+  /** A restored server lacks the photos uploaded since its backup; the full pull shows which. */
   async function requeueLostUploads(): Promise<void> {
     const { db } = database;
+    if (await hasStaleRows(db)) return;
     const isLost = and(
       eq(photoFiles.isOriginal, true),
       eq(photoFiles.uploaded, true),
@@ -124,6 +129,12 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
     deleteUnusedFiles: () => deleteFiles(false).catch(() => undefined),
     start() {
       uploader.start();
+      const unsubscribe = database.onCommit(({ changedTableNames }) => {
+        // After a failure, the next start tries again.
+        if (changedTableNames.has(getTableName(staleRows)))
+          requeueLostUploads().catch(() => undefined);
+      });
+      signal.addEventListener('abort', unsubscribe);
       // No editor is open yet, so a file without an item remains from an interrupted save.
       deleteFiles(true)
         .then(requeueLostUploads)

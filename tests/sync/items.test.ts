@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { Client } from 'pg';
 import sharp from 'sharp';
 
 import { createCategory } from '@/db/mutations/categories';
@@ -61,6 +62,15 @@ async function addUploadedPhoto() {
   await first.session.photoStore.uploadNow();
   await syncBothDevices();
   return ids;
+}
+
+/** Leaves the database as a restore of a backup that predates `photoId` would. */
+async function restoreWithoutPhoto(photoId: string) {
+  const client = new Client(server.databaseUrl);
+  await client.connect();
+  await client.query('delete from photos where id = $1', [photoId]);
+  await client.query('update shops set sync_epoch = gen_random_uuid()');
+  await client.end();
 }
 
 describe('items', () => {
@@ -145,6 +155,21 @@ describe('photos', () => {
     await first.sync();
 
     expect(await first.listRows('photos')).toHaveLength(1);
+  });
+
+  it('uploads a photo again that a restored server lacks', async () => {
+    const { photoId } = await addUploadedPhoto();
+    first.session.start();
+    await first.sync();
+    await restoreWithoutPhoto(photoId);
+    await first.sync();
+
+    await waitUntil(async () => {
+      await second.sync();
+      return (await second.listRows('photos')).length > 0;
+    });
+
+    expect(await second.listRows('photos')).toMatchObject([{ id: photoId }]);
   });
 
   it('uploads other photos past one that the server refuses', async () => {
