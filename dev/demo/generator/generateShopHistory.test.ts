@@ -46,6 +46,13 @@ describe('generateShopHistory', () => {
     });
   });
 
+  it('has as many sales a week earlier up to the same time as on the last day', () => {
+    const sales = rows.sales.filter(
+      (sale) => sale.businessDate === '2027-03-10' && sale.createdAt <= '2027-03-10T14:00:00.000Z',
+    );
+    expect(sales).toHaveLength(7);
+  });
+
   it('sells more than twice as much on Saturdays as on Mondays', () => {
     const countSales = (weekday: number) =>
       rows.sales.filter((sale) => getWeekday(sale.businessDate) === weekday).length;

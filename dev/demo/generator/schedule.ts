@@ -18,6 +18,7 @@ const MONTH_WEIGHTS = [1, 0.85, 1, 1.05, 1.05, 0.9, 0.8, 0.8, 1.05, 1.1, 1.15, 1
 const LINE_COUNTS = [1, 1, 1, 1, 1, 1, 2, 2, 2, 3];
 const MIN_TODAY_SALE_COUNT = 7;
 const MIN_TODAY_HOUR_COUNT = 2;
+const DAYS_PER_WEEK = 7;
 const STAFF_SALE_RATIO = 0.35;
 
 export interface ScheduledSale {
@@ -38,14 +39,19 @@ function splitIntoBaskets({ random, size }: GeneratorContext): number[] {
 }
 
 /** Returns one date per sale, weighted by weekday, season and the shop's growth. */
-function distributeOverPastDates(context: GeneratorContext, saleCount: number): PlainDate[] {
+function distributeOverPastDates(
+  context: GeneratorContext,
+  saleCount: number,
+  excludedDate: PlainDate,
+): PlainDate[] {
   const range = { from: context.getDateBefore(HISTORY_DAY_COUNT), to: context.getDateBefore(1) };
   let totalWeight = 0;
   const days = listDates(range).map((date, index) => {
     const growth = 1 + index / HISTORY_DAY_COUNT;
     const noise = 0.75 + context.random.nextFloat() / 2;
     const monthWeight = getElement(MONTH_WEIGHTS, Number(date.slice(5, 7)) - 1);
-    totalWeight += getElement(WEEKDAY_WEIGHTS, getWeekday(date)) * monthWeight * growth * noise;
+    const weekdayWeight = getElement(WEEKDAY_WEIGHTS, getWeekday(date));
+    if (date !== excludedDate) totalWeight += weekdayWeight * monthWeight * growth * noise;
     return { date, cumulativeWeight: totalWeight };
   });
 
@@ -58,9 +64,8 @@ function distributeOverPastDates(context: GeneratorContext, saleCount: number): 
 }
 
 /** Today's hours end at `now`, and start early when the shop has not been open for long. */
-function getSalesHours(context: GeneratorContext, date: PlainDate): [number, number] {
-  if (date !== context.today) return [OPENING_HOUR, CLOSING_HOUR];
-  const elapsedMs = context.now.getTime() - Date.parse(context.getInstant(date, 0));
+function getTodayHours(context: GeneratorContext): [number, number] {
+  const elapsedMs = context.now.getTime() - Date.parse(context.getInstant(context.today, 0));
   const lastHour = Math.min(CLOSING_HOUR, elapsedMs / MILLISECONDS_PER_HOUR);
   return [Math.max(0, Math.min(OPENING_HOUR, lastHour - MIN_TODAY_HOUR_COUNT)), lastHour];
 }
@@ -73,12 +78,21 @@ export function scheduleSales(context: GeneratorContext): ScheduledSale[] {
     MIN_TODAY_SALE_COUNT,
     Math.round(lineCounts.length / HISTORY_DAY_COUNT),
   );
-  const pastDates = distributeOverPastDates(context, lineCounts.length - todayCount);
+  // The dashboard compares today with this date up to the same time, so both get the same number
+  // of sales in the same hours.
+  const comparedDate = context.getDateBefore(DAYS_PER_WEEK);
+  const pastDates = [
+    ...distributeOverPastDates(context, lineCounts.length - 2 * todayCount, comparedDate),
+    ...Array<PlainDate>(todayCount).fill(comparedDate),
+  ];
+  const todayHours = getTodayHours(context);
 
   return lineCounts
     .map((lineCount, index) => {
       const businessDate = pastDates[index] ?? context.today;
-      const [firstHour, lastHour] = getSalesHours(context, businessDate);
+      const [firstHour, lastHour] = [context.today, comparedDate].includes(businessDate)
+        ? todayHours
+        : [OPENING_HOUR, CLOSING_HOUR];
       // The mean of two samples peaks in the middle of the day.
       const dayFraction = (random.nextFloat() + random.nextFloat()) / 2;
       return {
