@@ -5,7 +5,7 @@ import { generateX25519Identity, identityToRecipient } from 'age-encryption';
 import cors from 'cors';
 import express from 'express';
 import { createApp } from '../src/app.js';
-import { systemClock, type AppContext } from '../src/context.js';
+import type { AppContext } from '../src/context.js';
 import { createDatabase } from '../src/db/client.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { createLogger, serializeError } from '../src/logger.js';
@@ -14,6 +14,7 @@ import { createFilePhotoStorage } from '../src/modules/photos/storage.js';
 import { exitWithError, onShutdownSignal } from '../src/process.js';
 import { routes } from '../src/routes.js';
 import { startServer } from '../src/server.js';
+import { AdjustableClock } from './AdjustableClock.js';
 import { createDatabaseIfMissing, getDatabaseName, getDevDatabaseUrl } from './database.js';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
 import { createFileMailer } from './fileMailer.js';
@@ -41,10 +42,11 @@ async function main(): Promise<void> {
   const photoDirectory = join(dataDirectory, 'photos');
   await mkdir(photoDirectory, { recursive: true });
 
+  const clock = new AdjustableClock();
   const context: AppContext = {
     db: createDatabase(databaseUrl),
     databaseUrl,
-    clock: systemClock,
+    clock,
     logger: createLogger('warn'),
     mailer: createFileMailer(join(dataDirectory, 'mail')),
     photoStorage: createFilePhotoStorage(photoDirectory),
@@ -59,7 +61,7 @@ async function main(): Promise<void> {
   };
   await migrateDatabase(context.db);
 
-  const devRoutes = createDevRoutes({
+  const devRoutes = createDevRoutes(clock, {
     backupDirectory: join(dataDirectory, 'backups'),
     photoDirectory,
     recipient: await identityToRecipient(await generateX25519Identity()),

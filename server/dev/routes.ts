@@ -6,6 +6,7 @@ import { purgeDueShops } from '../src/modules/deletion/purge.js';
 import { updateShop } from '../src/modules/shops/service.js';
 import { field } from '../src/modules/sync/schemas/fields.js';
 import { beginShopWrite, type Shop } from '../src/modules/sync/shopWrite.js';
+import type { AdjustableClock } from './AdjustableClock.js';
 
 async function overwriteShop(
   { db }: AppContext,
@@ -16,8 +17,17 @@ async function overwriteShop(
 }
 
 /** Shortcuts to states that otherwise take days to reach. */
-export function createDevRoutes(backupSettings: BackupSettings): Route[] {
+export function createDevRoutes(clock: AdjustableClock, backupSettings: BackupSettings): Route[] {
   return [
+    defineRoute({
+      method: 'post',
+      path: '/dev/clock',
+      operationId: 'setClock',
+      summary: "Freeze the server's clock at `time`, or return to the system time with null",
+      access: 'public',
+      body: z.object({ time: field.instant.nullable() }),
+      handler: ({ body }) => Promise.resolve(clock.setTime(body.time)),
+    }),
     defineRoute({
       method: 'post',
       path: '/dev/trial',

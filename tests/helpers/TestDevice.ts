@@ -26,12 +26,13 @@ export const TEST_SHOP: RequestBody<'/shops'> = {
  * unless the test calls `session.start()`.
  */
 export class TestDevice {
-  readonly adapters: FakeCoreAdapters;
   auth: AuthStore;
   private openSession: ShopSession | undefined;
 
-  constructor(apiUrl: string) {
-    this.adapters = createFakeCoreAdapters({ apiUrl });
+  constructor(
+    apiUrl: string,
+    readonly adapters: FakeCoreAdapters = createFakeCoreAdapters({ apiUrl }),
+  ) {
     this.auth = createAuthStore(this.adapters, () => 'en');
   }
 

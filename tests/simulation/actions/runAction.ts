@@ -1,0 +1,93 @@
+import { canDiscardChange, discardChange, dismissConflicts } from '@/db/mutations/changes';
+import { setDeviceLocation } from '@/db/mutations/device';
+import { listChanges } from '@/db/queries/changes';
+
+import type { Journal } from '../journal';
+import type { SimulatedDevice } from '../SimulatedDevice';
+import type { Simulation } from '../Simulation';
+import { NoRowError, pickId, type Action, type ActionContext } from './ActionContext';
+import { CONSIGNMENT_ACTIONS } from './consignment';
+import { INVENTORY_ACTIONS } from './inventory';
+import { SALE_ACTIONS } from './sales';
+
+const QUEUE_ACTIONS: Record<string, Action> = {
+  discardChange: {
+    weight: 3,
+    async run(context) {
+      const changes = (await listChanges(context.db, 'rejected')).rows.filter(canDiscardChange);
+      if (changes.length === 0) throw new NoRowError('no change can be discarded');
+      await discardChange(context, context.random.pickElement(changes).id);
+    },
+  },
+  dismissConflicts: {
+    async run(context) {
+      const changeIds = (await listChanges(context.db, 'conflict')).rows.map(({ id }) => id);
+      await dismissConflicts(context, changeIds);
+    },
+  },
+};
+
+const WEIGHTED_ACTIONS = Object.entries({
+  ...INVENTORY_ACTIONS,
+  ...SALE_ACTIONS,
+  ...CONSIGNMENT_ACTIONS,
+  ...QUEUE_ACTIONS,
+}).flatMap(([name, action]) => Array.from({ length: action.weight ?? 1 }, () => ({ name, action })));
+
+/** The errors with which a mutation refuses an action, as it would for a user. */
+const REFUSAL_NAMES = [
+  'AccessDeniedError',
+  'BarcodeTakenError',
+  'CartChangedError',
+  'ConsignorInUseError',
+  'ContractItemsError',
+  'DuplicateNameError',
+  'ItemStatusError',
+  'LineSettledError',
+  'NoRowError',
+  'PayoutChangedError',
+  'RegisterStateError',
+  'RowInUseError',
+  'RowNotFoundError',
+];
+
+/** Runs a random action in one transaction, and enters what it confirmed in the journal. */
+export async function runAction(simulation: Simulation, device: SimulatedDevice): Promise<void> {
+  const { random, journal } = simulation;
+  const { name, action } = random.pickElement(WEIGHTED_ACTIONS);
+  const records: ((journal: Journal) => void)[] = [];
+  const runInContext = (run: Action['run']): Promise<unknown> =>
+    device.session.mutate((context) =>
+      run({ ...context, random, confirm: (record) => records.push(record) }),
+    );
+
+  await device.tolerateFaults(async () => {
+    try {
+      await runInContext(chooseMissingLocation);
+      await runInContext((context) => action.run(context));
+    } catch (error) {
+      if (error instanceof Error && REFUSAL_NAMES.includes(error.name)) return;
+      throw error;
+    }
+    simulation.logEvent(name, device.name);
+    for (const record of records) record(journal);
+  });
+}
+
+/** The app asks for a location when another device has deleted this one's. */
+async function chooseMissingLocation(context: ActionContext): Promise<void> {
+  await context
+    .getLocationId()
+    .catch(async () => setDeviceLocation(context, await pickId(context, 'locations')));
+}
+
+/** Discards the changes that refer to a row whose own creation was discarded. */
+export async function discardOrphanedChanges(device: SimulatedDevice): Promise<void> {
+  for (;;) {
+    const change = (await listChanges(device.db, 'rejected')).rows.find(
+      (candidate) => candidate.code === 'unknown_reference' && canDiscardChange(candidate),
+    );
+    if (!change) return;
+    await device.mutate(discardChange, change.id);
+  }
+}

@@ -1,0 +1,59 @@
+import { parseArgs } from 'node:util';
+
+import { Client } from 'pg';
+
+import { startServer } from '../helpers/startServer';
+import { runSeed } from './runSeed';
+import { Simulation } from './Simulation';
+
+const PROGRESS_INTERVAL = 25;
+
+function parseCount(name: string, text: string): number {
+  if (!/^[1-9]\d*$/.test(text)) throw new RangeError(`--${name} (${text}) must be 1 or more`);
+  return Number(text);
+}
+
+async function main(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      seeds: { type: 'string', default: '8' },
+      'first-seed': { type: 'string', default: '1' },
+      verbose: { type: 'boolean', default: false },
+    },
+  });
+  const seedCount = parseCount('seeds', values.seeds);
+  const firstSeed = parseCount('first-seed', values['first-seed']);
+
+  const server = await startServer();
+  const postgres = new Client(server.databaseUrl);
+  const eventCounts = new Map<string, number>();
+  let failureCount = 0;
+  try {
+    await postgres.connect();
+    for (let index = 0; index < seedCount; index++) {
+      const seed = firstSeed + index;
+      const simulation = new Simulation(seed, server.apiUrl, postgres, (event, deviceName) => {
+        eventCounts.set(event, (eventCounts.get(event) ?? 0) + 1);
+        if (values.verbose) console.log(simulation.now.toISOString(), deviceName ?? '', event);
+      });
+      await runSeed(simulation).catch((error: unknown) => {
+        failureCount++;
+        console.error(`Seed ${seed} failed:`, error);
+        console.error(`npm run test:simulation -- --first-seed ${seed} --seeds 1 --verbose`);
+      });
+      if ((index + 1) % PROGRESS_INTERVAL === 0) {
+        console.log(`${index + 1} seeds run, ${failureCount} failed`);
+      }
+    }
+  } finally {
+    await postgres.end();
+    await server.stop();
+  }
+
+  const counts = [...eventCounts].map(([event, count]) => `${event}: ${count}`);
+  console.log(counts.sort().join(', '));
+  console.log(`${seedCount - failureCount} of ${seedCount} seeds passed`);
+  process.exitCode = failureCount === 0 ? 0 : 1;
+}
+
+void main();
