@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 
 import type { Login } from '../../tests/helpers/createShopAccount';
 import { captureVariants } from './capture';
+import { setQueryFault } from './queryFaults';
 
 const FIRST_SYNC_TIMEOUT_MS = 120_000;
 
@@ -35,6 +36,20 @@ export class Device {
 
   async setOffline(isOffline: boolean): Promise<void> {
     await this.page.context().setOffline(isOffline);
+  }
+
+  /** Makes every local SQL statement that matches `pattern` throw, until `restoreQueries`. */
+  async failQueries(pattern: RegExp): Promise<void> {
+    await setQueryFault(this.page, { kind: 'fail', pattern });
+  }
+
+  /** Holds the matching statements, and all that wait behind them, until `restoreQueries`. */
+  async stallQueries(pattern: RegExp): Promise<void> {
+    await setQueryFault(this.page, { kind: 'stall', pattern });
+  }
+
+  async restoreQueries(): Promise<void> {
+    await setQueryFault(this.page, null);
   }
 
   /** Waits for an active camera, then reports `code` to it. */

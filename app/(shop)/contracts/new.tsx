@@ -2,9 +2,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordScreen } from '@/components/consignors/RecordScreen';
 import { ContractForm } from '@/components/contracts/ContractForm';
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { QueryScreen } from '@/components/ui';
 import type { DraftInput } from '@/db/mutations/contracts';
 import { useCreateContract, useNewContractData } from '@/hooks/useContracts';
 
@@ -28,7 +28,7 @@ export default function NewContractRoute(): ReactElement {
 
   return (
     <AccessGuard action="manageContracts">
-      <RecordScreen query={query}>
+      <QueryScreen query={query}>
         {(data) => (
           <ContractForm
             title={t('contracts.new')}
@@ -38,7 +38,7 @@ export default function NewContractRoute(): ReactElement {
             onSave={save}
           />
         )}
-      </RecordScreen>
+      </QueryScreen>
     </AccessGuard>
   );
 }

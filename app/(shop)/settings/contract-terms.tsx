@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getSaveErrorMessage } from '@/components/consignors/getSaveErrorMessage';
 import { termsSchema } from '@/components/contracts/contractSchemas';
 import { AccessGuard } from '@/components/access/AccessGuard';
 import {
@@ -18,6 +17,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useSetContractTerms } from '@/hooks/useContracts';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useShop } from '@/hooks/useShop';
 
 const TERMS_INPUT_STYLE = { minHeight: 360, maxHeight: 360 };
@@ -27,6 +27,7 @@ function ContractTermsScreen(): ReactElement {
   const goBack = useGoBack();
   const showToast = useToast();
   const update = useSetContractTerms();
+  const errorMessage = useMutationErrorMessage(update.error);
   const defaultTerms: string = t('contracts.defaultTerms');
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(termsSchema),
@@ -56,7 +57,7 @@ function ContractTermsScreen(): ReactElement {
           onPress={() => void save()}
         />
       }
-      error={getSaveErrorMessage(update.error)}
+      error={errorMessage}
     >
       <Text tone="muted">{t('contracts.terms.intro')}</Text>
       <FormTextField

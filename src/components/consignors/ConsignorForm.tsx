@@ -19,9 +19,9 @@ import type { Consignor } from '@/db/schema';
 import { formatIban } from '@/domain/iban';
 import { isSameName } from '@/domain/names';
 import { useConsignorNames } from '@/hooks/useConsignors';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 
 import { consignorSchema } from './consignorSchema';
-import { getSaveErrorMessage } from './getSaveErrorMessage';
 
 interface ConsignorFormProps {
   /** The values at the time the editor opened; omitted for a new consignor. */
@@ -53,6 +53,7 @@ export function ConsignorForm({
   const { t } = useTranslation();
   const router = useRouter();
   const duplicateSheet = useDisclosure();
+  const errorMessage = useMutationErrorMessage(error);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(consignorSchema),
     defaultValues: {
@@ -81,7 +82,7 @@ export function ConsignorForm({
         <StackHeader variant="close" title={t(consignor ? 'consignors.edit' : 'consignors.new')} />
       }
       actions={<Button label={t('common.actions.save')} isLoading={isSaving} onPress={submit} />}
-      error={getSaveErrorMessage(error)}
+      error={errorMessage}
     >
       <FormTextField
         control={control}

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { QueryScreen } from '@/components/ui';
 import { useConsignorDetail, type ConsignorDetail } from '@/hooks/useConsignors';
-
-import { RecordScreen } from './RecordScreen';
 
 interface ConsignorRouteProps {
   children: (detail: ConsignorDetail) => ReactElement;
@@ -15,7 +14,7 @@ export function ConsignorRoute({ children }: ConsignorRouteProps): ReactElement 
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <AccessGuard action="viewConsignors">
-      <RecordScreen query={useConsignorDetail(id)}>{children}</RecordScreen>
+      <QueryScreen query={useConsignorDetail(id)}>{children}</QueryScreen>
     </AccessGuard>
   );
 }

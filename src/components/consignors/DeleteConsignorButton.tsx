@@ -6,8 +6,7 @@ import { Button, ConfirmSheet, Notice, Sheet, useDisclosure, useToast } from '@/
 import type { ConsignorUsage } from '@/db/queries/consignors';
 import { useDeleteConsignor, type ConsignorDetail } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
-
-import { getSaveErrorMessage } from './getSaveErrorMessage';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 
 function BlockingReasons({ balanceCents, activeItemCount }: ConsignorUsage): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +48,7 @@ export function DeleteConsignorButton({
   const showToast = useToast();
   const sheet = useDisclosure();
   const deletion = useDeleteConsignor();
+  const errorMessage = useMutationErrorMessage(deletion.error);
   const { id, name } = detail.consignor;
   const isBlocked = detail.balanceCents !== 0 || detail.activeItemCount > 0;
 
@@ -86,7 +86,7 @@ export function DeleteConsignorButton({
           message={t('consignors.delete.message')}
           confirmLabel={t('common.actions.delete')}
           isLoading={deletion.isPending}
-          error={getSaveErrorMessage(deletion.error)}
+          error={errorMessage}
           onConfirm={confirm}
         />
       )}

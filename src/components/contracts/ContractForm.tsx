@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getSaveErrorMessage } from '@/components/consignors/getSaveErrorMessage';
 import {
   Button,
   CheckboxRow,
@@ -28,6 +27,7 @@ import { t as translate } from '@/i18n';
 import { draftSchema } from './contractSchemas';
 import { ItemSelectionList, type ItemRowText } from './ItemSelectionList';
 import { UnsoldRuleField } from './UnsoldRuleField';
+import { useContractErrorMessage } from './useContractErrorMessage';
 import { useItemSelection } from './useItemSelection';
 
 interface ContractFormProps {
@@ -92,6 +92,7 @@ export function ContractForm({
     (item) => item.status !== 'sold' && (item.commissionPct ?? commissionPct) !== commissionPct,
   ).length;
   const selectionError = getSelectionError(selection.selectedItems.length);
+  const errorMessage = useContractErrorMessage(error);
 
   const submit = (): void =>
     void handleSubmit((values) => {
@@ -124,7 +125,7 @@ export function ContractForm({
       layout="fixed"
       header={header}
       actions={<Button label={t('contracts.form.preview')} isLoading={isSaving} onPress={submit} />}
-      error={(formState.isSubmitted && selectionError) || getSaveErrorMessage(error)}
+      error={(formState.isSubmitted && selectionError) || errorMessage}
     >
       <ItemSelectionList selection={selection} getRowText={getRowText}>
         <FieldRow>

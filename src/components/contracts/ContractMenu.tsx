@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSaveErrorMessage } from '@/components/consignors/getSaveErrorMessage';
 import {
   ActionSheet,
   ConfirmSheet,
@@ -14,6 +13,8 @@ import {
 import type { Contract } from '@/db/schema';
 import { useDeleteContract } from '@/hooks/useContracts';
 
+import { useContractErrorMessage } from './useContractErrorMessage';
+
 export function ContractMenu({ contract }: { contract: Contract }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
@@ -22,6 +23,7 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactElement
   const menu = useDisclosure();
   const deleteSheet = useDisclosure();
   const deletion = useDeleteContract();
+  const errorMessage = useContractErrorMessage(deletion.error);
   const { id, number, consignorId } = contract;
   const isDraft = contract.status === 'draft';
 
@@ -68,7 +70,7 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactElement
         message={t('contracts.delete.message')}
         confirmLabel={t('common.actions.delete')}
         isLoading={deletion.isPending}
-        error={getSaveErrorMessage(deletion.error)}
+        error={errorMessage}
         onConfirm={confirm}
       />
     </>

@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { QueryScreen } from '@/components/ui';
 import type { ContractDetail } from '@/db/queries/contractDetail';
 import { useContractDetail } from '@/hooks/useContracts';
-
-import { RecordScreen } from '@/components/consignors/RecordScreen';
 
 interface ContractRouteProps {
   children: (detail: ContractDetail) => ReactElement;
@@ -16,7 +15,7 @@ export function ContractRoute({ children }: ContractRouteProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <AccessGuard action="viewConsignors">
-      <RecordScreen query={useContractDetail(id)}>{children}</RecordScreen>
+      <QueryScreen query={useContractDetail(id)}>{children}</QueryScreen>
     </AccessGuard>
   );
 }

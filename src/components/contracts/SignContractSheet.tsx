@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSaveErrorMessage } from '@/components/consignors/getSaveErrorMessage';
 import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
 import type { ContractDetail } from '@/db/queries/contractDetail';
 import { useSignContract } from '@/hooks/useContracts';
 import { useFormatters } from '@/hooks/useFormatters';
+
+import { useContractErrorMessage } from './useContractErrorMessage';
 
 export function SignContractSheet({
   detail: { contract, content },
@@ -15,6 +16,7 @@ export function SignContractSheet({
   const showToast = useToast();
   const { formatDate } = useFormatters();
   const signing = useSignContract();
+  const errorMessage = useContractErrorMessage(signing.error);
   const { id, number } = contract;
 
   const finishSigning = (): void => {
@@ -29,7 +31,7 @@ export function SignContractSheet({
       message={t('contracts.sign.message', { date: formatDate(content.endDate, 'long') })}
       confirmLabel={t('contracts.sign.confirm')}
       isLoading={signing.isPending}
-      error={getSaveErrorMessage(signing.error)}
+      error={errorMessage}
       onConfirm={() =>
         signing.mutate(
           { id, defaultTerms: t('contracts.defaultTerms') },

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { getSaveErrorMessage } from '@/components/consignors/getSaveErrorMessage';
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { useOpenLabels } from '@/components/labels/useOpenLabels';
 import {
@@ -27,6 +26,7 @@ import { useToday } from '@/hooks/useToday';
 import { parseReductionPct } from './contractSchemas';
 import { ItemSelectionList, type ItemRowText } from './ItemSelectionList';
 import { UnsoldRuleField } from './UnsoldRuleField';
+import { useContractErrorMessage } from './useContractErrorMessage';
 import { useItemSelection } from './useItemSelection';
 
 const DEFAULT_REDUCTION_TEXT = '25';
@@ -63,6 +63,7 @@ export function UnsoldItemsScreen({ detail }: { detail: ContractDetail }): React
   const [reductionText, setReductionText] = useState(DEFAULT_REDUCTION_TEXT);
   const confirmSheet = useTargetSheet<DecisionRequest>();
   const mutation = useDecideUnsoldItems();
+  const errorMessage = useContractErrorMessage(mutation.error);
 
   const status = getContractStatus({ ...contract, undecidedItemCount: undecidedIds.length }, today);
   const isReduction = rule === 'reduce_price';
@@ -146,7 +147,7 @@ export function UnsoldItemsScreen({ detail }: { detail: ContractDetail }): React
         })}
         confirmLabel={t(`contracts.unsoldRules.${rule}`)}
         isLoading={mutation.isPending}
-        error={getSaveErrorMessage(mutation.error)}
+        error={errorMessage}
         onConfirm={() => request && decideItems(request)}
         onClosed={mutation.reset}
       />

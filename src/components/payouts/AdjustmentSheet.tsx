@@ -17,9 +17,8 @@ import {
 } from '@/components/ui';
 import { createMoneySchema, createNameSchema } from '@/components/ui/fieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useAddAdjustment } from '@/hooks/usePayouts';
-
-import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 const DIRECTIONS = ['add', 'deduct'] as const;
 
@@ -76,7 +75,7 @@ export function AdjustmentSheet({
     addAdjustment.reset();
   }
 
-  const errorMessage = usePayoutErrorMessage(addAdjustment.error);
+  const errorMessage = useMutationErrorMessage(addAdjustment.error);
   return (
     <Sheet
       {...sheetProps}

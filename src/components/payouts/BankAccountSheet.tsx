@@ -16,10 +16,9 @@ import type { BankAccount } from '@/db/mutations/bankPayouts';
 import { formatIban, parseIban } from '@/domain/iban';
 import { findIbanProblem, isBicOfIban } from '@/domain/sepa';
 import { useSetBankAccount } from '@/hooks/useBankPayouts';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useShop } from '@/hooks/useShop';
 import { t as translate } from '@/i18n';
-
-import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 const CODE_FIELD_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
@@ -47,7 +46,7 @@ export function BankAccountSheet(sheetProps: SheetControlProps): ReactElement {
   const shop = useShop();
   const showToast = useToast();
   const setBankAccount = useSetBankAccount();
-  const errorMessage = usePayoutErrorMessage(setBankAccount.error);
+  const errorMessage = useMutationErrorMessage(setBankAccount.error);
   const form = useForm({
     resolver: zodResolver(createAccountSchema()),
     values: { iban: formatIban(shop.iban ?? ''), bic: shop.bic ?? '' },

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Notice, useToast } from '@/components/ui';
 import type { Payout } from '@/db/schema';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useKeepDuplicatePayout } from '@/hooks/usePayouts';
-
-import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 interface DuplicateNoticeProps {
   payout: Payout;
@@ -19,7 +18,7 @@ export function DuplicateNotice({ payout, onVoid }: DuplicateNoticeProps): React
   const router = useRouter();
   const showToast = useToast();
   const keepDuplicate = useKeepDuplicatePayout();
-  const errorMessage = usePayoutErrorMessage(keepDuplicate.error);
+  const errorMessage = useMutationErrorMessage(keepDuplicate.error);
   return (
     <>
       <Notice

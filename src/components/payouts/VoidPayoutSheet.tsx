@@ -5,9 +5,8 @@ import { ConfirmSheet, TextField, useToast, type SheetControlProps } from '@/com
 import { LIMITS } from '@/constants/limits';
 import type { Payout } from '@/db/schema';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useVoidPayout } from '@/hooks/usePayouts';
-
-import { usePayoutErrorMessage } from './usePayoutErrorMessage';
 
 export function VoidPayoutSheet({
   payout,
@@ -17,7 +16,7 @@ export function VoidPayoutSheet({
   const { formatMoney } = useFormatters();
   const showToast = useToast();
   const voidPayout = useVoidPayout();
-  const errorMessage = usePayoutErrorMessage(voidPayout.error);
+  const errorMessage = useMutationErrorMessage(voidPayout.error);
   const [reason, setReason] = useState('');
 
   function confirm(): void {

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDenialText } from '@/components/access/denial';
-import { AccessDeniedError, LimitExceededError } from '@/hooks/useLocalMutation';
+import { LimitExceededError } from '@/hooks/useLocalMutation';
+import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { PayoutChangedError } from '@/hooks/usePayouts';
-import { useMember } from '@/hooks/useShop';
 
+/** Explains why a payout was not recorded; undefined without an error. */
 export function usePayoutErrorMessage(error: Error | null): string | undefined {
   const { t } = useTranslation();
-  const member = useMember();
-  if (!error) return undefined;
-  if (error instanceof PayoutChangedError) return t('payouts.record.changed');
-  if (error instanceof LimitExceededError) return t('payouts.record.tooLarge');
-  if (error instanceof AccessDeniedError) return getDenialText(error, member).message;
-  return t('common.saveFailed');
+  return useMutationErrorMessage(error, (cause) => {
+    if (cause instanceof PayoutChangedError) return t('payouts.record.changed');
+    return cause instanceof LimitExceededError ? t('payouts.record.tooLarge') : undefined;
+  });
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { QueryState } from './QueryState';
 import { Screen } from './Screen';
@@ -8,6 +8,8 @@ interface QueryScreenProps<TData> {
   query: ComponentProps<typeof QueryState<TData>>['query'];
   /** Shown until there is data. */
   header?: ReactElement;
+  /** Replaces the default `DeletedState`. */
+  deleted?: ReactNode;
   /** Renders the whole screen. */
   children: (data: TData) => ReactElement;
 }
@@ -16,12 +18,15 @@ interface QueryScreenProps<TData> {
 export function QueryScreen<TData>({
   query,
   header = <StackHeader />,
+  deleted,
   children,
 }: QueryScreenProps<TData>): ReactElement {
   if (query.data !== null && query.data !== undefined) return children(query.data);
   return (
     <Screen header={header}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} deleted={deleted}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

@@ -82,5 +82,4 @@ export const consignorsMessages = {
     steps: { items: 'Add items', contract: 'Sign contract', labels: 'Print labels' },
     step: '{{number}} · {{name}}',
   },
-  readOnly: 'Your shop’s plan doesn’t allow changes from this account. Nothing was saved.',
 } as const;

@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordScreen } from '@/components/consignors/RecordScreen';
 import { ContractForm } from '@/components/contracts/ContractForm';
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { DeletedState, useGoBack } from '@/components/ui';
+import { DeletedState, QueryScreen, useGoBack } from '@/components/ui';
 import type { DraftInput } from '@/db/mutations/contracts';
 import { useDraftContractData, useUpdateContract } from '@/hooks/useContracts';
 
@@ -29,7 +28,7 @@ export default function EditContractRoute(): ReactElement {
 
   return (
     <AccessGuard action="manageContracts">
-      <RecordScreen
+      <QueryScreen
         query={query}
         deleted={
           <DeletedState
@@ -47,7 +46,7 @@ export default function EditContractRoute(): ReactElement {
             onSave={save}
           />
         )}
-      </RecordScreen>
+      </QueryScreen>
     </AccessGuard>
   );
 }
