@@ -1,13 +1,13 @@
 import type { Item } from '@/db/schema';
-import { createFormatter } from '@/domain/format';
 
 import { buildConsignor, buildShop } from '../../tests/helpers/builders';
 import { buildSignedContract } from '../../tests/helpers/contracts';
 import { readPdfPages, renderPdf } from '../../tests/helpers/pdf';
 import { renderContract } from './contract';
+import { createDocumentFormatter } from './documentFormatter';
 
 const RENDER_TIMEOUT_MS = 120_000;
-const formatter = createFormatter({ ...buildShop(), locale: 'en-GB' });
+const formatter = createDocumentFormatter(buildShop(), { language: 'en', locale: 'en-GB' });
 
 function renderSignedContract(itemFields: Partial<Item>[]) {
   const consignor = buildConsignor({ address: '3 Quai Perrache\n69002 Lyon' });

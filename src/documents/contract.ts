@@ -1,9 +1,7 @@
 import type { ContractDetail } from '@/db/queries/contractDetail';
 import type { ContractItem } from '@/domain/contract';
-import type { Formatter } from '@/domain/format';
 import { sumCents } from '@/domain/money';
 import type { Parties } from '@/domain/parties';
-import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
 import {
@@ -14,6 +12,7 @@ import {
   renderTotals,
   type TableColumn,
 } from './blocks';
+import type { DocumentFormatter } from './documentFormatter';
 import { html, type SafeHtml } from './html';
 import { renderDocument } from './layout';
 import { getDocumentShop } from './parties';
@@ -51,7 +50,7 @@ function joinLines(lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');
 }
 
-export function listPartyFacts(parties: Parties): TextFact[] {
+export function listPartyFacts(parties: Parties, { t }: DocumentFormatter): TextFact[] {
   const { consignorName, consignorAddress, consignorPhone, consignorEmail } = parties;
   return [
     {
@@ -67,8 +66,9 @@ export function listPartyFacts(parties: Parties): TextFact[] {
 
 export function listTermFacts(
   { contract, content }: ContractRecord,
-  format: Formatter,
+  format: DocumentFormatter,
 ): TextFact[] {
+  const { t } = format;
   const { signedAt } = contract;
   return [
     { label: t('contracts.commission'), value: format.formatPercentage(contract.commissionPct) },
@@ -86,7 +86,11 @@ export function listTermFacts(
   ];
 }
 
-export function listTotalFacts(items: readonly ContractItem[], format: Formatter): TextFact[] {
+export function listTotalFacts(
+  items: readonly ContractItem[],
+  format: DocumentFormatter,
+): TextFact[] {
+  const { t } = format;
   const formatSum = (key: 'priceCents' | 'consignorShareCents'): string =>
     format.formatMoney(sumCents(items.map((item) => item[key])));
   return [
@@ -98,7 +102,8 @@ export function listTotalFacts(items: readonly ContractItem[], format: Formatter
   ];
 }
 
-function renderItems(items: readonly ContractItem[], format: Formatter): SafeHtml {
+function renderItems(items: readonly ContractItem[], format: DocumentFormatter): SafeHtml {
+  const { t } = format;
   const columns: TableColumn<ContractItem>[] = [
     { header: t('contracts.document.sku'), kind: 'code', getCell: (item) => item.sku },
     { header: t('contracts.document.item'), getCell: (item) => item.title },
@@ -126,7 +131,7 @@ function renderItems(items: readonly ContractItem[], format: Formatter): SafeHtm
 }
 
 /** Keeps the clauses and the signatures on one page, unless the terms are longer than that. */
-function renderSigning({ contract, content }: ContractRecord): SafeHtml {
+function renderSigning({ contract, content }: ContractRecord, { t }: DocumentFormatter): SafeHtml {
   const lines = [content.parties.consignorName, content.parties.shopName].map(
     (name) =>
       html`<div>
@@ -147,17 +152,19 @@ function renderSigning({ contract, content }: ContractRecord): SafeHtml {
   </div>`;
 }
 
-export function renderContract(record: ContractRecord, format: Formatter): PrintJob {
+export function renderContract(record: ContractRecord, format: DocumentFormatter): PrintJob {
+  const { t } = format;
   const { contract, content } = record;
   return renderDocument({
     shop: getDocumentShop(content.parties),
     title: t('contracts.document.title', { number: contract.number }),
     styles: STYLES,
+    translate: t,
     body: [
-      renderFacts(listPartyFacts(content.parties)),
+      renderFacts(listPartyFacts(content.parties, format)),
       renderFacts(listTermFacts(record, format)),
       renderItems(content.items, format),
-      renderSigning(record),
+      renderSigning(record, format),
     ],
   });
 }

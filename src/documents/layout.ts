@@ -18,14 +18,19 @@ export interface DocumentOptions {
   body: HtmlValue;
   /** A `<style>` element for the classes that only this document uses. */
   styles?: SafeHtml;
+  /** For a document in another language than the app. */
+  translate?: typeof t;
 }
 
-function renderShopHeader({ name, address, taxNumber }: DocumentShop): SafeHtml {
+function renderShopHeader(
+  { name, address, taxNumber }: DocumentShop,
+  translate: typeof t,
+): SafeHtml {
   return html`<header>
     <p class="shop-name">${name}</p>
     <div class="muted">
       <p class="multiline">${address}</p>
-      ${taxNumber && html`<p>${t('documents.taxNumber', { taxNumber })}</p>`}
+      ${taxNumber && html`<p>${translate('documents.taxNumber', { taxNumber })}</p>`}
     </div>
   </header>`;
 }
@@ -52,11 +57,17 @@ export function renderHtmlPage({ title, body, styles }: Omit<DocumentOptions, 's
 }
 
 /** Returns an A4 document with the shop's header, ready for `Printer`. */
-export function renderDocument({ shop, title, body, styles }: DocumentOptions): PrintJob {
+export function renderDocument({
+  shop,
+  title,
+  body,
+  styles,
+  translate = t,
+}: DocumentOptions): PrintJob {
   const markup = renderHtmlPage({
     title,
     styles: html`${DOCUMENT_STYLES} ${styles}`,
-    body: [renderShopHeader(shop), html`<h1>${title}</h1>`, body],
+    body: [renderShopHeader(shop, translate), html`<h1>${title}</h1>`, body],
   });
   return { html: markup, page: A4_PAGE };
 }

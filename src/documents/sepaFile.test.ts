@@ -1,18 +1,24 @@
-import { buildParties, buildPayout, TEST_DATE, TEST_INSTANT } from '../../tests/helpers/builders';
-import { renderSepaFile, type SepaFileInput } from './sepaFile';
+import { buildParties, buildPayout } from '../../tests/helpers/builders';
+import { renderSepaFile } from './sepaFile';
 
-function buildTransfer(consignorName: string, amountCents: number) {
-  const parties = { ...buildParties(), consignorName };
-  return buildPayout({ amountCents, parties, iban: 'FR1420041010050500013M02606' });
+function buildBatch(transfers: [consignorName: string, amountCents: number][]) {
+  const debtorIban = 'DE89370400440532013000';
+  return transfers.map(([consignorName, amountCents]) =>
+    buildPayout({
+      amountCents,
+      parties: { ...buildParties(), shopName: 'Früher & Heute', consignorName },
+      iban: 'FR1420041010050500013M02606',
+      batchId: '0b5c1f4e-7b3a-4c9e-8a21-6f0e9b7d4100',
+      batch: { debtorIban, debtorBic: null, payoutCount: transfers.length },
+      createdAt: '2027-03-15T23:30:00.000Z',
+    }),
+  );
 }
 
-const input: SepaFileInput = {
-  batchId: '0b5c1f4e-7b3a-4c9e-8a21-6f0e9b7d4100',
-  createdAt: TEST_INSTANT,
-  businessDate: TEST_DATE,
-  debtor: { name: 'Früher & Heute', iban: 'DE89370400440532013000', bic: null },
-  payouts: [buildTransfer('Zoé <Müller>', 10), buildTransfer('Anna', 20)],
-};
+const payouts = buildBatch([
+  ['Zoé <Müller>', 10],
+  ['Anna', 20],
+]);
 
 function readValues(xml: string, tagName: string) {
   return [...xml.matchAll(new RegExp(`<${tagName}\\b[^>]*>([^<]*)<`, 'g'))].map(
@@ -21,17 +27,19 @@ function readValues(xml: string, tagName: string) {
 }
 
 it('uses the pain.001.001.09 namespace', () => {
-  expect(renderSepaFile(input)).toContain('xmlns="urn:iso:std:iso:20022:tech:xsd:pain.001.001.09"');
+  expect(renderSepaFile(payouts)).toContain(
+    'xmlns="urn:iso:std:iso:20022:tech:xsd:pain.001.001.09"',
+  );
 });
 
 it('writes exact amounts and control sums', () => {
-  const xml = renderSepaFile(input);
+  const xml = renderSepaFile(payouts);
   expect(readValues(xml, 'InstdAmt')).toEqual(['0.10', '0.20']);
   expect(readValues(xml, 'CtrlSum')).toEqual(['0.30', '0.30']);
 });
 
 it('writes names without accents or markup', () => {
-  expect(readValues(renderSepaFile(input), 'Nm')).toEqual([
+  expect(readValues(renderSepaFile(payouts), 'Nm')).toEqual([
     'Frueher + Heute',
     'Frueher + Heute',
     'Zoe Mueller',
@@ -40,19 +48,28 @@ it('writes names without accents or markup', () => {
 });
 
 it('requests execution on the business date', () => {
-  expect(readValues(renderSepaFile(input), 'Dt')).toEqual(['2027-03-15']);
+  expect(readValues(renderSepaFile(payouts), 'Dt')).toEqual(['2027-03-15']);
 });
 
 it('derives the message id from the batch', () => {
-  expect(readValues(renderSepaFile(input), 'MsgId')).toEqual(['7b3a4c9e8a216f0e9b7d4100']);
+  expect(readValues(renderSepaFile(payouts), 'MsgId')).toEqual(['7b3a4c9e8a216f0e9b7d4100']);
 });
 
 it('keeps every id within 35 characters at 2,000 transfers', () => {
-  const payouts = Array.from({ length: 2000 }, () => buildTransfer('Anna', 1999));
-  const ids = readValues(renderSepaFile({ ...input, payouts }), '(?:InstrId|EndToEndId)');
+  const largeBatch = buildBatch(Array.from({ length: 2000 }, () => ['Anna', 1999]));
+  const ids = readValues(renderSepaFile(largeBatch), '(?:InstrId|EndToEndId)');
   expect(Math.max(...ids.map((id) => id!.length))).toBe(32);
 });
 
 it('throws instead of skipping a payout without an IBAN', () => {
-  expect(() => renderSepaFile({ ...input, payouts: [buildPayout()] })).toThrow('has no IBAN');
+  const withoutIbans = payouts.map((payout) => ({ ...payout, iban: null }));
+  expect(() => renderSepaFile(withoutIbans)).toThrow('has no IBAN');
+});
+
+it('throws instead of writing part of a batch under its message id', () => {
+  expect(() => renderSepaFile(payouts.slice(1))).toThrow('is not one complete batch');
+});
+
+it('writes the creation time in UTC', () => {
+  expect(readValues(renderSepaFile(payouts), 'CreDtTm')).toEqual(['2027-03-15T23:30:00']);
 });

@@ -9,42 +9,46 @@ import {
   MAX_SEPA_NAME_LENGTH,
   type SepaTransfer,
 } from '@/domain/sepa';
-import { t } from '@/i18n';
 
 /** An id holds 35 characters, and the library appends two indexes to this one. */
 const MESSAGE_ID_LENGTH = 24;
 const CENTS_PER_EURO = 100;
 
-export type TransferPayout = Pick<Payout, 'id' | 'amountCents' | 'iban' | 'parties'>;
+type TransferPayout = Pick<Payout, 'id' | 'amountCents' | 'iban' | 'parties'>;
 
-export interface SepaFileInput extends Pick<Payout, 'createdAt' | 'businessDate'> {
-  batchId: string;
-  debtor: { name: string; iban: string; bic: string | null };
-  payouts: TransferPayout[];
-}
+export type SepaFilePayout = TransferPayout &
+  Pick<Payout, 'batchId' | 'batch' | 'createdAt' | 'businessDate'>;
 
 /** Returns null when the payout has no IBAN in the SEPA area. */
 export function createPayoutTransfer(payout: TransferPayout): SepaTransfer | null {
   const { shopName, consignorName } = payout.parties;
-  const reference = formatPayoutReference(payout.id);
-  const remittance = t('payouts.bank.remittance', { reference, shopName });
+  // Untranslated, so that the transfer is the same on every device.
+  const remittance = `${formatPayoutReference(payout.id)} ${shopName}`;
   return createSepaTransfer({ ...payout, name: consignorName, remittance });
 }
 
-/** Returns a pain.001.001.09 document. Its ids derive from the records, so they never change. */
-export function renderSepaFile({ batchId, debtor, payouts, ...batch }: SepaFileInput): string {
-  const debtorName = convertToSepaText(debtor.name, MAX_SEPA_NAME_LENGTH);
+/**
+ * Returns the pain.001.001.09 document of one batch. It depends only on the payouts' own records, so
+ * it is the same text on every device and at any later time.
+ */
+export function renderSepaFile(payouts: readonly SepaFilePayout[]): string {
+  const [firstPayout] = payouts;
+  if (!firstPayout?.batchId || firstPayout.batch?.payoutCount !== payouts.length) {
+    throw new Error(`payouts (${payouts.length}) is not one complete batch`);
+  }
+  const { batchId, batch, parties, createdAt, businessDate } = firstPayout;
+  const debtorName = convertToSepaText(parties.shopName, MAX_SEPA_NAME_LENGTH);
   const sepaDocument = new Document('pain.001.001.09');
   sepaDocument.grpHdr.id = batchId.replaceAll('-', '').slice(-MESSAGE_ID_LENGTH);
-  sepaDocument.grpHdr.created = new Date(batch.createdAt);
+  // The library writes local times. parseISO reads a time without a zone as local, which cancels out.
+  sepaDocument.grpHdr.created = parseISO(createdAt.replace('Z', ''));
   sepaDocument.grpHdr.initiatorName = debtorName;
 
   const paymentInfo = sepaDocument.createPaymentInfo();
-  // The library reads the local date, and parseISO returns local midnight.
-  paymentInfo.requestedExecutionDate = parseISO(batch.businessDate);
+  paymentInfo.requestedExecutionDate = parseISO(businessDate);
   paymentInfo.debtorName = debtorName;
-  paymentInfo.debtorIBAN = debtor.iban;
-  paymentInfo.debtorBIC = debtor.bic ?? '';
+  paymentInfo.debtorIBAN = batch.debtorIban;
+  paymentInfo.debtorBIC = batch.debtorBic ?? '';
   sepaDocument.addPaymentInfo(paymentInfo);
 
   for (const payout of payouts) {

@@ -1,4 +1,3 @@
-import { createFormatter } from '@/domain/format';
 import { draftPayout } from '@/domain/payout';
 
 import {
@@ -9,9 +8,10 @@ import {
   buildShop,
 } from '../../tests/helpers/builders';
 import { readPdfPages, renderPdf } from '../../tests/helpers/pdf';
+import { createDocumentFormatter } from './documentFormatter';
 import { renderStatement } from './statement';
 
-const formatter = createFormatter({ ...buildShop(), locale: 'en-GB' });
+const formatter = createDocumentFormatter(buildShop(), { language: 'en', locale: 'en-GB' });
 
 const scarf = buildSaleLine({
   titleSnapshot: 'Cashmere scarf',

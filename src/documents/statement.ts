@@ -1,6 +1,5 @@
 import type { Statement } from '@/db/queries/statement';
 import type { Payout } from '@/db/schema';
-import type { Formatter } from '@/domain/format';
 import { formatIban } from '@/domain/iban';
 import { joinFacts } from '@/domain/joinFacts';
 import type { LedgerEntry } from '@/domain/ledger';
@@ -10,10 +9,10 @@ import {
   listGroupTotals,
   type EntryGroup,
 } from '@/domain/payout';
-import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
 import { renderFacts, renderSection, renderTable, renderTotals, type TableColumn } from './blocks';
+import type { DocumentFormatter } from './documentFormatter';
 import { html, type HtmlValue, type SafeHtml } from './html';
 import { renderDocument } from './layout';
 import { formatConsignorAddress, getDocumentShop } from './parties';
@@ -37,29 +36,29 @@ const STATEMENT_STYLES = html`<style>
   }
 </style>`;
 
-export function formatStatementPeriod(payout: Payout, { formatDate }: Formatter): string {
+export function formatStatementPeriod(
+  payout: Payout,
+  { t, formatDate }: DocumentFormatter,
+): string {
   const [from, to] = [formatDate(payout.periodFrom), formatDate(payout.periodTo)];
   return from === to ? to : t('payouts.period', { from, to });
 }
 
-function renderTitle({ title, sku }: LedgerEntry): SafeHtml {
+function renderTitle({ title, sku }: LedgerEntry, { t }: DocumentFormatter): SafeHtml {
   return html`${title || t('payouts.entry.untitled')}
   ${sku && html`<span class="muted code">${sku}</span>`}`;
 }
 
-function createColumns({
-  formatDate,
-  formatMoney,
-  formatPercentage,
-  formatSignedMoney,
-}: Formatter): Record<EntryGroup, Column[]> {
+function createColumns(formatter: DocumentFormatter): Record<EntryGroup, Column[]> {
+  const { t, formatDate, formatMoney, formatPercentage, formatSignedMoney } = formatter;
+  const getTitle = (entry: LedgerEntry): SafeHtml => renderTitle(entry, formatter);
   const createColumn = (
     name: 'date' | 'item' | 'price' | 'commission' | 'share' | 'reason' | 'amount',
     kind: Column['kind'],
     getCell: Column['getCell'],
   ): Column => ({ header: t(`payouts.statement.columns.${name}`), kind, getCell });
   const date = createColumn('date', 'code', (entry) => formatDate(entry.date));
-  const item = createColumn('item', 'text', renderTitle);
+  const item = createColumn('item', 'text', getTitle);
   const amount = createColumn('amount', 'amount', (entry) => formatSignedMoney(entry.amountCents));
   return {
     sales: [
@@ -69,7 +68,7 @@ function createColumns({
       createColumn('commission', 'amount', (entry) => formatPercentage(entry.commissionPct ?? 0)),
       createColumn('share', 'amount', (entry) => formatMoney(entry.amountCents)),
     ],
-    adjustments: [date, createColumn('reason', 'text', renderTitle), amount],
+    adjustments: [date, createColumn('reason', 'text', getTitle), amount],
     corrections: [
       date,
       item,
@@ -83,7 +82,8 @@ function createColumns({
   };
 }
 
-function renderEntries(entries: LedgerEntry[], formatter: Formatter): HtmlValue {
+function renderEntries(entries: LedgerEntry[], formatter: DocumentFormatter): HtmlValue {
+  const { t } = formatter;
   const columns = createColumns(formatter);
   const groups = groupEntries(entries);
   const notes = {
@@ -99,7 +99,8 @@ function renderEntries(entries: LedgerEntry[], formatter: Formatter): HtmlValue 
   );
 }
 
-function renderPayoutFacts(payout: Payout, formatter: Formatter): SafeHtml {
+function renderPayoutFacts(payout: Payout, formatter: DocumentFormatter): SafeHtml {
+  const { t } = formatter;
   const payment = [
     joinFacts(formatter.formatDate(payout.businessDate), t(`payouts.methods.${payout.method}`)),
     payout.iban && formatIban(payout.iban),
@@ -119,9 +120,9 @@ export function renderStatement(
     entries,
     voidAdjustment,
   }: Pick<Statement, 'payout' | 'voidAdjustment'> & { entries: LedgerEntry[] },
-  formatter: Formatter,
+  formatter: DocumentFormatter,
 ): PrintJob {
-  const { formatDate, formatMoney, formatSignedMoney } = formatter;
+  const { t, formatDate, formatMoney, formatSignedMoney } = formatter;
   const voidNotice =
     voidAdjustment &&
     html`<p class="void">
@@ -146,6 +147,7 @@ export function renderStatement(
     shop: getDocumentShop(payout.parties),
     title: t('payouts.statement.title'),
     styles: STATEMENT_STYLES,
+    translate: t,
     body: [
       voidNotice,
       renderPayoutFacts(payout, formatter),

@@ -4,6 +4,7 @@ import { usePlatform } from '@/components/providers/PlatformProvider';
 import {
   recordBankPayouts,
   setBankAccount,
+  voidBankPayouts,
   type BankAccount,
   type BankPayoutsInput,
 } from '@/db/mutations/bankPayouts';
@@ -16,9 +17,10 @@ import {
 } from '@/db/queries/bankPayouts';
 import { PAYOUT_TABLES } from '@/db/queries/payouts';
 import { consignors } from '@/db/schema';
-import { renderSepaFile, type SepaFileInput } from '@/documents/sepaFile';
+import { renderSepaFile, type SepaFilePayout } from '@/documents/sepaFile';
 import type { PlainDate } from '@/domain/period';
 
+import { useLocalization } from './useLocalization';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -39,19 +41,27 @@ export function useBatchPayouts(batchId: string): UseQueryResult<BatchPayout[]> 
 }
 
 export function useRecordBankPayouts(): UseMutationResult<void, Error, BankPayoutsInput> {
-  return useLocalMutation(recordBankPayouts);
+  const localization = useLocalization();
+  return useLocalMutation((context, input) =>
+    recordBankPayouts(context, { ...input, localization }),
+  );
+}
+
+export function useVoidBankPayouts(): UseMutationResult<void, Error, string> {
+  return useLocalMutation(voidBankPayouts);
 }
 
 export function useSetBankAccount(): UseMutationResult<void, Error, BankAccount> {
   return useLocalMutation(setBankAccount);
 }
 
-export function useShareSepaFile(): UseMutationResult<void, Error, SepaFileInput> {
+export function useShareSepaFile(): UseMutationResult<void, Error, SepaFilePayout[]> {
   const { files, sharing } = usePlatform();
   return useMutation({
-    async mutationFn(input: SepaFileInput) {
-      const uri = await files.writeTemporaryText([renderSepaFile(input)]);
-      const fileName = `SEPA-${input.businessDate}-${input.batchId.slice(-8)}.xml`;
+    async mutationFn(payouts: SepaFilePayout[]) {
+      const uri = await files.writeTemporaryText([renderSepaFile(payouts)]);
+      const [payout] = payouts;
+      const fileName = `SEPA-${payout?.businessDate}-${payout?.batchId?.slice(-8)}.xml`;
       await sharing.shareFile({ uri, fileName, mimeType: 'application/xml' });
     },
   });

@@ -32,6 +32,7 @@ import {
 import { DEFAULT_DURATION_DAYS, findCommonCommissionPct } from '@/domain/contract';
 
 import { useAccess } from './useAccess';
+import { useLocalization } from './useLocalization';
 import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 import { useShop } from './useShop';
@@ -148,7 +149,8 @@ export function useDeleteContract(): LocalMutationResult<typeof deleteContract> 
 }
 
 export function useSignContract(): LocalMutationResult<typeof signContract> {
-  return useLocalMutation(signContract);
+  const localization = useLocalization();
+  return useLocalMutation((context, input) => signContract(context, { ...input, localization }));
 }
 
 export function useDecideUnsoldItems(): LocalMutationResult<typeof decideUnsoldItems> {

@@ -32,6 +32,7 @@ import { getStatement, type Statement } from '@/db/queries/statement';
 import { consignors, items, members } from '@/db/schema';
 import type { PlainDate } from '@/domain/period';
 
+import { useLocalization } from './useLocalization';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 
@@ -99,7 +100,8 @@ export function useStatement(payoutId: string): UseQueryResult<Statement | null>
 }
 
 export function useRecordPayout(): UseMutationResult<void, Error, PayoutInput> {
-  return useLocalMutation(recordPayout);
+  const localization = useLocalization();
+  return useLocalMutation((context, input) => recordPayout(context, { ...input, localization }));
 }
 
 export function useAddAdjustment(): UseMutationResult<void, Error, AdjustmentInput> {

@@ -27,6 +27,11 @@ void i18n.use(initReactI18next).init({
 /** Translates outside components, which use `useTranslation`. */
 export const t = i18n.t;
 
+/** Translates into `language`, whatever the app's current language is. */
+export function createTranslator(language: string): typeof t {
+  return i18n.getFixedT(language);
+}
+
 export function getLanguage(): string {
   return i18n.language;
 }

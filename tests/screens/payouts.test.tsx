@@ -5,6 +5,7 @@ import { draftPayout } from '@/domain/payout';
 
 import {
   buildConsignor,
+  buildConsignorAdjustment,
   buildMember,
   buildPayout,
   buildSaleLine,
@@ -132,6 +133,13 @@ describe('Statement', () => {
     );
   });
 
+  it('is printed in the formats of the device that recorded it', async () => {
+    const payouts = [{ ...coatPayout, localization: { language: 'en', locale: 'de-DE' } }];
+    const { adapters, press } = await openScreen(STATEMENT_URL, { payouts });
+    await press('Share PDF');
+    await waitFor(() => expect(adapters.sharing.sharedFiles[0]?.text).toMatch(/60,00\s€/));
+  });
+
   it('is voided after a confirmation, and then offers no transfer', async () => {
     const { press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
     await press('More actions');
@@ -154,6 +162,11 @@ describe('Statement', () => {
 
 describe('Bank payouts', () => {
   const shops = [buildShop({ iban: SHOP_IBAN })];
+  const batchId = buildPayout().id;
+  const batchFields = {
+    batchId,
+    batch: { debtorIban: SHOP_IBAN, debtorBic: null, payoutCount: 1 },
+  };
 
   it("asks for the shop's IBAN first, and accepts it as typed", async () => {
     const { user, press } = await openScreen('/payouts/bank');
@@ -188,9 +201,27 @@ describe('Bank payouts', () => {
   });
 
   it('withholds a file while one of its payouts is an undecided duplicate', async () => {
-    const batchId = buildPayout().id;
-    const payouts = [coatPayout, { ...duplicatePayout, batchId }];
+    const payouts = [coatPayout, { ...duplicatePayout, ...batchFields }];
     await openScreen(`/payouts/batches/${batchId}`, { shops, payouts });
-    expect(await screen.findByRole('button', { name: 'Share file' })).toBeDisabled();
+    await screen.findByText('Decide the double payout first');
+    expect(screen.getByRole('button', { name: 'Share file' })).toBeDisabled();
+  });
+
+  it('withholds a file once one of its payouts is voided', async () => {
+    const batch = { ...batchFields.batch, payoutCount: 2 };
+    const payouts = [coatPayout, buildPayout()].map((payout) => ({ ...payout, batchId, batch }));
+    const consignorAdjustments = [buildConsignorAdjustment({ payoutId: coatPayout.id })];
+    await openScreen(`/payouts/batches/${batchId}`, { shops, payouts, consignorAdjustments });
+    await screen.findByText('This file can’t be shared any more');
+    expect(screen.getByRole('button', { name: 'Share file' })).toBeDisabled();
+  });
+
+  it('offers the amounts of a voided file for a new one', async () => {
+    const payouts = [{ ...coatPayout, ...batchFields }];
+    const { press } = await openScreen(`/payouts/batches/${batchId}`, { shops, payouts });
+    await press('Void all');
+    await press('Void payouts');
+    await press('Make a new file');
+    expect(await screen.findByRole('button', { name: 'Record 1 payout €120.00' })).toBeVisible();
   });
 });

@@ -65,3 +65,11 @@ it('keeps the signed terms against another device’s edit of the draft', async 
     { status: 'signed', commissionPct: 35 },
   ]);
 });
+
+it('syncs the language and locale in which the contract was signed', async () => {
+  const { first, second, id, syncBoth } = await startDevices();
+  const localization = { language: 'fr', locale: 'fr-BE' };
+  await first.mutate(signContract, { id, defaultTerms: 'Terms', localization });
+  await syncBoth();
+  expect(await second.listRows('contracts')).toMatchObject([{ localization }]);
+});

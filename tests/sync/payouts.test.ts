@@ -8,6 +8,7 @@ import { getBalanceCents } from '@/db/queries/balances';
 import { listBankCandidates, listBatchPayouts } from '@/db/queries/bankPayouts';
 import { listOpenDuplicates } from '@/db/queries/payouts';
 import { getStatement } from '@/db/queries/statement';
+import { renderSepaFile } from '@/documents/sepaFile';
 
 import { payOut } from '../helpers/payOut';
 import { sellItems } from '../helpers/sellItems';
@@ -115,16 +116,31 @@ describe('a payout recorded on two devices', () => {
   });
 });
 
-it("syncs a transfer file's payouts and the shop's account", async () => {
-  const { first, second, coatId, syncAll } = await startShop();
-  await first.mutate(sellItems, [coatId]);
-  await first.mutate(setBankAccount, { iban: IBAN, bic: 'COBADEFFXXX' });
-  const [batchId, periodTo] = [randomUUID(), '2099-12-31'];
-  const selections = await listBankCandidates(first.db, periodTo);
-  await first.mutate(recordBankPayouts, { batchId, periodTo, selections });
-  await syncAll();
-  expect(await listBatchPayouts(second.db, batchId)).toMatchObject([
-    { amountCents: 6000, iban: IBAN },
-  ]);
-  expect(await second.listRows('shops')).toMatchObject([{ iban: IBAN, bic: 'COBADEFFXXX' }]);
+describe('a transfer file', () => {
+  const localization = { language: 'de', locale: 'de-CH' };
+
+  async function startShopWithBatch() {
+    const { first, second, coatId, syncAll } = await startShop();
+    await first.mutate(sellItems, [coatId]);
+    await first.mutate(setBankAccount, { iban: IBAN, bic: 'COBADEFFXXX' });
+    const [batchId, periodTo] = [randomUUID(), '2099-12-31'];
+    const selections = await listBankCandidates(first.db, periodTo);
+    await first.mutate(recordBankPayouts, { batchId, periodTo, localization, selections });
+    const originalFile = renderSepaFile(await listBatchPayouts(first.db, batchId));
+    await syncAll();
+    return { second, batchId, originalFile };
+  }
+
+  it("syncs with its payouts and the shop's account", async () => {
+    const { second } = await startShopWithBatch();
+    expect(await second.listRows('payouts')).toMatchObject([
+      { amountCents: 6000, iban: IBAN, localization },
+    ]);
+    expect(await second.listRows('shops')).toMatchObject([{ iban: IBAN, bic: 'COBADEFFXXX' }]);
+  });
+
+  it('is the same text on another device', async () => {
+    const { second, batchId, originalFile } = await startShopWithBatch();
+    expect(renderSepaFile(await listBatchPayouts(second.db, batchId))).toBe(originalFile);
+  });
 });

@@ -10,34 +10,29 @@ import { VoidPayoutSheet } from '@/components/payouts/VoidPayoutSheet';
 import {
   ActionSheet,
   IconButton,
-  QueryState,
+  QueryScreen,
   Screen,
   StackHeader,
   useDisclosure,
 } from '@/components/ui';
+import type { Statement } from '@/db/queries/statement';
 import { renderStatement } from '@/documents/statement';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useDocumentFormatter } from '@/hooks/useLocalization';
 import { useStatement } from '@/hooks/usePayouts';
 
-function StatementScreen(): ReactElement {
+interface StatementScreenProps {
+  query: ReturnType<typeof useStatement>;
+  statement: Statement;
+}
+
+function StatementScreen({ query, statement }: StatementScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const formatters = useFormatters();
-  const query = useStatement(id);
+  const { payout } = statement;
+  const formatter = useDocumentFormatter(payout.localization);
   const menuSheet = useDisclosure();
   const voidSheet = useDisclosure();
-  const statement = query.data;
 
-  if (!statement) {
-    return (
-      <Screen header={<StackHeader />}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
-
-  const { payout } = statement;
   const menuButton = (
     <IconButton
       icon="more-horizontal"
@@ -55,7 +50,7 @@ function StatementScreen(): ReactElement {
             date: payout.businessDate,
             name: payout.parties.consignorName,
           })}
-          render={() => renderStatement(statement, formatters)}
+          render={() => renderStatement(statement, formatter)}
         />
       }
     >
@@ -88,9 +83,13 @@ function StatementScreen(): ReactElement {
 }
 
 export default function StatementRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useStatement(id);
   return (
     <AccessGuard action="viewConsignors">
-      <StatementScreen />
+      <QueryScreen query={query}>
+        {(statement) => <StatementScreen query={query} statement={statement} />}
+      </QueryScreen>
     </AccessGuard>
   );
 }

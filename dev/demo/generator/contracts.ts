@@ -108,6 +108,7 @@ export function generateContracts(
       items: isSigned ? entries.map(({ item }) => buildContractItem(item, commissionPct)) : null,
       terms: isSigned ? TERMS : null,
       parties: isSigned ? buildParties(intake.consignor) : null,
+      localization: null,
       status: isSigned ? ('signed' as const) : ('draft' as const),
       signedAt: isSigned ? createdAt : null,
       endDate: isSigned ? intake.endDate : null,

@@ -9,6 +9,7 @@ import type { ContractDetail } from '@/db/queries/contractDetail';
 import { listPartyFacts, listTermFacts, listTotalFacts } from '@/documents/contract';
 import type { ContractItem } from '@/domain/contract';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useDocumentFormatter } from '@/hooks/useLocalization';
 
 function ContractItemRow({ item }: { item: ContractItem }): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +30,11 @@ function ContractItemRow({ item }: { item: ContractItem }): ReactElement {
 }
 
 function ContractFacts({ detail }: { detail: ContractDetail }): ReactElement {
-  const formatters = useFormatters();
+  const formatter = useDocumentFormatter();
   return (
     <Card>
       <View className="flex-row flex-wrap gap-4 pb-2">
-        {listPartyFacts(detail.content.parties).map(({ label, value }) => (
+        {listPartyFacts(detail.content.parties, formatter).map(({ label, value }) => (
           <View key={label} className="max-w-full grow gap-1">
             <Text variant="label">{label}</Text>
             <Text variant="caption" tone="foreground">
@@ -42,7 +43,7 @@ function ContractFacts({ detail }: { detail: ContractDetail }): ReactElement {
           </View>
         ))}
       </View>
-      {listTermFacts(detail, formatters).map((fact) => (
+      {listTermFacts(detail, formatter).map((fact) => (
         <KeyValueRow key={fact.label} {...fact} />
       ))}
     </Card>
@@ -52,7 +53,7 @@ function ContractFacts({ detail }: { detail: ContractDetail }): ReactElement {
 function ContractClauses({ detail }: { detail: ContractDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const formatters = useFormatters();
+  const formatter = useDocumentFormatter();
   const { contract, content } = detail;
   const editTerms = {
     label: t('common.actions.edit'),
@@ -60,7 +61,7 @@ function ContractClauses({ detail }: { detail: ContractDetail }): ReactElement {
   };
   return (
     <View className="px-gutter pb-10">
-      {listTotalFacts(content.items, formatters).map((fact, index) => (
+      {listTotalFacts(content.items, formatter).map((fact, index) => (
         <KeyValueRow key={fact.label} {...fact} isTotal={index > 0} />
       ))}
       <SectionHeader isFlush title={t('contracts.unsoldItems')} />

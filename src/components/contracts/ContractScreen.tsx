@@ -9,7 +9,7 @@ import type { ContractDetail } from '@/db/queries/contractDetail';
 import { renderContract } from '@/documents/contract';
 import { getContractStatus, getDaysUntilImminentEnd } from '@/domain/contract';
 import { useDocumentActions, type DocumentSource } from '@/hooks/useDocumentActions';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useDocumentFormatter } from '@/hooks/useLocalization';
 import { useToday } from '@/hooks/useToday';
 
 import { ContractMenu } from './ContractMenu';
@@ -22,7 +22,7 @@ export function ContractScreen({ detail }: { detail: ContractDetail }): ReactEle
   const { t } = useTranslation();
   const router = useRouter();
   const today = useToday();
-  const formatters = useFormatters();
+  const formatter = useDocumentFormatter(detail.contract.localization);
   const openLabels = useOpenLabels();
   const signSheet = useDisclosure();
   const { sharePdf, print, isSharing, isPrinting } = useDocumentActions();
@@ -33,7 +33,7 @@ export function ContractScreen({ detail }: { detail: ContractDetail }): ReactEle
   const hasItems = content.items.length > 0;
   const document: DocumentSource = {
     name: t('contracts.document.fileName', { number: contract.number }),
-    render: () => renderContract(detail, formatters),
+    render: () => renderContract(detail, formatter),
   };
 
   const nextStepButton = {

@@ -8,7 +8,7 @@ import { formatStatementPeriod } from '@/documents/statement';
 import { formatIban } from '@/domain/iban';
 import { joinFacts } from '@/domain/joinFacts';
 import { formatPayoutReference } from '@/domain/payout';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useDocumentFormatter } from '@/hooks/useLocalization';
 
 import { DuplicateNotice } from './DuplicateNotice';
 import { TransferNotice } from './TransferNotice';
@@ -20,8 +20,8 @@ interface StatementSummaryProps {
 
 export function StatementSummary({ statement, onVoid }: StatementSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const formatters = useFormatters();
-  const { formatDate, formatMoney } = formatters;
+  const formatter = useDocumentFormatter();
+  const { formatDate, formatMoney } = formatter;
   const { payout, voidAdjustment, memberName } = statement;
   const name = payout.parties.consignorName;
   const method = t(`payouts.methods.${payout.method}`);
@@ -48,7 +48,7 @@ export function StatementSummary({ statement, onVoid }: StatementSummaryProps): 
         <View>
           <KeyValueRow
             label={t('payouts.statement.period')}
-            value={formatStatementPeriod(payout, formatters)}
+            value={formatStatementPeriod(payout, formatter)}
           />
           <KeyValueRow
             label={t('payouts.statement.reference')}

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { renderSepaFile } from '@/documents/sepaFile';
+
 import {
   buildConsignor,
   buildConsignorAdjustment,
@@ -10,8 +12,8 @@ import {
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { listBankCandidates, listBatchPayouts } from '../queries/bankPayouts';
 import { payouts } from '../schema';
-import { recordBankPayouts } from './bankPayouts';
-import { PayoutChangedError } from './payouts';
+import { recordBankPayouts, setBankAccount, voidBankPayouts } from './bankPayouts';
+import { PayoutChangedError, voidPayout } from './payouts';
 
 const anna = buildConsignor({ name: 'Anna', iban: 'DE89370400440532013000' });
 const bea = buildConsignor({ name: 'Bea', iban: 'FR1420041010050500013M02606' });
@@ -19,6 +21,7 @@ const cleo = buildConsignor({ name: 'Cleo' });
 
 async function createShop() {
   const shop = await createTestDatabase({
+    shops: [buildShop({ iban: 'DE02120300000000202051' })],
     consignors: [anna, bea, cleo],
     saleLines: [buildSaleLine({ consignorId: anna.id, consignorShareCents: 6000 })],
     consignorAdjustments: [anna, bea, cleo].map(({ id }, index) =>
@@ -79,9 +82,36 @@ describe('recordBankPayouts', () => {
     expect(await db.$count(payouts)).toBe(0);
   });
 
+  it('keeps the transfer file unchanged when the shop changes its name and account', async () => {
+    const { db, mutate, putRows, input } = await createShop();
+    await mutate(recordBankPayouts, input);
+    const originalFile = renderSepaFile(await listBatchPayouts(db, input.batchId));
+    await putRows({ shops: [buildShop({ name: 'Renamed' })] });
+    await mutate(setBankAccount, { iban: 'NL91ABNA0417164300', bic: 'ABNANL2A' });
+    expect(renderSepaFile(await listBatchPayouts(db, input.batchId))).toBe(originalFile);
+  });
+
+  it('refuses a shop without an IBAN', async () => {
+    const { mutate, putRows, input } = await createShop();
+    await putRows({ shops: [buildShop()] });
+    await expect(mutate(recordBankPayouts, input)).rejects.toThrow('shop.iban is null');
+  });
+
   it('refuses a shop that is not in euros', async () => {
     const { mutate, putRows, input } = await createShop();
     await putRows({ shops: [buildShop({ currency: 'GBP' })] });
     await expect(mutate(recordBankPayouts, input)).rejects.toThrow('currency is GBP');
+  });
+});
+
+describe('voidBankPayouts', () => {
+  it('makes each amount due again once, also when one payout was already voided', async () => {
+    const { db, mutate, input } = await createShop();
+    await mutate(recordBankPayouts, input);
+    const [firstPayout] = await listBatchPayouts(db, input.batchId);
+    await mutate(voidPayout, { payoutId: firstPayout!.id, reason: '' });
+    await mutate(voidBankPayouts, input.batchId);
+    const candidates = await listBankCandidates(db, TEST_DATE);
+    expect(candidates.map((candidate) => candidate.amountCents)).toEqual([6300, 299, 298]);
   });
 });

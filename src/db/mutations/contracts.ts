@@ -1,5 +1,6 @@
 import { pickChangedFields } from '@/domain/changedFields';
 import { MAX_DURATION_DAYS } from '@/domain/contract';
+import type { Localization } from '@/domain/localization';
 import { formatContractNumber } from '@/domain/numbers';
 
 import { inList } from '../bulk';
@@ -20,6 +21,13 @@ export interface DraftInput extends Pick<
 > {
   /** Replaces the items' own commissions with `commissionPct`. */
   overridesItemCommissions?: boolean;
+}
+
+export interface SigningInput {
+  id: string;
+  defaultTerms: string;
+  /** Without it, the document follows the device that prints it. */
+  localization?: Localization;
 }
 
 export type UnsoldDecision =
@@ -108,7 +116,7 @@ export async function deleteContract(context: MutationContext, id: string): Prom
 /** Freezes the draft's terms, parties and items, and links the items to it, as one change. */
 export async function signContract(
   context: MutationContext,
-  { id, defaultTerms }: { id: string; defaultTerms: string },
+  { id, defaultTerms, localization }: SigningInput,
 ): Promise<void> {
   const { db, shop, businessDate: today } = context;
   const { commissionPct, durationDays, unsoldRule } = await getDraft(context, id);
@@ -121,7 +129,7 @@ export async function signContract(
   await context.updateRow(
     'contract',
     id,
-    { ...terms, status: 'signed', signedAt: context.now },
+    { ...terms, localization: localization ?? null, status: 'signed', signedAt: context.now },
     { items: itemIds },
   );
 }

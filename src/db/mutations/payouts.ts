@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { Localization } from '@/domain/localization';
 import { buildParties } from '@/domain/parties';
 import { draftPayout, type PayoutSelection } from '@/domain/payout';
 import type { PlainDate } from '@/domain/period';
@@ -24,6 +25,8 @@ export interface PayoutInput extends PayoutSelection {
   payoutId: string;
   periodTo: PlainDate;
   method: Payout['method'];
+  /** Without it, the statement follows the device that prints it. */
+  localization?: Localization;
 }
 
 export interface AdjustmentInput {
@@ -70,7 +73,7 @@ async function getConsignorsById(
 export async function createPayouts(
   context: MutationContext,
   inputs: PayoutInput[],
-  batchId: string | null,
+  batchFields: Pick<Payout, 'batchId' | 'batch'>,
 ): Promise<Payout[]> {
   const { db, shop, member, businessDate, now } = context;
   context.assertAllowed('recordPayout');
@@ -90,14 +93,15 @@ export async function createPayouts(
     }
     return {
       ...draft,
+      ...batchFields,
       id: input.payoutId,
       consignorId,
       locationId,
       memberId: member.id,
       method,
       parties: buildParties(shop, consignor),
+      localization: input.localization ?? null,
       iban: method === 'transfer' ? consignor.iban : null,
-      batchId,
       cashMovementId: method === 'cash' ? context.createId() : null,
       duplicateOfPayoutId: null,
       duplicateDismissed: false,
@@ -128,7 +132,7 @@ export async function createPayouts(
 
 export async function recordPayout(context: MutationContext, input: PayoutInput): Promise<void> {
   if ((await context.db.$count(payouts, eq(payouts.id, input.payoutId))) > 0) return;
-  await createPayouts(context, [input], null);
+  await createPayouts(context, [input], { batchId: null, batch: null });
 }
 
 export async function addAdjustment(

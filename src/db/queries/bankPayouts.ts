@@ -25,7 +25,7 @@ export interface BankCandidate {
   ibanProblem: IbanProblem | null;
 }
 
-export type BatchPayout = PayoutSummary & Pick<Payout, 'iban' | 'parties'>;
+export type BatchPayout = PayoutSummary & Pick<Payout, 'iban' | 'parties' | 'batchId' | 'batch'>;
 
 async function findConsignorIdsWithRecordsAfter(
   db: Db,
@@ -77,7 +77,13 @@ export async function listBankCandidates(db: Db, periodTo: PlainDate): Promise<B
 /** Lists the payouts of one transfer file, voided ones too, in the same order on every device. */
 export function listBatchPayouts(db: Db, batchId: string): Promise<BatchPayout[]> {
   return db
-    .select({ ...PAYOUT_SUMMARY_COLUMNS, iban: payouts.iban, parties: payouts.parties })
+    .select({
+      ...PAYOUT_SUMMARY_COLUMNS,
+      iban: payouts.iban,
+      parties: payouts.parties,
+      batchId: payouts.batchId,
+      batch: payouts.batch,
+    })
     .from(payouts)
     .where(eq(payouts.batchId, batchId))
     .orderBy(desc(payouts.amountCents), payouts.id);

@@ -17,6 +17,7 @@ export const contracts = sqliteTable(
     items: jsonColumn<PulledRow<'contracts'>['items']>(),
     terms: text(),
     parties: jsonColumn<PulledRow<'contracts'>['parties']>(),
+    localization: jsonColumn<PulledRow<'contracts'>['localization']>(),
     status: text({ enum: ['draft', 'signed'] }).notNull(),
     signedAt: text(),
     endDate: text(),

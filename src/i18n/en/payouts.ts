@@ -171,14 +171,25 @@ export const payoutsMessages = {
     uploadTitle: 'Upload this file to your bank once',
     uploadMessage:
       'Sharing it again records nothing new. It keeps its reference, so your bank can tell that it is the same file.',
-    voidedNote: 'Voided payouts are left out of the file.',
+    voidedTitle: 'This file can’t be shared any more',
+    voidedMessage:
+      'It includes a voided payout. If your bank hasn’t paid the others, void them too and make a new file.',
+    allVoidedMessage: 'Its payouts are voided and due again. Don’t upload a copy that you saved.',
+    incompleteTitle: 'Some payouts haven’t arrived yet',
+    incompleteMessage: 'Go online here and on the device that recorded them, then share the file.',
+    voidAll: 'Void all',
+    voidAllTitle: 'Void every payout in this file?',
+    voidAllMessage:
+      'Do this only if your bank has paid none of them. The amounts become due again, and a new file would pay them a second time.',
+    voidAllConfirm: 'Void payouts',
+    voidAllDone: 'Payouts voided',
+    newFile: 'Make a new file',
     duplicateTitle: 'Decide the double payout first',
     duplicateMessage: 'Another device already recorded a payout in this file. Tap to review it.',
     share: 'Share file',
     shareFailed: 'The file couldn’t be shared. The payouts are recorded, so just try again.',
     partOfFile: 'Part of a transfer file',
     partOfFileMessage: 'Open it to share it again.',
-    remittance: 'Payout {{reference}} {{shopName}}',
   },
   qr: {
     open: 'Pay with your banking app',

@@ -3,107 +3,57 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { BankAccountRow } from '@/components/payouts/BankAccountRow';
+import { BatchSummary } from '@/components/payouts/BatchSummary';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
+import { VoidBatchSheet } from '@/components/payouts/VoidBatchSheet';
 import {
   Button,
+  Chip,
   DeletedState,
-  HeroFigure,
-  Notice,
   PagedList,
   Screen,
-  Section,
-  SectionHeader,
   StackHeader,
+  useDisclosure,
 } from '@/components/ui';
-import type { BatchPayout } from '@/db/queries/bankPayouts';
-import { sumAmounts } from '@/domain/payout';
+import { findBatchProblem } from '@/domain/payoutBatch';
 import { useBatchPayouts, useShareSepaFile } from '@/hooks/useBankPayouts';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useShop } from '@/hooks/useShop';
-
-interface BatchSummaryProps {
-  businessDate: string;
-  /** The payouts in the file. */
-  payouts: BatchPayout[];
-  hasVoidedPayouts: boolean;
-}
-
-function BatchSummary({
-  businessDate,
-  payouts,
-  hasVoidedPayouts,
-}: BatchSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const { formatDate, formatMoney } = useFormatters();
-  const duplicate = payouts.find((payout) => payout.isOpenDuplicate);
-  return (
-    <>
-      <Section className="pb-2 pt-1">
-        <HeroFigure
-          label={t('payouts.bank.transferCount', {
-            count: payouts.length,
-            date: formatDate(businessDate),
-          })}
-          value={formatMoney(sumAmounts(payouts))}
-          caption={hasVoidedPayouts ? t('payouts.bank.voidedNote') : undefined}
-        />
-        {duplicate ? (
-          <Notice
-            tone="danger"
-            title={t('payouts.bank.duplicateTitle')}
-            message={t('payouts.bank.duplicateMessage')}
-            onPress={() => router.push(`/payouts/${duplicate.id}`)}
-          />
-        ) : null}
-        {!duplicate && payouts.length > 0 ? (
-          <Notice
-            icon="upload"
-            title={t('payouts.bank.uploadTitle')}
-            message={t('payouts.bank.uploadMessage')}
-          />
-        ) : null}
-      </Section>
-      <BankAccountRow />
-      <SectionHeader title={t('payouts.title')} />
-    </>
-  );
-}
 
 function TransferFileScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const { id: batchId } = useLocalSearchParams<{ id: string }>();
-  const { name, iban, bic } = useShop();
   const query = useBatchPayouts(batchId);
   const shareFile = useShareSepaFile();
-  const allPayouts = query.data ?? [];
-  const [firstPayout] = allPayouts;
-  const payouts = allPayouts.filter((payout) => !payout.isVoided);
+  const voidSheet = useDisclosure();
+  const payouts = query.data ?? [];
+  const isFullyVoided = payouts.every((payout) => payout.isVoided);
 
-  const shareButton = firstPayout && iban && payouts.length > 0 && (
+  const voidChip = <Chip icon="slash" label={t('payouts.bank.voidAll')} onPress={voidSheet.open} />;
+  const mainButton = isFullyVoided ? (
+    <Button
+      icon="file-text"
+      label={t('payouts.bank.newFile')}
+      onPress={() => router.replace('/payouts/bank')}
+    />
+  ) : (
     <Button
       icon="share"
       label={t('payouts.bank.share')}
       isLoading={shareFile.isPending}
-      isDisabled={payouts.some((payout) => payout.isOpenDuplicate)}
-      onPress={() => {
-        const { createdAt, businessDate } = firstPayout;
-        shareFile.mutate({
-          batchId,
-          createdAt,
-          businessDate,
-          debtor: { name, iban, bic },
-          payouts,
-        });
-      }}
+      isDisabled={findBatchProblem(payouts) !== null}
+      onPress={() => shareFile.mutate(payouts)}
     />
   );
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={t('payouts.bank.fileTitle')} />}
-      actions={shareButton}
+      header={
+        <StackHeader
+          title={t('payouts.bank.fileTitle')}
+          actions={isFullyVoided ? null : voidChip}
+        />
+      }
+      actions={payouts.length > 0 ? mainButton : null}
       error={shareFile.isError ? t('payouts.bank.shareFailed') : undefined}
     >
       <PagedList
@@ -111,17 +61,10 @@ function TransferFileScreen(): ReactElement {
         rows={query.data}
         keyExtractor={(payout) => payout.id}
         renderRow={(payout) => <PayoutRow payout={payout} showsConsignor />}
-        header={
-          firstPayout && (
-            <BatchSummary
-              businessDate={firstPayout.businessDate}
-              payouts={payouts}
-              hasVoidedPayouts={payouts.length < allPayouts.length}
-            />
-          )
-        }
+        header={<BatchSummary payouts={payouts} />}
         empty={<DeletedState />}
       />
+      <VoidBatchSheet {...voidSheet.sheetProps} batchId={batchId} />
     </Screen>
   );
 }

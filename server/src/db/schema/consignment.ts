@@ -1,5 +1,11 @@
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { ContractItem, Parties, PayoutEntry } from '../../modules/sync/schemas/embedded.js';
+import type {
+  ContractItem,
+  Localization,
+  Parties,
+  PayoutBatch,
+  PayoutEntry,
+} from '../../modules/sync/schemas/embedded.js';
 import { column, defineCheck, defineSyncKeys } from './columns.js';
 import { shopColumns } from './shops.js';
 
@@ -30,6 +36,7 @@ export const contracts = pgTable(
     items: jsonb().$type<ContractItem[]>(),
     terms: text(),
     parties: jsonb().$type<Parties>(),
+    localization: jsonb().$type<Localization>(),
     status: text({ enum: ['draft', 'signed'] })
       .notNull()
       .default('draft'),
@@ -63,8 +70,10 @@ export const payouts = pgTable(
     lineIds: column.idList(),
     entries: jsonb().$type<PayoutEntry[]>().notNull().default([]),
     parties: jsonb().$type<Parties>().notNull(),
+    localization: jsonb().$type<Localization>(),
     iban: text(),
     batchId: uuid(),
+    batch: jsonb().$type<PayoutBatch>(),
     cashMovementId: uuid(),
     duplicateOfPayoutId: uuid(),
     duplicateDismissed: boolean().notNull().default(false),

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { contracts, payouts } from '../../../db/schema/index.js';
-import { contractItemSchema, partiesSchema, payoutEntrySchema } from './embedded.js';
+import {
+  contractItemSchema,
+  localizationSchema,
+  partiesSchema,
+  payoutBatchSchema,
+  payoutEntrySchema,
+} from './embedded.js';
 import { field, LIMITS, recordTimeFields, recordTimeInputFields } from './fields.js';
 
 const MAX_CONTRACT_DURATION_DAYS = 36_500;
@@ -42,6 +48,7 @@ const contractStateFields = {
   items: z.array(contractItemSchema).max(LIMITS.contractItemCount).nullable(),
   terms: field.longText.nullable(),
   parties: z.union([partiesSchema, z.null()]),
+  localization: z.union([localizationSchema, z.null()]),
   status: z.enum(contracts.status.enumValues),
   signedAt: field.instant.nullable(),
   endDate: field.plainDate.nullable(),
@@ -80,8 +87,10 @@ const payoutDetailFields = {
   locationId: field.id,
   entries: z.array(payoutEntrySchema).max(LIMITS.idListLength),
   parties: partiesSchema,
+  localization: z.union([localizationSchema, z.null()]),
   iban: field.shortText.nullable(),
   batchId: field.id.nullable(),
+  batch: z.union([payoutBatchSchema, z.null()]),
   cashMovementId: field.id.nullable(),
 };
 

@@ -33,6 +33,30 @@ export const partiesSchema = z
   .meta({ id: 'Parties' });
 export type Parties = z.infer<typeof partiesSchema>;
 
+function isLanguageTag(tag: string): boolean {
+  try {
+    return Intl.getCanonicalLocales(tag).length === 1;
+  } catch {
+    return false;
+  }
+}
+
+const languageTag = field.name.refine(isLanguageTag, 'is not a BCP 47 language tag');
+
+export const localizationSchema = z
+  .object({ language: languageTag, locale: languageTag })
+  .meta({ id: 'Localization', description: 'The language and formats of a printed record.' });
+export type Localization = z.infer<typeof localizationSchema>;
+
+export const payoutBatchSchema = z
+  .object({
+    debtorIban: field.name,
+    debtorBic: field.name.nullable(),
+    payoutCount: z.int().positive(),
+  })
+  .meta({ id: 'PayoutBatch', description: 'The transfer file of a payout, as it was recorded.' });
+export type PayoutBatch = z.infer<typeof payoutBatchSchema>;
+
 export const contractItemSchema = z
   .object({
     itemId: field.id,

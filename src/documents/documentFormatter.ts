@@ -1,0 +1,18 @@
+import { createFormatter, type FormatOptions, type Formatter } from '@/domain/format';
+import type { Localization } from '@/domain/localization';
+import { createTranslator, type t } from '@/i18n';
+
+/** Formats and translates in one localization, whatever the device is set to. */
+export interface DocumentFormatter extends Formatter {
+  t: typeof t;
+}
+
+export function createDocumentFormatter(
+  { currency, fractionDigits, timeZone }: Omit<FormatOptions, 'locale'>,
+  { language, locale }: Localization,
+): DocumentFormatter {
+  return {
+    ...createFormatter({ locale, currency, fractionDigits, timeZone }),
+    t: createTranslator(language),
+  };
+}
