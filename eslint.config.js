@@ -61,6 +61,8 @@ const HERMES_MISSING_SYNTAX = [
 module.exports = defineConfig(
   globalIgnores([
     'server',
+    // Needs the packages of bench/, whose own `check` script lints it.
+    'bench/suites/watermelon',
     '**/dist',
     '**/.expo',
     '**/expo-env.d.ts',

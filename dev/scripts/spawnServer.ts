@@ -24,9 +24,10 @@ function isHealthy(apiUrl: string): Promise<boolean> {
 export async function spawnServer(
   port: number,
   environment: Record<string, string> = {},
+  entryPath = 'dev/main.ts',
 ): Promise<ServerProcess> {
   const apiUrl = `http://localhost:${port}`;
-  const childProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+  const childProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment, PORT: String(port) },
     stdio: ['ignore', 'inherit', 'inherit'],

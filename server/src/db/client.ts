@@ -4,7 +4,7 @@ import pg from 'pg';
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 /** Bounds the prepared statements that a busy connection accumulates. */
 const CONNECTION_LIFETIME_SECONDS = 1800;
 export const CONNECTION_TIMEOUT_MS = 15_000;
