@@ -299,10 +299,14 @@ CREATE TABLE "refund_lines" (
 	"refund_id" uuid NOT NULL,
 	"sale_line_id" uuid NOT NULL,
 	"amount_cents" bigint NOT NULL,
+	"cash_cents" bigint NOT NULL,
+	"card_cents" bigint NOT NULL,
+	"other_cents" bigint NOT NULL,
 	"remove_item" boolean DEFAULT false NOT NULL,
 	"conflict_status" text,
 	CONSTRAINT "refund_lines_shop_id_id_pk" PRIMARY KEY("shop_id","id"),
-	CONSTRAINT "refund_lines_amount_cents_not_negative" CHECK (amount_cents >= 0)
+	CONSTRAINT "refund_lines_amounts_not_negative" CHECK (least(cash_cents, card_cents, other_cents) >= 0),
+	CONSTRAINT "refund_lines_payment_parts_sum_to_amount_cents" CHECK (cash_cents + card_cents + other_cents = amount_cents)
 );
 --> statement-breakpoint
 CREATE TABLE "refunds" (

@@ -1,9 +1,10 @@
 import type { Receipt } from '@/db/queries/receipt';
 import type { Sale, SaleLine } from '@/db/schema';
 import type { Formatter } from '@/domain/format';
+import { joinFacts } from '@/domain/joinFacts';
 import { sumCents } from '@/domain/money';
 import { calculateChangeCents } from '@/domain/payment';
-import { getNetCents } from '@/domain/refund';
+import { getNetCents, getPartCents, PAYMENT_METHODS, type PaymentParts } from '@/domain/refund';
 import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
@@ -40,6 +41,14 @@ export function listVatRows(lines: readonly VatLine[], formatter: Formatter): Re
 export function getMarginSchemeNote(lines: readonly VatLine[]): string | null {
   const hasMarginLine = lines.some(({ vatScheme }) => vatScheme === 'margin');
   return hasMarginLine ? t('checkout.receipt.marginSchemeNote') : null;
+}
+
+/** For example "Cash €20.00 · Card €30.00". */
+export function describeParts(parts: PaymentParts, { formatMoney }: Formatter): string {
+  const texts = PAYMENT_METHODS.filter((method) => getPartCents(parts, method) > 0).map(
+    (method) => `${t(`checkout.methods.${method}`)} ${formatMoney(getPartCents(parts, method))}`,
+  );
+  return joinFacts(...texts);
 }
 
 /** What the customer handed over by each method, then the change. */

@@ -1,13 +1,24 @@
 import type { RefundDetail } from '@/db/queries/saleDetail';
 import type { Sale } from '@/db/schema';
 import type { Formatter } from '@/domain/format';
+import type { PaymentParts, RefundMethod } from '@/domain/refund';
 import { t } from '@/i18n';
 import type { PrintJob } from '@/platform/printer';
 
 import { renderFacts, renderParagraph, renderTable, renderTotals } from './blocks';
 import { html } from './html';
 import { renderDocument, type DocumentShop } from './layout';
-import { getMarginSchemeNote, listVatRows } from './receipt';
+import { describeParts, getMarginSchemeNote, listVatRows } from './receipt';
+
+/** The method's name or, for a split refund, its parts. */
+export function describeRefundMethod(
+  refund: PaymentParts & { method: RefundMethod },
+  formatter: Formatter,
+): string {
+  return refund.method === 'split'
+    ? describeParts(refund, formatter)
+    : t(`checkout.methods.${refund.method}`);
+}
 
 /** Voided lines are left out: their money was never returned. */
 export function renderRefundReceipt(
@@ -22,7 +33,7 @@ export function renderRefundReceipt(
     { label: t('checkout.receipt.date'), value: formatDateTime(refund.createdAt) },
     { label: t('sales.refundReceipt.soldOn'), value: formatDateTime(sale.createdAt) },
     { label: t('sales.refundReceipt.refundedBy'), value: refund.memberName },
-    { label: t('sales.refund.method'), value: t(`checkout.methods.${refund.method}`) },
+    { label: t('sales.refund.method'), value: describeRefundMethod(refund, formatter) },
   ];
   const table = renderTable(
     [

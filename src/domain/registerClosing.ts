@@ -1,5 +1,5 @@
 import { sumCents } from './money';
-import type { PaymentMethod } from './refund';
+import { sumParts, type PaymentMethod, type PaymentParts } from './refund';
 
 /** Outgoing amounts are positive. `cashPayoutsCents` is negative when voids exceed payouts. */
 export interface RegisterTotals {
@@ -17,8 +17,8 @@ export interface RegisterTotals {
 }
 
 export interface RegisterRecords {
-  sales: readonly { cashCents: number; cardCents: number; otherCents: number }[];
-  refunds: readonly { method: PaymentMethod; amountCents: number }[];
+  sales: readonly PaymentParts[];
+  refunds: readonly PaymentParts[];
   /** Signed. Movements of kind `opening` are ignored. */
   movements: readonly { kind: 'opening' | 'in' | 'out' | 'payout'; amountCents: number }[];
 }
@@ -46,12 +46,8 @@ export function calculateRegisterTotals(
   openingCashCents: number,
   { sales, refunds, movements }: RegisterRecords,
 ): RegisterTotals {
-  const sumSales = (method: PaymentMethod): number =>
-    sumCents(sales.map((sale) => sale[`${method}Cents`]));
-  const sumRefunds = (method: PaymentMethod): number =>
-    sumCents(
-      refunds.filter((refund) => refund.method === method).map((refund) => refund.amountCents),
-    );
+  const soldParts = sumParts(sales);
+  const refundedParts = sumParts(refunds);
   const sumMovements = (kind: 'in' | 'out' | 'payout', sign: 1 | -1): number =>
     sumCents(
       movements.filter((entry) => entry.kind === kind).map((entry) => sign * entry.amountCents),
@@ -59,12 +55,12 @@ export function calculateRegisterTotals(
 
   const totals = {
     openingCashCents,
-    cashSalesCents: sumSales('cash'),
-    cardSalesCents: sumSales('card'),
-    otherSalesCents: sumSales('other'),
-    cashRefundsCents: sumRefunds('cash'),
-    cardRefundsCents: sumRefunds('card'),
-    otherRefundsCents: sumRefunds('other'),
+    cashSalesCents: soldParts.cashCents,
+    cardSalesCents: soldParts.cardCents,
+    otherSalesCents: soldParts.otherCents,
+    cashRefundsCents: refundedParts.cashCents,
+    cardRefundsCents: refundedParts.cardCents,
+    otherRefundsCents: refundedParts.otherCents,
     cashPayoutsCents: sumMovements('payout', -1),
     cashInCents: sumMovements('in', 1),
     cashOutCents: sumMovements('out', -1),

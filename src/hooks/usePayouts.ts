@@ -20,7 +20,7 @@ import {
   type PayoutPreview,
 } from '@/db/queries/ledger';
 import {
-  getPaidCents,
+  getPartCents,
   listBalances,
   listOpenDuplicates,
   listPayouts,
@@ -79,7 +79,7 @@ export function usePaidCents(consignorId: string): UseQueryResult<number> {
   return useLocalQuery({
     key: ['paidCents', consignorId],
     tables: PAYOUT_TABLES,
-    query: (db) => getPaidCents(db, consignorId),
+    query: (db) => getPartCents(db, consignorId),
   });
 }
 

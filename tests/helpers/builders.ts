@@ -225,6 +225,9 @@ export const buildRefundLine = defineBuilder<Rows.RefundLine>(() => ({
   refundId: randomUUID(),
   saleLineId: randomUUID(),
   amountCents: 2500,
+  cashCents: 2500,
+  cardCents: 0,
+  otherCents: 0,
   removeItem: false,
   conflictStatus: null,
 }));

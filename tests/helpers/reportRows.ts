@@ -53,7 +53,12 @@ export function buildSaleRows(
     });
     rows.refunds.push(refund);
     rows.refundLines.push(
-      buildRefundLine({ refundId: refund.id, saleLineId: line.id, amountCents }),
+      buildRefundLine({
+        refundId: refund.id,
+        saleLineId: line.id,
+        amountCents,
+        cashCents: amountCents,
+      }),
     );
   }
 

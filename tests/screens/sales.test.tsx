@@ -147,9 +147,19 @@ describe('Refund', () => {
     expect(screen.getByText('Choose at least one item to refund.')).toBeOnTheScreen();
   });
 
+  it('returns a split payment in its original parts', async () => {
+    const split = buildSaleRows({ id: 'sale', method: 'split', cashCents: 1000, cardCents: 1500 });
+    const { press } = await renderOffline('/sales/sale/refund', split);
+    await press('Refund €25.00');
+    await press('Confirm refund');
+    await screen.findByText('Refunded in two parts');
+    expect(screen.getByText('Cash €10.00 · Card €15.00')).toBeOnTheScreen();
+  });
+
   it('warns when a method refunds more than it paid', async () => {
     const split = buildSaleRows({ id: 'sale', method: 'split', cashCents: 1000, cardCents: 1500 });
-    await renderOffline('/sales/sale/refund', split);
+    const { press } = await renderOffline('/sales/sale/refund', split);
+    await press('Card', 'radio');
     expect(
       await screen.findByText(/^€10\.00 of this refund was paid another way/),
     ).toBeOnTheScreen();

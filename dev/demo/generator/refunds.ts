@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { addPlainDays } from '@/domain/period';
+import { allocateRefund, proposeRefundMethod } from '@/domain/refund';
 
 import { compareByCreation, type GeneratorContext } from './context';
 import type { GeneratedSale } from './sales';
@@ -41,7 +42,7 @@ function refundFirstLine(
     memberId,
     deviceId,
     amountCents,
-    method: sale.method === 'split' ? 'card' : sale.method,
+    method: proposeRefundMethod(sale.method, amountCents, sale),
     reason: removeItem ? DAMAGE_REASON : random.pickElement(RESTOCK_REASONS),
     businessDate,
     createdAt: context.getInstant(businessDate, 11 + random.nextFloat() * 6),
@@ -53,6 +54,7 @@ function refundFirstLine(
       refundId: refund.id,
       saleLineId: saleLine.id,
       amountCents,
+      ...allocateRefund(amountCents, refund.method, sale),
       removeItem,
       conflictStatus: null,
     },

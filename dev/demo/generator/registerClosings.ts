@@ -15,6 +15,7 @@ const DIFFERENCES_CENTS: Record<number, number> = { 2: -500, 5: 50 };
 interface MoneyRows {
   sales: Schemas['Sale'][];
   refunds: Schemas['Refund'][];
+  refundLines: Schemas['RefundLine'][];
   payouts: Schemas['Payout'][];
 }
 
@@ -59,7 +60,13 @@ function generateDay(
     );
   const movements = [...cashMovements, ...payoutMovements];
   const refunds = rows.refunds.filter(isOfDay);
-  const totals = calculateRegisterTotals(OPENING_CASH_CENTS, { sales, refunds, movements });
+  const refundIds = refunds.map(({ id }) => id);
+  const refundLines = rows.refundLines.filter(({ refundId }) => refundIds.includes(refundId));
+  const totals = calculateRegisterTotals(OPENING_CASH_CENTS, {
+    sales,
+    refunds: refundLines,
+    movements,
+  });
 
   const closing = {
     ...buildRecord(CLOSING_HOUR),
@@ -67,7 +74,7 @@ function generateDay(
     openedAt: opening.createdAt,
     countedCashCents: Math.max(0, totals.expectedCashCents + (DIFFERENCES_CENTS[dayCount] ?? 0)),
     saleIds: sales.map(({ id }) => id),
-    refundIds: refunds.map(({ id }) => id),
+    refundIds,
     cashMovementIds: movements.map(({ id }) => id),
     note: '',
   };

@@ -2,47 +2,49 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, Notice, SegmentedControl } from '@/components/ui';
-import type { SaleDetail } from '@/db/queries/saleDetail';
+import { describeParts } from '@/documents/receipt';
 import {
-  calculateUnrefundedCents,
-  getPaidCents,
+  allocateRefund,
+  canSplitRefund,
+  getPartCents,
   PAYMENT_METHODS,
-  type PaymentMethod,
+  type PaymentParts,
+  type RefundMethod,
 } from '@/domain/refund';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { joinFacts } from '@/domain/joinFacts';
-
-interface RefundMethodFieldProps extends Pick<SaleDetail, 'sale' | 'refunds'> {
+interface RefundMethodFieldProps {
+  paidParts: PaymentParts;
+  unrefundedParts: PaymentParts;
   amountCents: number;
-  value: PaymentMethod;
-  onChange: (method: PaymentMethod) => void;
+  value: RefundMethod;
+  onChange: (method: RefundMethod) => void;
 }
 
 export function RefundMethodField({
-  sale,
-  refunds,
+  paidParts,
+  unrefundedParts,
   amountCents,
   value,
   onChange,
 }: RefundMethodFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
   const label = t('sales.refund.method');
-  const unrefundedCents = calculateUnrefundedCents(sale, refunds, value);
-  const parts = PAYMENT_METHODS.filter((method) => getPaidCents(sale, method) > 0).map(
-    (method) => `${t(`checkout.methods.${method}`)} ${formatMoney(getPaidCents(sale, method))}`,
-  );
+  const methods = canSplitRefund(amountCents, unrefundedParts)
+    ? [...PAYMENT_METHODS, 'split' as const]
+    : PAYMENT_METHODS;
+  const paidText = describeParts(paidParts, formatters);
+  const refundParts = allocateRefund(amountCents, value, unrefundedParts);
+  const excessCents = value === 'split' ? 0 : amountCents - getPartCents(unrefundedParts, value);
+  const cardHint = refundParts.cardCents > 0 ? t('sales.refund.cardHint') : undefined;
 
   return (
     <>
-      <Field
-        label={label}
-        hint={parts.length > 0 ? t('sales.refund.paid', { parts: joinFacts(...parts) }) : undefined}
-      >
+      <Field label={label} hint={paidText && t('sales.refund.paid', { parts: paidText })}>
         <SegmentedControl
           label={label}
-          options={PAYMENT_METHODS.map((method) => ({
+          options={methods.map((method) => ({
             value: method,
             label: t(`checkout.methods.${method}`),
           }))}
@@ -50,16 +52,23 @@ export function RefundMethodField({
           onChange={onChange}
         />
       </Field>
-      {amountCents > unrefundedCents ? (
+      {excessCents > 0 ? (
         <Notice
           tone="warning"
           title={t('sales.refund.otherMethodTitle')}
           message={t('sales.refund.otherMethodMessage', {
-            amount: formatMoney(amountCents - unrefundedCents),
+            amount: formatters.formatMoney(excessCents),
           })}
         />
       ) : null}
-      {value === 'card' ? <Notice icon="credit-card" title={t('sales.refund.cardHint')} /> : null}
+      {value === 'split' ? (
+        <Notice
+          icon="corner-up-left"
+          title={describeParts(refundParts, formatters)}
+          message={cardHint}
+        />
+      ) : null}
+      {value === 'card' && cardHint ? <Notice icon="credit-card" title={cardHint} /> : null}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow } from '@/components/ui';
 import type { HistoryEntry } from '@/db/queries/saleHistory';
-import { getPaidCents, type PaymentMethod } from '@/domain/refund';
+import { getPartCents, type PaymentMethod } from '@/domain/refund';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { joinFacts } from '@/domain/joinFacts';
@@ -13,7 +13,7 @@ interface SaleRowProps {
   entry: HistoryEntry;
   /** Adds the date, for a row that is not listed under its day. */
   isDateShown?: boolean;
-  /** Shows only the part of a split sale that was paid with this method. */
+  /** Shows only the part of a split sale or refund that was paid with this method. */
   partMethod?: PaymentMethod | null;
 }
 
@@ -38,8 +38,10 @@ export const SaleRow = memo(function SaleRow({
   const { formatMoney, formatDate, formatTime } = useFormatters();
   const { sale, lineCount } = entry;
   const isRefund = entry.kind === 'refund';
-  const isPart = !isRefund && partMethod && sale.method === 'split';
-  const saleCents = isPart ? getPaidCents(sale, partMethod) : sale.totalCents;
+  const payment = isRefund ? entry : sale;
+  const totalCents = isRefund ? entry.amountCents : sale.totalCents;
+  const isPart = partMethod && payment.method === 'split';
+  const amountCents = isPart ? getPartCents(payment, partMethod) : totalCents;
   const title =
     lineCount > 1
       ? t('sales.titleWithMore', { title: entry.title, count: lineCount - 1 })
@@ -51,12 +53,12 @@ export const SaleRow = memo(function SaleRow({
       caption={joinFacts(
         isDateShown && formatDate(entry.businessDate, 'dayMonth'),
         formatTime(entry.createdAt),
-        t(`checkout.methods.${isRefund ? entry.method : sale.method}`),
+        t(`checkout.methods.${payment.method}`),
         entry.memberName,
       )}
-      amount={formatMoney(isRefund ? -entry.amountCents : saleCents)}
+      amount={formatMoney(isRefund ? -amountCents : amountCents)}
       amountTone={isRefund ? 'danger' : undefined}
-      detail={isPart ? t('sales.partOf', { amount: formatMoney(sale.totalCents) }) : undefined}
+      detail={isPart ? t('sales.partOf', { amount: formatMoney(totalCents) }) : undefined}
       badge={<EntryBadge entry={entry} />}
       onPress={() => router.push(`/sales/${sale.id}`)}
     />

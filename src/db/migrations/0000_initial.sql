@@ -235,6 +235,9 @@ CREATE TABLE `refund_lines` (
 	`refund_id` text NOT NULL,
 	`sale_line_id` text NOT NULL,
 	`amount_cents` integer NOT NULL,
+	`cash_cents` integer NOT NULL,
+	`card_cents` integer NOT NULL,
+	`other_cents` integer NOT NULL,
 	`remove_item` integer DEFAULT false NOT NULL,
 	`conflict_status` text
 );

@@ -11,18 +11,26 @@ import {
   buildMember,
   buildShop,
   TEST_DATE,
+  LOCATION_ID,
 } from '../../../tests/helpers/builders';
-import { buildRefundConflictRows, buildSaleConflictRows } from '../../../tests/helpers/saleRows';
+import {
+  buildRefundConflictRows,
+  buildSaleConflictRows,
+  buildSaleRows,
+} from '../../../tests/helpers/saleRows';
 import { payForCart, sellItems } from '../../../tests/helpers/sellItems';
 import { createTestDatabase, type TestDatabase } from '../../../tests/helpers/testDatabase';
 import { AccessDeniedError } from '../errors';
 import { getBalanceCents } from '../queries/balances';
 import { getCart } from '../queries/cart';
+import { findOpenDay } from '../queries/registerDay';
 import { getRevenueTotals } from '../queries/revenue';
 import { getSaleDetail } from '../queries/saleDetail';
+import { listHistory } from '../queries/saleHistory';
 import { items } from '../schema';
 import { addItemToCart, getAvailabilityContext, setDiscount } from './cart';
 import { createRefund, LineSettledError, resolveDuplicateRefund } from './refunds';
+import { openDay } from './register';
 
 const TODAY = { from: TEST_DATE, to: TEST_DATE };
 
@@ -210,6 +218,48 @@ describe('createRefund', () => {
       ),
       { seed: 4, numRuns: 60 },
     );
+  });
+});
+
+describe('a split refund', () => {
+  /** Refunds lines of 10.00 and 40.00 that were paid with 20.00 in cash and 30.00 by card. */
+  async function refundSplitSale() {
+    const shop = await createTestDatabase(
+      buildSaleRows({ id: 'sale', method: 'split', cashCents: 2000, cardCents: 3000 }, [
+        { id: 'scarf', priceCents: 1000 },
+        { id: 'coat', priceCents: 4000 },
+      ]),
+    );
+    await shop.mutate(openDay, 10_000);
+    const lines = ['scarf', 'coat'].map((saleLineId) => ({ saleLineId, removeItem: false }));
+    await shop.mutate(createRefund, { saleId: 'sale', lines, method: 'split', reason: '' });
+    return shop;
+  }
+
+  it('returns each part as it was paid', async () => {
+    const { db } = await refundSplitSale();
+    expect((await getSaleDetail(db, 'sale'))?.refunds).toMatchObject([
+      { method: 'split', cashCents: 2000, cardCents: 3000, otherCents: 0 },
+    ]);
+  });
+
+  it.each(['cash', 'card'] as const)('leaves no %s revenue', async (method) => {
+    const { db } = await refundSplitSale();
+    expect((await getRevenueTotals(db, { ...TODAY, method })).revenueCents).toBe(0);
+  });
+
+  it('counts by its parts in the day close', async () => {
+    const { db } = await refundSplitSale();
+    expect((await findOpenDay(db, LOCATION_ID))?.totals).toMatchObject({
+      cashRefundsCents: 2000,
+      cardRefundsCents: 3000,
+    });
+  });
+
+  it('is listed with its part under a method filter', async () => {
+    const { db } = await refundSplitSale();
+    const { rows } = await listHistory(db, { method: 'cash' });
+    expect(rows.filter(({ kind }) => kind === 'refund')).toMatchObject([{ cashCents: 2000 }]);
   });
 });
 

@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import { sumCents } from '@/domain/money';
-import { getNetCents } from '@/domain/refund';
+import { allocateRefund, calculateUnrefundedParts, getNetCents } from '@/domain/refund';
 
 import { inList, insertRows } from '../bulk';
 import { RowNotFoundError } from '../errors';
+import { getSaleDetail } from '../queries/saleDetail';
 import { items, refundLines, refunds, saleLines, sales, type Refund } from '../schema';
 import { assertWithinLimit, type MutationContext } from './context';
 
@@ -55,7 +56,10 @@ export async function createRefund(context: MutationContext, input: RefundInput)
   assertWithinLimit('maxNotesLength', reason.length);
   if (input.lines.length === 0) throw new RangeError(`refund of saleId ${saleId} has no lines`);
 
-  const soldLines = await db.select().from(saleLines).where(eq(saleLines.saleId, saleId));
+  const detail = await getSaleDetail(db, saleId);
+  if (!detail) throw new RowNotFoundError('sales', saleId);
+  const soldLines = detail.lines;
+  let unrefundedParts = calculateUnrefundedParts(detail.sale, detail.refunds);
   const unrefundedLines = new Map(
     soldLines.filter((line) => !line.refunded).map((line) => [line.id, line]),
   );
@@ -68,7 +72,10 @@ export async function createRefund(context: MutationContext, input: RefundInput)
         : new RowNotFoundError('sale_lines', saleLineId);
     }
     unrefundedLines.delete(saleLineId);
-    return { id: context.createId(), saleLineId, amountCents: getNetCents(line), removeItem };
+    const amountCents = getNetCents(line);
+    const parts = allocateRefund(amountCents, method, unrefundedParts);
+    unrefundedParts = calculateUnrefundedParts(unrefundedParts, [parts]);
+    return { id: context.createId(), saleLineId, amountCents, ...parts, removeItem };
   });
 
   const id = context.createId();

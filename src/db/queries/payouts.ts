@@ -99,7 +99,7 @@ export function listOpenDuplicates(db: Db): Promise<PayoutSummary[]> {
 }
 
 /** Sums the consignor's payouts that are not voided. */
-export async function getPaidCents(db: Db, consignorId: string): Promise<number> {
+export async function getPartCents(db: Db, consignorId: string): Promise<number> {
   const row = await db
     .select({ paidCents: sql<number>`coalesce(sum(${payouts.amountCents}), 0)` })
     .from(payouts)

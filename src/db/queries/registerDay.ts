@@ -9,7 +9,7 @@ import {
 import type { Db } from '../localDatabase';
 import { cashMovements, members, refundLines, refunds, registerClosings, sales } from '../schema';
 import type { CashMovement } from '../schema';
-import { countedRefundCents } from './revenue';
+import { countedRefundParts } from './revenue';
 
 export type RecordTable = typeof sales | typeof refunds | typeof cashMovements;
 
@@ -66,8 +66,7 @@ export async function listDayRecords(
       .select({
         id: refunds.id,
         createdAt: refunds.createdAt,
-        method: refunds.method,
-        amountCents: countedRefundCents,
+        ...countedRefundParts,
       })
       .from(refunds)
       .where(getCondition(refunds)),

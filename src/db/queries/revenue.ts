@@ -3,14 +3,15 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { sumCents } from '@/domain/money';
 import { listDates, type DateRange, type PlainDate } from '@/domain/period';
+import type { PaymentMethod, PaymentParts } from '@/domain/refund';
 
 import type { Db } from '../localDatabase';
-import { refundLines, refunds, sales, type Refund } from '../schema';
+import { refundLines, refunds, sales } from '../schema';
 
 export interface RevenueFilter extends DateRange {
   locationId?: string | null;
-  /** Counts only the part of each sale that was paid, and the refunds made, with this method. */
-  method?: Refund['method'] | null;
+  /** Counts only the part of each sale and refund that was paid with this method. */
+  method?: PaymentMethod | null;
   /** Leaves out records created after this ISO instant. */
   createdUntil?: string;
 }
@@ -33,14 +34,19 @@ export const REVENUE_TABLES = [sales, refunds, refundLines];
 /** Matches the refund lines that count in cash and revenue. */
 export const isCountedRefundLine = sql`${refundLines.conflictStatus} is not 'voided'`;
 
-/** A refund's amount without its voided lines, for a select from `refunds`. */
-export const countedRefundCents = sql<number>`(select coalesce(sum(amount_cents), 0)
-  from ${refundLines} where refund_id = ${refunds}.id and ${isCountedRefundLine})`;
+/** Sums a column over a refund's lines that are not voided, for a select from `refunds`. */
+function sumCountedLines(columnName: 'amountCents' | keyof PaymentParts): SQL<number> {
+  const total = sumColumn(refundLines[columnName]);
+  return sql<number>`(select ${total} from ${refundLines}
+    where refund_id = ${refunds}.id and ${isCountedRefundLine})`;
+}
 
-const SALE_PART_COLUMNS = {
-  cash: sales.cashCents,
-  card: sales.cardCents,
-  other: sales.otherCents,
+export const countedRefundCents = sumCountedLines('amountCents');
+
+export const countedRefundParts = {
+  cashCents: sumCountedLines('cashCents'),
+  cardCents: sumCountedLines('cardCents'),
+  otherCents: sumCountedLines('otherCents'),
 };
 
 /** Like drizzle's `sum`, but a number, and 0 for no rows. */
@@ -49,8 +55,13 @@ export function sumColumn(column: SQLiteColumn | SQL): SQL<number> {
 }
 
 /** Matches the sales paid wholly or partly with `method`. */
-export function isPaidWith(method: Refund['method']): SQL {
-  return sql`(${sales.method} = ${method} or ${SALE_PART_COLUMNS[method]} > 0)`;
+export function isPaidWith(method: PaymentMethod): SQL {
+  return sql`(${sales.method} = ${method} or ${sales[`${method}Cents`]} > 0)`;
+}
+
+/** Matches the refunds paid wholly or partly with `method`. */
+export function isRefundedWith(method: PaymentMethod): SQL {
+  return sql`(${refunds.method} = ${method} or ${sumCountedLines(`${method}Cents`)} > 0)`;
 }
 
 function matchRecords(
@@ -72,7 +83,7 @@ export async function listDailyRevenue(db: Db, filter: RevenueFilter): Promise<D
       .select({
         businessDate: sales.businessDate,
         saleCount: count(),
-        salesCents: sumColumn(method ? SALE_PART_COLUMNS[method] : sales.totalCents),
+        salesCents: sumColumn(method ? sales[`${method}Cents`] : sales.totalCents),
       })
       .from(sales)
       .where(and(matchRecords(sales, filter), method ? isPaidWith(method) : undefined))
@@ -80,11 +91,11 @@ export async function listDailyRevenue(db: Db, filter: RevenueFilter): Promise<D
     db
       .select({
         businessDate: refunds.businessDate,
-        refundsCents: sumColumn(refundLines.amountCents),
+        refundsCents: sumColumn(refundLines[method ? (`${method}Cents` as const) : 'amountCents']),
       })
       .from(refunds)
       .innerJoin(refundLines, and(eq(refundLines.refundId, refunds.id), isCountedRefundLine))
-      .where(and(matchRecords(refunds, filter), method ? eq(refunds.method, method) : undefined))
+      .where(matchRecords(refunds, filter))
       .groupBy(refunds.businessDate),
   ]);
   const salesByDate = new Map(saleRows.map((row) => [row.businessDate, row]));

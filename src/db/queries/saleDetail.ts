@@ -1,13 +1,15 @@
 import { asc, eq } from 'drizzle-orm';
 
 import { sumCents } from '@/domain/money';
+import { sumParts, type PaymentParts } from '@/domain/refund';
 
 import type { Db } from '../localDatabase';
 import { locations, members, refundLines, refunds, saleLines, sales } from '../schema';
 import type { Refund, RefundLine, SaleLine } from '../schema';
 import { getReceipt, type Receipt } from './receipt';
 
-export interface RefundDetail extends Refund {
+/** The payment parts leave out voided lines. */
+export interface RefundDetail extends Refund, PaymentParts {
   memberName: string;
   lines: (RefundLine & { saleLine: SaleLine })[];
   /** The sum of the lines that are not voided. */
@@ -42,7 +44,13 @@ async function listRefunds(db: Db, saleId: string): Promise<RefundDetail[]> {
       .map(({ refundLine, saleLine }) => ({ ...refundLine, saleLine }));
     const countedLines = lines.filter((line) => line.conflictStatus !== 'voided');
     const countedCents = sumCents(countedLines.map((line) => line.amountCents));
-    return { ...refund, memberName: memberName ?? '', lines, countedCents };
+    return {
+      ...refund,
+      ...sumParts(countedLines),
+      memberName: memberName ?? '',
+      lines,
+      countedCents,
+    };
   });
 }
 

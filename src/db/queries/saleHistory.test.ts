@@ -42,7 +42,12 @@ const ROWS = mergeRows(
       }),
     ],
     refundLines: [
-      buildRefundLine({ refundId: 'refund', saleLineId: 'scarf-line', amountCents: 8000 }),
+      buildRefundLine({
+        refundId: 'refund',
+        saleLineId: 'scarf-line',
+        amountCents: 8000,
+        cashCents: 8000,
+      }),
     ],
   },
 );

@@ -1,14 +1,17 @@
 import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/period';
+import type { PaymentParts } from '@/domain/refund';
 
 import type { Db } from '../localDatabase';
 import { members, refundLines, refunds, saleLines, sales, type Refund, type Sale } from '../schema';
 import { createPage, PAGE_SIZE, type Page } from './page';
 import {
   countedRefundCents,
+  countedRefundParts,
   isCountedRefundLine,
   isPaidWith,
+  isRefundedWith,
   listDailyRevenue,
   type DailyRevenue,
 } from './revenue';
@@ -37,10 +40,10 @@ export interface SaleEntry extends EntryBase {
   kind: 'sale';
 }
 
-export interface RefundEntry extends EntryBase {
+export interface RefundEntry extends EntryBase, PaymentParts {
   kind: 'refund';
   method: Refund['method'];
-  /** Without voided lines. */
+  /** Like the payment parts, without voided lines. */
   amountCents: number;
   isVoided: boolean;
 }
@@ -102,6 +105,7 @@ export async function listRefundEntries(
         where ${saleLines.id} in (select sale_line_id ${ownLines}) order by line_index), '')`,
       lineCount: sql<number>`(select count(*) ${ownLines})`,
       amountCents: countedRefundCents,
+      ...countedRefundParts,
       isVoided: sql`not exists (select 1 ${ownLines} and ${isCountedRefundLine})`.mapWith(Boolean),
       hasConflict: sql`(select max(conflict_status = 'open') ${ownLines})`.mapWith(Boolean),
     })
@@ -155,7 +159,7 @@ export async function listHistory(
 
   const refundEntries = await listRefundEntries(
     db,
-    and(matchRecords(refunds, filter, cursor), method ? eq(refunds.method, method) : undefined),
+    and(matchRecords(refunds, filter, cursor), method ? isRefundedWith(method) : undefined),
   );
   const entries = [...saleEntries, ...refundEntries].sort(compareNewestFirst).slice(0, PAGE_SIZE);
   const to = entries[0]?.businessDate;

@@ -1,5 +1,5 @@
 import { sumCents } from '@/domain/money';
-import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/refund';
+import { getPartCents, PAYMENT_METHODS, sumParts, type PaymentMethod } from '@/domain/refund';
 import type { ReportPeriod } from '@/domain/reportPeriod';
 import {
   calculateAverageBasket,
@@ -64,11 +64,11 @@ async function listMethodRevenue(
     .from(sales)
     .where(matchScope(sales, scope))
     .get();
-  return PAYMENT_METHODS.map((method) => {
-    const refunded = refundedAmounts.filter((refund) => refund.method === method);
-    const refundedCents = sumCents(refunded.map((refund) => refund.amountCents));
-    return { method, revenueCents: (paidCents?.[method] ?? 0) - refundedCents };
-  });
+  const refundedParts = sumParts(refundedAmounts);
+  return PAYMENT_METHODS.map((method) => ({
+    method,
+    revenueCents: (paidCents?.[method] ?? 0) - getPartCents(refundedParts, method),
+  }));
 }
 
 export async function getStatistics(db: Db, request: StatisticsRequest): Promise<Statistics> {

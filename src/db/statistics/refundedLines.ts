@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { PlainDate } from '@/domain/period';
+import type { PaymentParts } from '@/domain/refund';
 
 import type { Db } from '../localDatabase';
 import {
@@ -10,14 +11,13 @@ import {
   reversedCents,
   type ReportScope,
 } from '../queries/lineFigures';
-import { refundLines, refunds, saleLines, type Refund } from '../schema';
+import { refundLines, refunds, saleLines } from '../schema';
 
 /** One refunded line, with everything by which revenue is broken down. */
-export interface RefundedAmounts {
+export interface RefundedAmounts extends PaymentParts {
   category: string | null;
   consignor: string | null;
   brand: string | null;
-  method: Refund['method'];
   amountCents: number;
   shareCents: number;
   costCents: number;
@@ -28,7 +28,9 @@ type RefundedRow = [
   string | null,
   string | null,
   string | null,
-  Refund['method'],
+  number,
+  number,
+  number,
   number,
   number,
   number,
@@ -39,15 +41,29 @@ type RefundedRow = [
 export async function listRefundedAmounts(db: Db, scope: ReportScope): Promise<RefundedAmounts[]> {
   const rows = await db.all<RefundedRow>(sql`
     select ${saleLines.categoryId}, ${saleLines.consignorId}, ${saleLines.brandSnapshot},
-      ${refunds.method}, ${refundLines.amountCents}, coalesce(${reversedCents.share}, 0),
+      ${refundLines.cashCents}, ${refundLines.cardCents}, ${refundLines.otherCents},
+      ${refundLines.amountCents}, coalesce(${reversedCents.share}, 0),
       ${reversedCents.cost}, coalesce(${reversedCents.vat}, 0)
     from ${refundedLinesSource} where ${matchScope(refunds, scope)}`);
   return rows.map(
-    ([category, consignor, brand, method, amountCents, shareCents, costCents, vatCents]) => ({
+    ([
       category,
       consignor,
       brand,
-      method,
+      cashCents,
+      cardCents,
+      otherCents,
+      amountCents,
+      shareCents,
+      costCents,
+      vatCents,
+    ]) => ({
+      category,
+      consignor,
+      brand,
+      cashCents,
+      cardCents,
+      otherCents,
       amountCents,
       shareCents,
       costCents,

@@ -21,6 +21,7 @@ import {
 } from '@/components/ui';
 import type { RefundDetail, SaleDetail } from '@/db/queries/saleDetail';
 import { listPaymentRows, listVatRows } from '@/documents/receipt';
+import { describeRefundMethod } from '@/documents/refundReceipt';
 import { useAccess } from '@/hooks/useAccess';
 import { useDocumentActions } from '@/hooks/useDocumentActions';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -57,14 +58,19 @@ function PaymentSection({ sale, lines }: SaleDetail): ReactElement {
 function RefundRow({ refund }: { refund: RefundDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatMoney, formatDateTime } = useFormatters();
+  const formatters = useFormatters();
+  const { formatMoney, formatDateTime } = formatters;
   const isVoided = refund.lines.every((line) => line.conflictStatus === 'voided');
   const params = { id: refund.saleId, refundId: refund.id };
   return (
     <ListRow
       hasChevron={!isVoided}
       title={formatDateTime(refund.createdAt)}
-      caption={joinFacts(t(`checkout.methods.${refund.method}`), refund.memberName, refund.reason)}
+      caption={joinFacts(
+        describeRefundMethod(refund, formatters),
+        refund.memberName,
+        refund.reason,
+      )}
       amount={formatMoney(-refund.countedCents)}
       amountTone="danger"
       badge={isVoided ? <Badge label={t('sales.badges.voided')} /> : null}

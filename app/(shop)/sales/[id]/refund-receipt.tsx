@@ -20,6 +20,7 @@ import {
 } from '@/components/ui';
 import type { RefundDetail } from '@/db/queries/saleDetail';
 import type { Sale } from '@/db/schema';
+import { describeParts } from '@/documents/receipt';
 import { renderRefundReceipt } from '@/documents/refundReceipt';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
@@ -42,7 +43,10 @@ function RefundReceipt({ sale, refund }: { sale: Sale; refund: RefundDetail }): 
       <HeroFigure
         label={t(`sales.refundReceipt.heading.${refund.method}`)}
         value={amount}
-        caption={refund.reason && t('sales.refundReceipt.reason', { reason: refund.reason })}
+        caption={joinFacts(
+          refund.method === 'split' && describeParts(refund, formatters),
+          refund.reason && t('sales.refundReceipt.reason', { reason: refund.reason }),
+        )}
       />
       <Card>
         <Text role="heading" variant="strong">

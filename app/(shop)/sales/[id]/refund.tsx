@@ -20,30 +20,39 @@ import {
 } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import type { SaleDetail } from '@/db/queries/saleDetail';
+import { describeRefundMethod } from '@/documents/refundReceipt';
 import { sumCents } from '@/domain/money';
-import { getNetCents, proposeRefundMethod } from '@/domain/refund';
+import {
+  allocateRefund,
+  calculateUnrefundedParts,
+  canSplitRefund,
+  getNetCents,
+  proposeRefundMethod,
+  type RefundMethod,
+} from '@/domain/refund';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCreateRefund } from '@/hooks/useSales';
 import { useSalesErrorMessage } from '@/hooks/useSalesErrorMessage';
 
-function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
+function RefundForm(detail: SaleDetail): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
   const { lineId } = useLocalSearchParams<{ lineId?: string }>();
   const confirmSheet = useDisclosure();
   const createRefund = useCreateRefund();
   const saveError = useSalesErrorMessage(createRefund.error);
 
   // The saved refund must not empty the form while the screen is leaving.
-  const [submittedLines, setSubmittedLines] = useState<typeof lines | null>(null);
-  const openLines = submittedLines ?? lines.filter((line) => !line.refunded);
+  const [submittedDetail, setSubmittedDetail] = useState<SaleDetail | null>(null);
+  const { sale, lines, refunds } = submittedDetail ?? detail;
+  const openLines = lines.filter((line) => !line.refunded);
   const [selection, setSelection] = useState(() =>
     openLines
       .filter((line) => line.id === lineId || openLines.length === 1)
       .map((line) => ({ saleLineId: line.id, removeItem: false })),
   );
-  const [method, setMethod] = useState(() => proposeRefundMethod(sale, refunds));
+  const [chosenMethod, setChosenMethod] = useState<RefundMethod | null>(null);
   const [reason, setReason] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { discardSheet, allowLeaving } = useLeaveGuard(reason.trim() !== '');
@@ -54,7 +63,12 @@ function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
     entries.some((entry) => entry.saleLineId === id),
   );
   const amountCents = sumCents(selectedLines.map(getNetCents));
-  const amount = formatMoney(amountCents);
+  const amount = formatters.formatMoney(amountCents);
+  const unrefundedParts = calculateUnrefundedParts(sale, refunds);
+  const isChoiceStale = chosenMethod === 'split' && !canSplitRefund(amountCents, unrefundedParts);
+  const proposedMethod = proposeRefundMethod(sale.method, amountCents, unrefundedParts);
+  const method = chosenMethod === null || isChoiceStale ? proposedMethod : chosenMethod;
+  const parts = allocateRefund(amountCents, method, unrefundedParts);
   const isReasonTooLong = reason.trim().length > LIMITS.maxNameLength;
 
   function reviewRefund(): void {
@@ -63,10 +77,10 @@ function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
   }
 
   function confirmRefund(): void {
-    setSubmittedLines(openLines);
+    setSubmittedDetail(detail);
     createRefund.mutate(
       { saleId: sale.id, lines: entries, method, reason: reason.trim() },
-      { onSuccess: confirmSheet.close, onError: () => setSubmittedLines(null) },
+      { onSuccess: confirmSheet.close, onError: () => setSubmittedDetail(null) },
     );
   }
 
@@ -106,11 +120,11 @@ function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
       <RefundLinePicker lines={openLines} value={entries} onChange={setSelection} />
       <Section className="pt-5">
         <RefundMethodField
-          sale={sale}
-          refunds={refunds.filter(({ id }) => id !== createRefund.data)}
+          paidParts={sale}
+          unrefundedParts={unrefundedParts}
           amountCents={amountCents}
           value={method}
-          onChange={setMethod}
+          onChange={setChosenMethod}
         />
         <TextField
           label={t('sales.refund.reason')}
@@ -130,7 +144,7 @@ function RefundForm({ sale, lines, refunds }: SaleDetail): ReactElement {
         title={t('sales.refund.confirmTitle', { amount })}
         message={t('sales.refund.confirmMessage', {
           count: entries.length,
-          method: t(`checkout.methods.${method}`),
+          method: describeRefundMethod({ ...parts, method }, formatters),
         })}
         confirmLabel={t('sales.refund.confirm')}
         isLoading={createRefund.isPending || createRefund.isSuccess}

@@ -100,7 +100,7 @@ export const refunds = pgTable(
     memberId: uuid().notNull(),
     deviceId: uuid().notNull(),
     amountCents: column.cents().notNull(),
-    method: text({ enum: ['cash', 'card', 'other'] }).notNull(),
+    method: text({ enum: ['cash', 'card', 'other', 'split'] }).notNull(),
     reason: text().notNull().default(''),
     businessDate: column.plainDate().notNull(),
     createdAt: column.instant().notNull(),
@@ -118,11 +118,21 @@ export const refundLines = pgTable(
     refundId: uuid().notNull(),
     saleLineId: uuid().notNull(),
     amountCents: column.cents().notNull(),
+    cashCents: column.cents().notNull(),
+    cardCents: column.cents().notNull(),
+    otherCents: column.cents().notNull(),
     removeItem: boolean().notNull().default(false),
     conflictStatus: text({ enum: ['open', 'voided', 'kept'] }),
   },
   (table) => [
     ...defineSyncKeys(table),
-    defineCheck('refund_lines_amount_cents_not_negative', 'amount_cents >= 0'),
+    defineCheck(
+      'refund_lines_amounts_not_negative',
+      'least(cash_cents, card_cents, other_cents) >= 0',
+    ),
+    defineCheck(
+      'refund_lines_payment_parts_sum_to_amount_cents',
+      'cash_cents + card_cents + other_cents = amount_cents',
+    ),
   ],
 );

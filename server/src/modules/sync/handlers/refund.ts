@@ -3,7 +3,7 @@ import { items, refundLines, refunds, saleLines, sales } from '../../../db/schem
 import { getRecordFields } from '../businessDate.js';
 import { defineEntity, type ChangeContext } from '../entity.js';
 import { rejectInvalid, type ConflictCode } from '../outcomes.js';
-import { assertCents, getNetCents, sumCents } from '../rules/amounts.js';
+import { assertCents, getNetCents, resolvePaymentParts, sumCents } from '../rules/amounts.js';
 import { restoreLineConsignor } from '../rules/lineSnapshot.js';
 import { returnSoldItem } from '../rules/stock.js';
 import { refundCreateSchema } from '../schemas/sales.js';
@@ -21,9 +21,14 @@ async function createLine(
     rejectInvalid(`payload.lines: saleLineId ${line.id} is not in saleId ${refund.saleId}`);
   }
   assertCents('lines.amountCents', input.amountCents, getNetCents(line), 'the amount paid');
+  const parts = resolvePaymentParts(input, refund.method, input.amountCents);
+  if (refund.method !== 'split') {
+    const partName = `${refund.method}Cents` as const;
+    assertCents(`lines.${partName}`, parts[partName], input.amountCents, 'amountCents');
+  }
 
   const conflictStatus = line.refunded ? 'open' : null;
-  store.insert(refundLines, { ...input, refundId: refund.id, conflictStatus });
+  store.insert(refundLines, { ...input, ...parts, refundId: refund.id, conflictStatus });
   if (line.refunded) return 'line_already_refunded';
 
   store.update(saleLines, line.id, {

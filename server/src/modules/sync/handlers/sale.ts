@@ -4,7 +4,7 @@ import { getRecordFields } from '../businessDate.js';
 import { defineEntity, type ChangeContext } from '../entity.js';
 import type { ConflictCode } from '../outcomes.js';
 import { assertPlanActive } from '../permissions.js';
-import { assertCents, getNetCents, sumCents } from '../rules/amounts.js';
+import { assertCents, getNetCents, resolvePaymentParts, sumCents } from '../rules/amounts.js';
 import { buildLineSnapshot, restoreLineConsignor } from '../rules/lineSnapshot.js';
 import { markItemSold } from '../rules/stock.js';
 import { saleCreateSchema, type saleLineCreateSchema } from '../schemas/sales.js';
@@ -55,9 +55,7 @@ export const saleEntity = defineEntity({
         ...payload,
         ...getRecordFields(context, payload),
         deviceId,
-        cashCents: payload.cashCents ?? (method === 'cash' ? totalCents : 0),
-        cardCents: payload.cardCents ?? (method === 'card' ? totalCents : 0),
-        otherCents: payload.otherCents ?? (method === 'other' ? totalCents : 0),
+        ...resolvePaymentParts(payload, method, totalCents),
       });
 
       await store.findMany(

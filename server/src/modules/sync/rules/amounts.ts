@@ -20,3 +20,18 @@ export function assertCents(
     `payload.${fieldName}: ${actualCents} is not ${expectedDescription} (${expectedCents})`,
   );
 }
+
+type PaymentParts = Record<'cashCents' | 'cardCents' | 'otherCents', number>;
+
+/** An omitted part is `amountCents` for the part that `method` names, and 0 otherwise. */
+export function resolvePaymentParts(
+  parts: Partial<PaymentParts>,
+  method: 'cash' | 'card' | 'other' | 'split',
+  amountCents: number,
+): PaymentParts {
+  return {
+    cashCents: parts.cashCents ?? (method === 'cash' ? amountCents : 0),
+    cardCents: parts.cardCents ?? (method === 'card' ? amountCents : 0),
+    otherCents: parts.otherCents ?? (method === 'other' ? amountCents : 0),
+  };
+}

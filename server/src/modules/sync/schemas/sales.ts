@@ -62,10 +62,13 @@ const saleFields = {
   discountCents: field.totalCents,
   method: z.enum(sales.method.enumValues),
 };
-const paymentFields = {
+const paymentPartFields = {
   cashCents: field.amountCents,
   cardCents: field.amountCents,
   otherCents: field.amountCents,
+};
+const paymentFields = {
+  ...paymentPartFields,
   cashReceivedCents: field.totalCents.nullable(),
   cardPaymentRef: field.shortText.nullable(),
 };
@@ -97,6 +100,7 @@ const refundLineFields = {
   id: field.id,
   saleLineId: field.id,
   amountCents: field.amountCents,
+  ...paymentPartFields,
   removeItem: z.boolean(),
 };
 
@@ -110,7 +114,7 @@ export const refundLineSchema = z
 
 const refundLineCreateSchema = z
   .object(refundLineFields)
-  .partial({ removeItem: true })
+  .partial({ cashCents: true, cardCents: true, otherCents: true, removeItem: true })
   .meta({ id: 'RefundLineCreatePayload' });
 
 export const refundLineUpdateSchema = z

@@ -188,6 +188,26 @@ describe('a refund', () => {
     ]);
   });
 
+  it('keeps the parts of a split refund', async () => {
+    const { saleId, line } = await sellItem(null, { priceCents: 5000 });
+    const refund = buildRefund(saleId, [line], { cashCents: 2000, cardCents: 3000 });
+    await pushAccepted(owner, { ...refund, payload: { ...refund.payload, method: 'split' } });
+    expect(await pullRows(owner, 'refundLines')).toMatchObject([
+      { cashCents: 2000, cardCents: 3000, otherCents: 0 },
+    ]);
+  });
+
+  it.each([
+    ['contradict its method', 'cash', { cashCents: 2000, cardCents: 3000 }],
+    ['do not sum to the amount', 'split', { cashCents: 2000, cardCents: 2000 }],
+  ])('is rejected when its parts %s', async (_, method, parts) => {
+    const { saleId, line } = await sellItem(null, { priceCents: 5000 });
+    const refund = buildRefund(saleId, [line], parts);
+    expect(await pushChange(owner, { ...refund, payload: { ...refund.payload, method } })).toBe(
+      'rejected invalid_change',
+    );
+  });
+
   it('cannot name a line of another sale', async () => {
     const [first, second] = [await sellItem(null), await sellItem(null)];
     expect(await pushChange(owner, buildRefund(first.saleId, [second.line]))).toBe(
