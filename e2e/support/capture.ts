@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { emulateScreen } from './safeArea';
+
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [DEFAULT_VIEWPORT, { width: 320, height: 568 }, { width: 820, height: 1180 }];
 const ALL_VARIANTS = (['light', 'dark'] as const).flatMap((colorScheme) =>
@@ -47,7 +49,7 @@ export async function captureVariants(page: Page, pathPrefix: string): Promise<v
   const auditedColorSchemes = new Set<string>();
   for (const { name, colorScheme, viewport } of selectVariants()) {
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
+    await emulateScreen(page, viewport);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `${pathPrefix}.${name}.png`, animations: 'disabled' });
     if (auditedColorSchemes.has(colorScheme)) continue;
@@ -55,5 +57,5 @@ export async function captureVariants(page: Page, pathPrefix: string): Promise<v
     expect.soft(await findAccessibilityViolations(page), `${pathPrefix}.${name}`).toEqual([]);
   }
   await page.emulateMedia({ colorScheme: 'light' });
-  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await emulateScreen(page, DEFAULT_VIEWPORT);
 }

@@ -9,6 +9,8 @@ import { Notice } from './Notice';
 
 // Leaves room for the hint or error below the focused field.
 const FOCUSED_FIELD_CLEARANCE = 48;
+// For a window without a status bar, whose top inset is 0.
+const MIN_TOP_PADDING = 8;
 
 interface ScreenProps {
   /**
@@ -50,7 +52,7 @@ export function Screen({
     <View
       className="flex-1 bg-background"
       style={{
-        paddingTop: isTab ? 0 : insets.top,
+        paddingTop: isTab ? 0 : Math.max(insets.top, MIN_TOP_PADDING),
         paddingBottom: bottomInset,
         paddingLeft: insets.left,
         paddingRight: insets.right,

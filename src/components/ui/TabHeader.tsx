@@ -13,7 +13,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactElement {
   return (
-    <View className="flex-row items-end gap-2 px-gutter pb-4 pt-2">
+    <View className="flex-row items-end gap-2 px-gutter pb-4 pt-3">
       <View className="flex-1">
         <Text variant="label" numberOfLines={1} className="min-h-4">
           {overline}
