@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 // Packages that publish ES modules only, which Jest has to transform.
-const ESM_PACKAGES = ['@formatjs', '@sindresorhus', '@kayahr', 'd3-', 'internmap'];
+const ESM_PACKAGES = ['@formatjs', '@sindresorhus', '@kayahr', 'd3-', 'internmap', 'ensure-string'];
 const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

@@ -37,6 +37,10 @@ function escapeFormula(text: string): string {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
+
 function createCellFormatters({
   dialect,
   fractionDigits,

@@ -3,6 +3,7 @@ export * from './catalog';
 export * from './consignors';
 export * from './contracts';
 export * from './device';
+export * from './imports';
 export * from './inventoryCounts';
 export * from './items';
 export * from './payouts';

@@ -1,0 +1,8 @@
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import '@kayahr/text-encoding/encodings/windows-1252';
+
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+
+// Expo's TextDecoder supports only UTF-8.
+Object.assign(globalThis, { TextDecoder });

@@ -1,0 +1,33 @@
+import { normalizeDigits } from '@/domain/decimal';
+import { parseMoney } from '@/domain/money';
+
+/** `1.234` and `1,234` are a thousand or a fraction, depending on who wrote them. */
+export const AMBIGUOUS_NUMBER_PATTERN = /^(\D*[1-9]\d{0,2})([.,])(\d{3})(\D*)$/;
+const DECIMAL_SEPARATOR_PATTERN = /\d([.,])(?:\d{1,2}|\d{4,})\D*$/;
+/** A leading or trailing minus, also after a currency sign, or accounting parentheses. */
+const NEGATIVE_PATTERNS = [/^(\D*?)[-−–](.*\d.*)$/, /^(.*\d ?)[-−]()$/, /^\((.*)\)()$/];
+
+/** Returns the decimal separator that `text` proves, if any. */
+export function findDecimalSeparator(text: string): string | undefined {
+  return DECIMAL_SEPARATOR_PATTERN.exec(text)?.[1];
+}
+
+/** Returns an integer scaled by 10^fractionDigits, or null when `text` is not such a number. */
+export function parseNumberCell(
+  text: string,
+  fractionDigits: number,
+  decimalSeparator: string | undefined,
+): number | null {
+  const normalizedText = normalizeDigits(text).replace(/^['+]/, '');
+  const negativeMatch = NEGATIVE_PATTERNS.map((pattern) => pattern.exec(normalizedText)).find(
+    Boolean,
+  );
+  const unsignedText = negativeMatch ? negativeMatch.slice(1).join('') : normalizedText;
+  const unambiguousText = unsignedText.replace(
+    AMBIGUOUS_NUMBER_PATTERN,
+    (_match, integer: string, separator: string, digits: string, suffix: string) =>
+      separator === decimalSeparator ? `${integer}.${digits}0${suffix}` : integer + digits + suffix,
+  );
+  const value = parseMoney(unambiguousText, { locale: 'en', fractionDigits });
+  return value && negativeMatch ? -value : value;
+}

@@ -1,0 +1,51 @@
+import type { ImportField, ImportKind } from './fields';
+import { countKnownHeaders, detectKind, matchColumns, type Column } from './matchColumns';
+import type { Sheet } from './readSheets';
+
+export type QuestionId =
+  | 'store'
+  | 'decimalSeparator'
+  | 'dateOrder'
+  | 'percentScale'
+  | 'split'
+  | 'vendor'
+  | 'unknownLocations'
+  | 'location';
+
+export type Answers = Partial<Record<QuestionId, string>>;
+
+/** With the file, this determines the whole import, so an interrupted one can be repeated. */
+export interface ImportSettings {
+  sheetIndex: number;
+  kind: ImportKind;
+  hasHeaderRow: boolean;
+  columns: Column[];
+  answers: Answers;
+}
+
+const NAME_FIELDS: Record<ImportKind, ImportField[]> = {
+  items: ['title'],
+  consignors: ['name', 'firstName', 'lastName'],
+};
+
+export function getHeaders({ rows, headerIndex }: Sheet): string[] {
+  return (rows[headerIndex] ?? []).map((header) => header.trim());
+}
+
+export function hasKnownHeaders(sheet: Sheet, kind: ImportKind): boolean {
+  return countKnownHeaders(getHeaders(sheet), kind) > 0;
+}
+
+export function proposeSettings(
+  sheets: readonly Sheet[],
+  { sheetIndex = 0, kind }: { sheetIndex?: number; kind?: ImportKind } = {},
+): ImportSettings {
+  const headers = getHeaders(sheets[sheetIndex]!);
+  const proposedKind = kind ?? detectKind(headers);
+  const columns = matchColumns(headers, proposedKind);
+  return { sheetIndex, kind: proposedKind, hasHeaderRow: true, columns, answers: {} };
+}
+
+export function hasNameColumn({ kind, columns }: ImportSettings): boolean {
+  return columns.some(({ field }) => field !== null && NAME_FIELDS[kind].includes(field));
+}
