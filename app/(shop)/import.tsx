@@ -15,7 +15,9 @@ function NewImport(): ReactElement {
   if (pickFile.data && shop) {
     return <ImportWizard file={pickFile.data} shop={shop} onDiscard={pickFile.reset} />;
   }
-  return <FileStep isReading={pickFile.isPending} error={pickFile.error} onPick={pickFile.mutate} />;
+  return (
+    <FileStep isReading={pickFile.isPending} error={pickFile.error} onPick={pickFile.mutate} />
+  );
 }
 
 function ImportFlow(): ReactElement {

@@ -154,7 +154,11 @@ export function useShareLeftOutRows(): UseMutationResult<void, Error, Table | Im
       const dialect = device.decimalSeparator === ',' ? 'semicolon' : 'comma';
       const csv = generateLeftOutCsv(table, problems, { dialect, fractionDigits, timeZone });
       const uri = await files.writeTemporaryText(csv);
-      await sharing.shareFile({ uri, fileName: t('import.leftOutFile.name'), mimeType: 'text/csv' });
+      await sharing.shareFile({
+        uri,
+        fileName: t('import.leftOutFile.name'),
+        mimeType: 'text/csv',
+      });
     },
   });
 }

@@ -158,7 +158,9 @@ export class RowReader {
   readPercentage(field: ImportField): number | null {
     const text = this.readValue(field);
     if (text === null) return null;
-    return parsePercentageCell(text, this.context.answers) ?? this.report(field, 'invalidPercentage');
+    return (
+      parsePercentageCell(text, this.context.answers) ?? this.report(field, 'invalidPercentage')
+    );
   }
 }
 

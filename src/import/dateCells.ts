@@ -14,9 +14,10 @@ const MIN_YEAR = 1970;
 const MAX_YEAR = 2100;
 
 /** English, French and German, without accents. */
-const MONTH_PATTERNS = 'jan fe[bv] mar|mrz|maer a[pv]r ma[iy] jun|juin jul|juil aug|aou sep o[ck]t nov de[cz]'
-  .split(' ')
-  .map((prefixes) => new RegExp(`\\b(${prefixes})`));
+const MONTH_PATTERNS =
+  'jan fe[bv] mar|mrz|maer a[pv]r ma[iy] jun|juin jul|juil aug|aou sep o[ck]t nov de[cz]'
+    .split(' ')
+    .map((prefixes) => new RegExp(`\\b(${prefixes})`));
 
 function removeTime(text: string): string {
   return normalizeSearchText(text).replace(TIME_PATTERN, '');

@@ -18,7 +18,8 @@ export function describeProblem({ cause, value, detail }: Problem): string {
 }
 
 export function describeFileError(error: unknown): string {
-  const { code, rowNumber } = error instanceof ImportFileError ? error : new ImportFileError('unreadable');
+  const { code, rowNumber } =
+    error instanceof ImportFileError ? error : new ImportFileError('unreadable');
   return t(`import.fileErrors.${code}`, { ...FILE_LIMITS, rowNumber: rowNumber ?? 0 });
 }
 
@@ -37,7 +38,9 @@ export function generateLeftOutCsv(
 
   const rows = [...table.iterateRows()].flatMap(({ rowNumber, cells }) => {
     const descriptions = descriptionsByRow.get(rowNumber);
-    return descriptions ? [[String(rowNumber), descriptions.join(' '), ...cells.map((cell) => cleanCell(cell))]] : [];
+    return descriptions
+      ? [[String(rowNumber), descriptions.join(' '), ...cells.map((cell) => cleanCell(cell))]]
+      : [];
   });
   const headers = [t('import.leftOutFile.row'), t('import.leftOutFile.problem'), ...table.headers];
   const columnCount = rows.reduce((count, row) => Math.max(count, row.length), headers.length);

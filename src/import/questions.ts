@@ -91,13 +91,14 @@ export function interpretTable(table: Table, shop: ImportShop): Interpretation {
     { id: 'dateOrder', choices: ['dayFirst', 'monthFirst'] },
     collectEvidence(table.iterateValues('intakeDate', 'removedDate'), findDateOrder),
   );
-  askUnlessProven(
-    { id: 'percentScale', choices: ['fraction', 'percent'] },
-    collectEvidence(
-      table.iterateValues('commission', 'consignorShare', 'split'),
-      classifyPercentage,
-    ),
-  );
+  if (!table.isRelotExport)
+    askUnlessProven(
+      { id: 'percentScale', choices: ['fraction', 'percent'] },
+      collectEvidence(
+        table.iterateValues('commission', 'consignorShare', 'split'),
+        classifyPercentage,
+      ),
+    );
 
   const [vendor] = table.iterateValues('vendor');
   if (vendor) {
@@ -116,7 +117,8 @@ export function interpretTable(table: Table, shop: ImportShop): Interpretation {
     ask({ id: 'unknownLocations', choices, column, example: location });
   }
 
-  const hasOwnLocations = table.isRelotExport && (!location || answers.unknownLocations === 'create');
+  const hasOwnLocations =
+    table.isRelotExport && (!location || answers.unknownLocations === 'create');
   if (table.settings.kind === 'items' && shop.locations.length > 1 && !hasOwnLocations) {
     ask({ id: 'location', choices: shop.locations.map(({ id }) => id) });
   }

@@ -111,7 +111,8 @@ function readCategoryPath(reader: RowReader): string[] {
 function readCommissionPct(reader: RowReader): number | null {
   const { split } = reader.context.answers;
   const shopPct =
-    reader.readPercentage('commission') ?? (split === 'shop' ? reader.readPercentage('split') : null);
+    reader.readPercentage('commission') ??
+    (split === 'shop' ? reader.readPercentage('split') : null);
   const consignorPct =
     reader.readPercentage('consignorShare') ??
     (split === 'consignor' ? reader.readPercentage('split') : null);

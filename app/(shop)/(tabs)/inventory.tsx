@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportLink } from '@/components/import/ImportLink';
 import { InventoryList } from '@/components/inventory/InventoryList';
 import { Button, EmptyState, IconButton, QueryState, Screen, TabHeader } from '@/components/ui';
 import { useStockSummary } from '@/hooks/useItemSearch';
@@ -59,7 +60,9 @@ export default function InventoryScreen(): ReactElement {
                 <Button icon="plus" label={t('common.actions.add')} onPress={addItem} />
               </>
             }
-          />
+          >
+            <ImportLink />
+          </EmptyState>
         )}
       </QueryState>
     </Screen>

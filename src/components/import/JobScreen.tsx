@@ -90,7 +90,11 @@ function UnfinishedJob({ job }: { job: ImportJob }): ReactElement {
       actions={
         isRunning ? undefined : (
           <>
-            <Button variant="secondary" label={t('import.job.abandon')} onPress={abandonSheet.open} />
+            <Button
+              variant="secondary"
+              label={t('import.job.abandon')}
+              onPress={abandonSheet.open}
+            />
             <Button
               label={t('import.continue')}
               onPress={guardAction('importItems', () => resumeImport.mutate(job))}

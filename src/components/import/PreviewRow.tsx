@@ -75,7 +75,11 @@ export function PreviewRow({ entry }: { entry: PreviewEntry }): ReactElement {
           title={title}
           caption={joinFacts(sku, size, categoryPath.at(-1), consignorName)}
           amount={typeof priceCents === 'number' ? formatMoney(priceCents) : undefined}
-          badge={status === 'in_stock' ? null : <ItemStatusBadge item={{ status, reservedUntil: null }} />}
+          badge={
+            status === 'in_stock' ? null : (
+              <ItemStatusBadge item={{ status, reservedUntil: null }} />
+            )
+          }
         />
       );
     }

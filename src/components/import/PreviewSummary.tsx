@@ -13,7 +13,11 @@ interface PreviewSummaryProps {
   onShareLeftOut: () => void;
 }
 
-export function PreviewSummary({ kind, preview, onShareLeftOut }: PreviewSummaryProps): ReactElement {
+export function PreviewSummary({
+  kind,
+  preview,
+  onShareLeftOut,
+}: PreviewSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatMoney } = useFormatters();
   const { recordCount, totalCents, draftCount, existingCount, leftOutRowCount } = preview;

@@ -61,12 +61,15 @@ export function useDescribeChoice(
       case 'dateOrder':
         return { title: formatDate(parseDateCell(example, choice)!) };
       case 'percentScale':
-        return { title: formatPercentage(parsePercentageCell(example, { percentScale: choice }) ?? 0) };
+        return {
+          title: formatPercentage(parsePercentageCell(example, { percentScale: choice }) ?? 0),
+        };
       case 'split':
         return describeSplit(example, choice === 'shop' ? 'shop' : 'consignor');
       case 'vendor':
       case 'unknownLocations': {
-        const key = `import.questions.choices.${WORD_CHOICES.find((word) => word === choice)!}` as const;
+        const key =
+          `import.questions.choices.${WORD_CHOICES.find((word) => word === choice)!}` as const;
         return { title: t(`${key}.title`), caption: t(`${key}.caption`) };
       }
     }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogMenuRows } from '@/components/catalog/CatalogMenuRows';
+import { ImportMenuRow } from '@/components/import/ImportMenuRow';
 import { InventoryCountMenuRow } from '@/components/inventory-count/InventoryCountMenuRow';
 import { ConsignmentMenuRows } from '@/components/consignors/ConsignmentMenuRows';
 import { PayoutsMenuRow } from '@/components/payouts/PayoutsMenuRow';
@@ -29,6 +30,7 @@ function StockSection(): ReactElement {
       <SectionHeader title={t('common.moreSections.stock')} />
       <CatalogMenuRows />
       <InventoryCountMenuRow />
+      <ImportMenuRow />
     </>
   );
 }

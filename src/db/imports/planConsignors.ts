@@ -45,7 +45,13 @@ export async function* planConsignors(db: Db, context: ReadContext): AsyncGenera
     const hasNewBalance = record.balanceCents !== 0 && !adjustmentIds.has(balanceId);
     const missingFields = pickMissingFields(match.consignor, record);
     if (!match.isNew && !hasNewBalance && Object.keys(missingFields).length === 0) return null;
-    return { ...record, rowNumber, id, missingFields, adjustmentId: hasNewBalance ? balanceId : null };
+    return {
+      ...record,
+      rowNumber,
+      id,
+      missingFields,
+      adjustmentId: hasNewBalance ? balanceId : null,
+    };
   }
 
   for (const rows of splitIntoBatches(context.table.iterateRows())) {

@@ -46,7 +46,8 @@ function createCandidateReader({ shop, answers }: ReadContext): (reader: RowRead
     itemCount += quantity;
     if (sku) rowNumbersBySku.set(sku.toUpperCase(), reader.row.rowNumber);
     const barcodeRowNumber = rowNumbersByBarcode.get(barcode ?? '');
-    if (barcodeRowNumber) record.barcode = reader.report('barcode', 'duplicateBarcode', barcodeRowNumber);
+    if (barcodeRowNumber)
+      record.barcode = reader.report('barcode', 'duplicateBarcode', barcodeRowNumber);
     else if (barcode) rowNumbersByBarcode.set(barcode, reader.row.rowNumber);
 
     // A row without a SKU is identified by its values, and identical rows count as copies.
@@ -94,7 +95,8 @@ function resolveCodes(
   if (stored.ids.has(ids[0]!)) return {};
   const skuHolder = stored.titlesBySku.get(record.sku ?? '');
   if (skuHolder !== undefined) {
-    if (!isSameName(skuHolder, record.fields.title)) return reader.report('sku', 'skuTaken', skuHolder);
+    if (!isSameName(skuHolder, record.fields.title))
+      return reader.report('sku', 'skuTaken', skuHolder);
     // Another location's stock of the same product consists of further copies.
     return reader.context.answers.store ? {} : null;
   }

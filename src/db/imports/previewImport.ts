@@ -90,7 +90,10 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const context = await createReadContext(db, table);
   const newLocations = listNewLocations(context);
-  const locations = [...context.shop.locations, ...newLocations.map((name) => ({ id: name, name }))];
+  const locations = [
+    ...context.shop.locations,
+    ...newLocations.map((name) => ({ id: name, name })),
+  ];
   const preview: ImportPreview = {
     recordCount: 0,
     draftCount: 0,

@@ -65,7 +65,11 @@ async function writeItems(
 ): Promise<void> {
   const prefix = `${context.shop.skuPrefix}-${context.registerCode}`;
   const reservedCodes = fileCodes.filter((code) => code.startsWith(prefix));
-  const skus = await allocateSkus(context, planned.filter(({ item }) => !item.sku).length, reservedCodes);
+  const skus = await allocateSkus(
+    context,
+    planned.filter(({ item }) => !item.sku).length,
+    reservedCodes,
+  );
   const items = planned.map(({ item }) => ({ ...item, sku: item.sku ?? skus.shift() }));
   await createItems(context, { items, isBulk: true });
 }

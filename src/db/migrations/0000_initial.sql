@@ -82,6 +82,15 @@ CREATE TABLE `device_settings` (
 	`was_database_reset` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `import_jobs` (
+	`file_name` text PRIMARY KEY NOT NULL,
+	`settings` text NOT NULL,
+	`record_count` integer NOT NULL,
+	`written_record_count` integer DEFAULT 0 NOT NULL,
+	`left_out_row_count` integer NOT NULL,
+	`is_complete` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `inventory_count_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`count_id` text NOT NULL,

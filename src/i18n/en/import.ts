@@ -165,7 +165,8 @@ export const importMessages = {
     invalidDate: '“{{value}}” isn’t a date. Write it like 2027-03-31.',
     ambiguousDate: '“{{value}}” could start with the day or the month. Write it like 2027-03-31.',
     invalidPercentage: '“{{value}}” isn’t a percentage from 0 to 100.',
-    unknownStatus: '“{{value}}” isn’t a status Relot knows. Clear the cell if the item is for sale.',
+    unknownStatus:
+      '“{{value}}” isn’t a status Relot knows. Clear the cell if the item is for sale.',
     sold: 'The item is already sold.',
     duplicateSku: '“{{value}}” is also the SKU in row {{detail}}.',
     skuTaken: '“{{value}}” is already the SKU of “{{detail}}”.',
@@ -184,7 +185,8 @@ export const importMessages = {
     count: 'of {{total, number}} from {{fileName}}',
     runningHint: 'You can leave this screen and keep selling. Keep Relot open.',
     interrupted: 'The import was interrupted',
-    interruptedHint: 'What was imported is saved. Continue to add the rest; nothing is added twice.',
+    interruptedHint:
+      'What was imported is saved. Continue to add the rest; nothing is added twice.',
     failed: 'The import stopped. Check the free space on this device and continue.',
     importAnother: 'Import more',
     abandon: 'Stop here',

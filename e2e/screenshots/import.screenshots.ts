@@ -1,0 +1,57 @@
+import { expect, test } from '../support/fixtures';
+
+const ROWS = [
+  'Item name,Price,SKU,Barcode,Category,Shelf,Consignor,Split,Date received,Qty,Colour',
+  'Camel wool coat,120.00,A-1,4006381333931,Clothing > Coats,Rail 2,Anna Weber,60%,01/02/2024,1,Camel',
+  'Oil painting of a harbour,,A-2,,Art,,,,,1,',
+  `${'Hand-knitted cardigan with horn buttons '.repeat(5).trim()},99999.99,A-3,4.00638E+12,Clothing,,,,,1,Grey`,
+  'Silk scarf,ask Maya,A-4,,Accessories,,,,,1,Red',
+  'Leather belt,9.00,A-1,,Accessories,,,,,1,Brown',
+  'Enamel mug,6.50,A-5,,Home,Box 12,,,,6000,Blue',
+];
+
+test('import', async ({ openDevice }) => {
+  const device = await openDevice('emptyShop');
+  const { page } = device;
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
+  const choose = (name: RegExp) => page.getByRole('radio', { name }).click();
+  const captureWith = async (text: string, name: string) => {
+    await expect(page.getByText(text).first()).toBeVisible({ timeout: 120_000 });
+    await device.capture(name);
+  };
+  const chooseFile = async (content: string) => {
+    const fileChooser = page.waitForEvent('filechooser');
+    await press('Choose a file');
+    const file = { name: 'stock-2027.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+    await (await fileChooser).setFiles(file);
+  };
+
+  await device.navigate('/inventory');
+  await captureWith('Import a spreadsheet', 'entry');
+  await page.getByText('Import a spreadsheet').click();
+  await captureWith('Your labels still scan', 'start');
+  await chooseFile(ROWS[0]!);
+  await captureWith('no rows below', 'file-error');
+
+  await chooseFile(ROWS.join('\n'));
+  await captureWith('Tap a column', 'columns');
+  await press('Continue');
+  await choose(/^The consignor’s/);
+  await choose(/Feb/);
+  await captureWith('Whose share', 'questions');
+  await press('Continue');
+  await captureWith('Items to import', 'preview');
+  await choose(/^Also new/);
+  await captureWith('New consignor', 'preview-new');
+  await choose(/^Problems/);
+  await captureWith('Still imported', 'preview-problems');
+
+  await press('Import 6,003 items');
+  await expect(page.getByText('keep selling')).toBeVisible();
+  await page.reload();
+  await captureWith('The import was interrupted', 'interrupted');
+  await device.setOffline(true);
+  await press('Continue');
+  await captureWith('keep selling', 'progress');
+  await captureWith('6,003 items imported', 'complete');
+});

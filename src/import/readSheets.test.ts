@@ -1,0 +1,47 @@
+import { buildWorkbook, readTable } from '../../tests/helpers/importFiles';
+import { readSheets } from './readSheets';
+
+// Hermes has no Worker, which fflate would start through this module.
+jest.mock('worker_threads', () => ({}));
+
+async function listTitles(content: string | Uint8Array) {
+  return [...(await readTable(content)).iterateValues('title')];
+}
+
+it('reads a workbook whose sheet exceeds 512 KB without a Worker', async () => {
+  const rows = Array.from({ length: 8000 }, (_value, index) => [`Jacket number ${index}`, index]);
+  const titles = await listTitles(buildWorkbook([['Title', 'Price'], ...rows]));
+  expect([titles.length, titles.at(-1)]).toEqual([8000, 'Jacket number 7999']);
+});
+
+it('finds the header below a title that contains another delimiter', async () => {
+  expect(await listTitles('Stock, March, 2024\n\nTitle;Price\nCoat, wool;1,50\n')).toEqual([
+    'Coat, wool',
+  ]);
+});
+
+it('reads mixed line endings', async () => {
+  expect(await listTitles('Title,Price\r\nCoat,1\nHat,2\rMug,3')).toEqual(['Coat', 'Hat', 'Mug']);
+});
+
+it('skips a repeated header', async () => {
+  expect(await listTitles('Title,Price\nCoat,1\nTitle,Price\nHat,2')).toEqual(['Coat', 'Hat']);
+});
+
+it.each([
+  ['empty', Buffer.from('')],
+  ['empty', Buffer.from('Title,Price\n,\n')],
+  ['unreadable', Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0, 0])],
+  ['unreadable', buildWorkbook([['Title'], ['Coat']]).slice(0, 100)],
+  ['tooLarge', Buffer.alloc(20 * 1024 * 1024 + 1)],
+  ['tooManyRows', Buffer.from(`Title\n${'Coat\n'.repeat(50_001)}`)],
+])('rejects a file with the code %s', async (code, bytes) => {
+  await expect(readSheets(bytes)).rejects.toMatchObject({ code });
+});
+
+it('names the row of an unclosed quotation mark', async () => {
+  await expect(readTable('Title,Price\nHat,2\n"Coat,1\nMug,3')).rejects.toMatchObject({
+    code: 'brokenQuote',
+    rowNumber: 3,
+  });
+});
