@@ -10,6 +10,7 @@ import { SessionProvider } from '@/components/providers/SessionProvider';
 import { ShopProvider } from '@/components/providers/ShopProvider';
 import { LoadingState, Screen } from '@/components/ui';
 import { useSearchIndexUpdates } from '@/hooks/useItemSearch';
+import { useLeaseExpiryUpdates } from '@/hooks/useLeaseExpiry';
 import { useDeviceLocationId } from '@/hooks/useLocations';
 import { useSubscriptionUpdates } from '@/hooks/useSubscription';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -26,6 +27,7 @@ const loadingScreen = (
 function ShopStack(): ReactElement {
   const deviceLocationId = useDeviceLocationId();
   useSearchIndexUpdates();
+  useLeaseExpiryUpdates();
   useSubscriptionUpdates();
   if (deviceLocationId === null) return <DeviceLocationScreen />;
   return (

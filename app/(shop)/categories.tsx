@@ -47,7 +47,9 @@ export default function CategoriesScreen(): ReactElement {
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={t('catalog.categories.title')} />}
+      header={
+        <StackHeader backLabel={t('common.tabs.more')} title={t('catalog.categories.title')} />
+      }
       actions={
         <Button
           icon="plus"

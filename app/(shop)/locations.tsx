@@ -42,7 +42,9 @@ function Locations(): ReactElement {
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={t('catalog.locations.title')} />}
+      header={
+        <StackHeader backLabel={t('common.tabs.more')} title={t('catalog.locations.title')} />
+      }
       actions={
         <Button
           icon="plus"

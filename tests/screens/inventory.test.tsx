@@ -69,6 +69,23 @@ describe('list', () => {
     expect(screen.getByText('Desk lamp')).toBeOnTheScreen();
   });
 
+  it('drops an item from the reserved ones when its lease ends', async () => {
+    const reservedUntil = new Date(Date.parse(TEST_INSTANT) + 500).toISOString();
+    const { adapters } = await renderApp({
+      url: '/inventory?status=reserved',
+      rows: { items: [{ ...scarf, reservedUntil }] },
+    });
+    await screen.findByText('Silk scarf');
+    adapters.clock.advanceTime(500);
+    expect(await screen.findByText('No items found')).toBeOnTheScreen();
+  });
+
+  it('is named by the back button of an item', async () => {
+    const app = await renderApp({ url: '/inventory', rows });
+    await pressButton(app, /Wool coat/);
+    expect(await screen.findByRole('button', { name: 'Back to Inventory' })).toBeOnTheScreen();
+  });
+
   it('clears a link’s filters that match nothing', async () => {
     const app = await renderApp({ url: `/inventory?categoryId=${coats.id}`, rows });
     await pressButton(app, 'Show all items');
@@ -122,7 +139,7 @@ describe('scanner', () => {
   it('reads the same code again after going back', async () => {
     const app = await renderApp({ url: '/scan', rows });
     await scanCodes(app, coat.sku);
-    await pressButton(app, 'Back');
+    await pressButton(app, 'Back to Scanner');
     await scanCodes(app, coat.sku);
     expect(await screen.findByRole('heading', { name: 'Wool coat' })).toBeOnTheScreen();
   });
@@ -298,6 +315,36 @@ describe('bulk actions', () => {
     act(() => router.push(`/items/${scarf.id}`));
     await screen.findByRole('heading', { name: 'Silk scarf' });
     await waitFor(() => expect(screen.getAllByText('Coats')).toHaveLength(1));
+  });
+
+  it('creates a category for the selection', async () => {
+    const app = await selectAll();
+    await pressButton(app, 'Change…');
+    await pressButton(app, /Change category/);
+    await pressButton(app, /New category/);
+    await app.user.paste(await screen.findByLabelText('Name'), 'Winter');
+    await pressButton(app, 'Save');
+    expect(await screen.findByText('Category changed for 2 items')).toBeOnTheScreen();
+  });
+
+  it('removes the selection from stock', async () => {
+    const app = await selectAll();
+    await pressButton(app, 'Change…');
+    await pressButton(app, /Remove from stock/);
+    await choose(app, 'Lost');
+    await pressButton(app, 'Remove');
+    expect(await screen.findByText('No items found')).toBeOnTheScreen();
+  });
+
+  it('offers staff no removal', async () => {
+    const members = [buildMember({ role: 'staff' })];
+    const app = await renderApp({
+      url: `/items/select?itemId=${coat.id}`,
+      rows: { ...rows, members },
+    });
+    await pressButton(app, 'Change…');
+    await screen.findByText('Reduce prices');
+    expect(screen.queryByText('Remove from stock')).toBeNull();
   });
 
   it('prints labels from the chosen position', async () => {

@@ -58,7 +58,7 @@ it('offers staff no corrections', async () => {
   await press(app, 'See result');
   await press(app, 'Finish');
 
-  expect(await screen.findByText(/Only the owner can correct the stock/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Share the report with the owner/)).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
 });
 

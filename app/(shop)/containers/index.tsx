@@ -33,7 +33,9 @@ export default function ContainersScreen(): ReactElement {
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={t('catalog.containers.title')} />}
+      header={
+        <StackHeader backLabel={t('common.tabs.more')} title={t('catalog.containers.title')} />
+      }
       actions={
         <Button
           icon="plus"

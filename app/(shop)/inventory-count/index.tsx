@@ -25,7 +25,7 @@ export default function InventoryCountsScreen(): ReactElement {
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={t('inventoryCount.title')} />}
+      header={<StackHeader backLabel={t('common.tabs.more')} title={t('inventoryCount.title')} />}
       actions={<Button icon="plus" label={t('inventoryCount.new')} onPress={scopeSheet.open} />}
     >
       <PagedList

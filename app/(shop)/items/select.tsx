@@ -77,7 +77,12 @@ export default function ItemSelectionScreen(): ReactElement {
         <SelectionList selection={selection} initialText={String(text)} />
       )}
       {menu.target ? (
-        <BulkActionSheets key={menu.key} {...menu.sheetProps} selectedIds={menu.target} />
+        <BulkActionSheets
+          key={menu.key}
+          {...menu.sheetProps}
+          selectedIds={menu.target}
+          onRemoved={selection.clearSelection}
+        />
       ) : null}
     </Screen>
   );

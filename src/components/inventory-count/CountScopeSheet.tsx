@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, useToast, type Option, type SheetControlProps } from '@/components/ui';
-import type { CountScope } from '@/db/mutations/inventoryCounts';
+import { listPlacementOptions } from '@/components/catalog/placementOptions';
+import { OptionSheet, useToast, type SheetControlProps } from '@/components/ui';
 import { useContainers } from '@/hooks/useContainers';
 import { useStartInventoryCount } from '@/hooks/useInventoryCounts';
 import { useLocations } from '@/hooks/useLocations';
@@ -16,29 +16,14 @@ export function CountScopeSheet(sheetProps: SheetControlProps): ReactElement {
   const { data: locations = [] } = useLocations();
   const { data: containers = [] } = useContainers();
   const startCount = useStartInventoryCount();
-  const options = locations.flatMap(
-    ({ id: locationId, name }): (Option & { scope: CountScope })[] => [
-      {
-        value: locationId,
-        label: name,
-        caption: t('inventoryCount.wholeLocation'),
-        icon: 'map-pin',
-        scope: { locationId, containerId: null },
-      },
-      ...containers
-        .filter((container) => container.locationId === locationId)
-        .map((container) => ({
-          value: container.id,
-          label: container.name,
-          caption: name,
-          icon: 'box' as const,
-          scope: { locationId, containerId: container.id },
-        })),
-    ],
+  const options = listPlacementOptions(
+    locations.map(({ id, name }) => ({ value: id, label: name })),
+    containers,
+    t('inventoryCount.wholeLocation'),
   );
 
   function startCounting(value: string): void {
-    const scope = options.find((option) => option.value === value)?.scope;
+    const scope = options.find((option) => option.value === value)?.placement;
     if (!scope) return;
     startCount.mutate(scope, {
       onSuccess: (id) => router.push(`/inventory-count/${id}/scan`),

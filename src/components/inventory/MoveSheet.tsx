@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listPlacementOptions, type Placement } from '@/components/catalog/placementOptions';
 import { useLocationOptions } from '@/components/catalog/useLocationOptions';
-import { OptionSheet, type Option, type SheetControlProps } from '@/components/ui';
-import type { Item } from '@/db/schema';
+import { OptionSheet, type SheetControlProps } from '@/components/ui';
 import { useContainers } from '@/hooks/useContainers';
 import { useMoveItems } from '@/hooks/useItemMutations';
 import { useDeviceLocationId } from '@/hooks/useLocations';
 
 import { useOutcomeToasts } from './useOutcomeToasts';
-
-type Placement = Pick<Item, 'locationId' | 'containerId'>;
 
 interface MoveSheetProps extends SheetControlProps {
   itemIds: string[];
@@ -33,32 +31,18 @@ export function MoveSheet({ itemIds, current, ...sheetProps }: MoveSheetProps): 
     ...locationOptions.filter(({ value }) => value === nearestLocationId),
     ...locationOptions.filter(({ value }) => value !== nearestLocationId),
   ];
-  const destinations = orderedLocations.flatMap((location): (Option & Placement)[] => [
-    {
-      ...location,
-      caption: t('inventory.move.noContainer'),
-      icon: 'map-pin',
-      locationId: location.value,
-      containerId: null,
-    },
-    ...containers
-      .filter(({ locationId }) => locationId === location.value)
-      .map(({ id, name, locationId }) => ({
-        value: id,
-        label: name,
-        caption: location.label,
-        icon: 'archive' as const,
-        locationId,
-        containerId: id,
-      })),
-  ]);
+  const destinations = listPlacementOptions(
+    orderedLocations,
+    containers,
+    t('inventory.move.noContainer'),
+  );
 
   function moveTo(value: string): void {
     const destination = destinations.find((option) => option.value === value);
     if (!destination) return;
-    const { locationId, containerId, label } = destination;
+    const { placement, label } = destination;
     const message = t('inventory.move.done', { count: itemIds.length, name: label });
-    moveItems({ itemIds, locationId, containerId }, reportOutcome(message));
+    moveItems({ itemIds, ...placement }, reportOutcome(message));
   }
 
   return (

@@ -5,23 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { MoveSheet } from '@/components/inventory/MoveSheet';
+import { RemoveSheet } from '@/components/inventory/RemoveSheet';
 import { useOutcomeToasts } from '@/components/inventory/useOutcomeToasts';
 import { AdjustmentSheet } from '@/components/payouts/AdjustmentSheet';
-import { ActionSheet, IconButton, useDisclosure, useToast } from '@/components/ui';
+import { ActionSheet, IconButton, useDisclosure } from '@/components/ui';
 import type { RemovalReason } from '@/db/mutations/items';
 import type { ItemDetail } from '@/db/queries/itemDetail';
 import { isActiveStatus } from '@/domain/itemStatus';
 import { useAccess } from '@/hooks/useAccess';
 import { useRestockItems } from '@/hooks/useItemMutations';
 
-import { RemoveSheet } from './RemoveSheet';
 import { ReturnSheet } from './ReturnSheet';
 
 /** The header's edit and menu buttons, with the sheets that the menu opens. */
 export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const showToast = useToast();
   const reportOutcome = useOutcomeToasts();
   const { guardAction } = useUpgradePrompt();
   const { isAllowedForRole } = useAccess();
@@ -36,8 +35,7 @@ export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
   const isActive = isActiveStatus(item.status);
   const canAdjustBalance = item.consignorId !== null && isAllowedForRole('recordPayout');
 
-  function handleRemoved(reason: RemovalReason): void {
-    showToast(t('inventory.remove.done'));
+  function offerAdjustment(reason: RemovalReason): void {
     if (canAdjustBalance) adjustmentSheet.open(reason);
   }
 
@@ -96,7 +94,12 @@ export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
       />
       <MoveSheet {...moveSheet.sheetProps} itemIds={[item.id]} current={item} />
       <ReturnSheet {...returnSheet.sheetProps} detail={detail} />
-      <RemoveSheet {...removeSheet.sheetProps} item={item} onRemoved={handleRemoved} />
+      <RemoveSheet
+        {...removeSheet.sheetProps}
+        itemIds={[item.id]}
+        message={t('inventory.remove.message', { title: item.title })}
+        onRemoved={offerAdjustment}
+      />
       {adjustmentSheet.target && item.consignorId !== null ? (
         <AdjustmentSheet
           key={adjustmentSheet.key}

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CategorySheet, type CategoryDraft } from '@/components/catalog/CategorySheet';
+import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { MoveSheet } from '@/components/inventory/MoveSheet';
+import { RemoveSheet } from '@/components/inventory/RemoveSheet';
 import { useOutcomeToasts } from '@/components/inventory/useOutcomeToasts';
 import { ActionSheet, OptionSheet, useDisclosure, type SheetControlProps } from '@/components/ui';
 import { isActiveStatus } from '@/domain/itemStatus';
+import { useAccess } from '@/hooks/useAccess';
 import { useCategories } from '@/hooks/useCategories';
 import { useUpdateItems } from '@/hooks/useItemMutations';
 import { useItemEntries } from '@/hooks/useItemSearch';
@@ -14,11 +18,13 @@ import { ReducePricesSheet } from './ReducePricesSheet';
 interface BulkActionSheetsProps extends SheetControlProps {
   /** The selection at the moment when the menu was opened. */
   selectedIds: string[];
+  onRemoved: () => void;
 }
 
 /** The menu of changes and its sheets. They skip items that were sold or deleted meanwhile. */
 export function BulkActionSheets({
   selectedIds,
+  onRemoved,
   ...menuProps
 }: BulkActionSheetsProps): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +34,10 @@ export function BulkActionSheets({
   const { mutate: updateItems } = useUpdateItems();
   const moveSheet = useDisclosure();
   const categorySheet = useDisclosure();
+  const newCategorySheet = useTargetSheet<CategoryDraft>();
   const reduceSheet = useDisclosure();
+  const removeSheet = useDisclosure();
+  const canRemove = useAccess().isAllowedForRole('applyInventoryCount');
 
   const items = entries.filter(({ status }) => isActiveStatus(status));
   const itemIds = items.map(({ id }) => id);
@@ -54,6 +63,12 @@ export function BulkActionSheets({
             onPress: categorySheet.open,
           },
           { icon: 'percent', label: t('inventory.reduce.action'), onPress: reduceSheet.open },
+          canRemove && {
+            icon: 'minus-circle',
+            label: t('inventory.remove.action'),
+            isDestructive: true,
+            onPress: removeSheet.open,
+          },
         ]}
       />
       <MoveSheet {...moveSheet.sheetProps} itemIds={itemIds} />
@@ -63,8 +78,26 @@ export function BulkActionSheets({
         options={categories.map(({ id, path }) => ({ value: id, label: path }))}
         value={null}
         onChange={changeCategory}
+        createAction={{
+          label: t('catalog.categories.new'),
+          onPress: (name) => newCategorySheet.open({ name, parentId: null }),
+        }}
       />
+      {newCategorySheet.target ? (
+        <CategorySheet
+          key={newCategorySheet.key}
+          {...newCategorySheet.sheetProps}
+          category={newCategorySheet.target}
+          onCreated={changeCategory}
+        />
+      ) : null}
       <ReducePricesSheet {...reduceSheet.sheetProps} items={items} />
+      <RemoveSheet
+        {...removeSheet.sheetProps}
+        itemIds={itemIds}
+        message={t('inventory.remove.bulkMessage', { count: selectedIds.length })}
+        onRemoved={onRemoved}
+      />
     </>
   );
 }

@@ -6,29 +6,45 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { usePhotoUri } from '@/hooks/usePhotos';
 
+const BACKDROP_BLUR_RADIUS = 40;
+
 interface FullPhotoProps {
   photoId: string;
-  contentFit: 'cover' | 'contain';
+  isZoomable?: boolean;
+  /** Fills the space beside the photo with a blurred copy. */
+  hasBackdrop?: boolean;
 }
 
-/** Fills its parent. Shows the thumbnail until the full-size file is on the device. */
-export function FullPhoto({ photoId, contentFit }: FullPhotoProps): ReactElement {
+/** Shows the whole photo, uncropped, and its thumbnail until the full-size file is on the device. */
+export function FullPhoto({ photoId, isZoomable, hasBackdrop }: FullPhotoProps): ReactElement {
   const { t } = useTranslation();
   const thumbnailUri = usePhotoUri(photoId, 'thumbnail');
   const fullUri = usePhotoUri(photoId, 'full');
   const uri = fullUri ?? thumbnailUri;
   if (uri) {
     return (
-      <Image
-        aria-hidden
-        accessibilityLabel=""
-        source={{ uri }}
-        contentFit={contentFit}
-        cachePolicy="memory"
-        // Zooming magnifies the decoded bitmap.
-        allowDownscaling={contentFit === 'cover'}
-        style={StyleSheet.absoluteFill}
-      />
+      <>
+        {hasBackdrop ? (
+          <Image
+            aria-hidden
+            accessibilityLabel=""
+            source={{ uri: thumbnailUri ?? uri }}
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            cachePolicy="memory"
+            style={styles.backdrop}
+          />
+        ) : null}
+        <Image
+          aria-hidden
+          accessibilityLabel=""
+          source={{ uri }}
+          contentFit="contain"
+          cachePolicy="memory"
+          // Zooming magnifies the decoded bitmap.
+          allowDownscaling={!isZoomable}
+          style={StyleSheet.absoluteFill}
+        />
+      </>
     );
   }
   return (
@@ -42,3 +58,8 @@ export function FullPhoto({ photoId, contentFit }: FullPhotoProps): ReactElement
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The blur fades at the edges, so they lie outside the parent, which clips them.
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
+});

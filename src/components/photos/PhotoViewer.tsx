@@ -35,6 +35,7 @@ export function PhotoViewer({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       {/* On Android a modal is outside the app's gesture root. */}
@@ -67,7 +68,7 @@ export function PhotoViewer({
                   isZoomed={isZoomed && index === visibleIndex}
                   onZoomChange={setIsZoomed}
                 >
-                  <FullPhoto photoId={photoId} contentFit="contain" />
+                  <FullPhoto isZoomable photoId={photoId} />
                 </ZoomView>
               )}
             />

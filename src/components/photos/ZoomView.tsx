@@ -61,6 +61,8 @@ export function ZoomView({ size, isZoomed, onZoomChange, children }: ZoomViewPro
     .numberOfTaps(2)
     .runOnJS(true)
     .onStart(() => onZoomChange(!isZoomed));
+  // In a race, a drag cancels the tap; otherwise two quick drags would count as a double tap.
+  const gesture = Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap);
 
   const style = useAnimatedStyle(() => ({
     transform: [
@@ -70,7 +72,7 @@ export function ZoomView({ size, isZoomed, onZoomChange, children }: ZoomViewPro
     ],
   }));
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View collapsable={false} className="flex-1 overflow-hidden">
         <Animated.View style={[{ width, height }, style]}>{children}</Animated.View>
       </View>

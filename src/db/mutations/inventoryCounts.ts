@@ -21,7 +21,7 @@ import {
 import { assertWithinLimit, type MutationContext } from './context';
 import { getRestockFields, removeItems, updateItems } from './items';
 
-export type CountScope = Pick<InventoryCount, 'locationId' | 'containerId'>;
+type CountScope = Pick<InventoryCount, 'locationId' | 'containerId'>;
 
 export type ScanResult = CountOutcome | 'repeated' | 'container';
 

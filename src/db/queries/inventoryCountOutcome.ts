@@ -1,5 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
+import { addPlainDays } from '@/domain/period';
+
 import {
   inventoryCountEntries as entries,
   items,
@@ -24,16 +26,19 @@ export function buildOutcomeSql(count: InventoryCount, now: string): SQL<CountOu
   if (count.completedAt !== null) return sql`${entries.outcome}`;
 
   const isReserved = sql`coalesce(${items.reservedUntil} > ${now}, false)`;
-  const wasSoldDuringCount = sql`exists (select 1 from ${saleLines}
-    join ${sales} on ${sales.id} = ${saleLines.saleId}
-    where ${saleLines.itemId} = ${items.id} and ${sales.createdAt} >= ${count.createdAt})`;
+  // Not correlated, so SQLite runs it once. In any time zone, the business date of a later sale is
+  // at most a day before the UTC date; that bound selects the index.
+  const earliestBusinessDate = addPlainDays(count.createdAt.slice(0, 10), -1);
+  const wasSoldDuringCount = sql`${items.id} in (select ${saleLines.itemId} from ${sales}
+    cross join ${saleLines} on ${saleLines.saleId} = ${sales.id}
+    where ${sales.businessDate} >= ${earliestBusinessDate} and ${sales.createdAt} >= ${count.createdAt})`;
   const wasMovedAfterScan = sql`(${items.locationId} is not ${entries.locationId}
     or ${items.containerId} is not ${entries.containerId})`;
   // An unknown code can become an item's SKU or barcode later in the count.
   const isCodeAssigned = sql`exists (select 1 from ${items} as holder
     where (holder.sku = ${entries.key} or holder.barcode = ${entries.key})
       and holder.deleted_at is null)`;
-  const wasBarcodeScanned = sql`exists (select 1 from ${entries} as scan
+  const wasBarcodeScanned = sql`${items.barcode} is not null and exists (select 1 from ${entries} as scan
     where scan.count_id = ${count.id} and scan.key = ${items.barcode})`;
 
   return sql`case

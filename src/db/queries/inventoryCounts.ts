@@ -18,6 +18,8 @@ import {
   inventoryCounts,
   items,
   locations,
+  saleLines,
+  sales,
   type CountOutcome,
   type InventoryCount,
   type Item,
@@ -25,7 +27,15 @@ import {
 import { buildOutcomeSql, buildPriceSql } from './inventoryCountOutcome';
 import { createPage, PAGE_SIZE, type Page } from './page';
 
-export const INVENTORY_COUNT_TABLES = [inventoryCounts, entries, items, containers, locations];
+export const INVENTORY_COUNT_TABLES = [
+  inventoryCounts,
+  entries,
+  items,
+  containers,
+  locations,
+  sales,
+  saleLines,
+];
 
 export interface OutcomeTotal {
   entryCount: number;

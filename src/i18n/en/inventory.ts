@@ -93,6 +93,8 @@ export const inventoryMessages = {
     action: 'Remove from stock',
     title: 'Remove from stock?',
     message: '“{{title}}” can’t be sold afterwards. It keeps its history.',
+    bulkMessage_one: '{{count, number}} item can’t be sold afterwards. It keeps its history.',
+    bulkMessage_other: '{{count, number}} items can’t be sold afterwards. They keep their history.',
     reason: 'Why?',
     reasonRequired: 'Choose a reason.',
     reasons: { damaged: 'Damaged', lost: 'Lost', donated: 'Donated', other: 'Other' },

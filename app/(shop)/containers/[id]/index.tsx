@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/inventory/ItemRow';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import {
   Button,
   EmptyState,
@@ -27,11 +28,12 @@ function ContainerContents({
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const query = useContainerItems(container.id);
+  const backLabel = usePreviousScreenName();
   const params = { containerId: container.id };
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={container.name} />}
+      header={<StackHeader backLabel={backLabel} title={container.name} />}
       actions={
         <>
           <Button

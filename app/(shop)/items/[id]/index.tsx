@@ -9,6 +9,7 @@ import { ItemActions } from '@/components/item-detail/ItemActions';
 import { MainFacts, RecordFacts } from '@/components/item-detail/ItemFacts';
 import { ItemMenu } from '@/components/item-detail/ItemMenu';
 import { ItemSummary } from '@/components/item-detail/ItemSummary';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel';
 import {
   DeletedState,
@@ -25,9 +26,15 @@ export default function ItemDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useItemDetail(id);
+  const backLabel = usePreviousScreenName();
   return (
     <Screen
-      header={<StackHeader actions={query.data ? <ItemMenu detail={query.data} /> : null} />}
+      header={
+        <StackHeader
+          backLabel={backLabel}
+          actions={query.data ? <ItemMenu detail={query.data} /> : null}
+        />
+      }
       actions={query.data ? <ItemActions item={query.data.item} /> : null}
     >
       <QueryState

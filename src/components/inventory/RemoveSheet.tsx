@@ -3,21 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/catalog/ChoiceChips';
 import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
-import { ConfirmSheet, type SheetControlProps } from '@/components/ui';
+import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
 import type { RemovalReason } from '@/db/mutations/items';
-import type { Item } from '@/db/schema';
 import { useRemoveItems } from '@/hooks/useItemMutations';
 
 const REASONS: RemovalReason[] = ['damaged', 'lost', 'donated', 'other'];
 
 interface RemoveSheetProps extends SheetControlProps {
-  item: Item;
-  onRemoved: (reason: RemovalReason) => void;
+  itemIds: string[];
+  /** Names the items and the consequence. */
+  message: string;
+  onRemoved?: (reason: RemovalReason) => void;
 }
 
-export function RemoveSheet({ item, onRemoved, ...sheetProps }: RemoveSheetProps): ReactElement {
+export function RemoveSheet({
+  itemIds,
+  message,
+  onRemoved,
+  ...sheetProps
+}: RemoveSheetProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useSaveErrorMessage();
+  const showToast = useToast();
   const removal = useRemoveItems();
   const [reason, setReason] = useState<RemovalReason | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -27,9 +34,10 @@ export function RemoveSheet({ item, onRemoved, ...sheetProps }: RemoveSheetProps
     if (reason === null) return;
     const onSuccess = (): void => {
       sheetProps.onClose();
-      onRemoved(reason);
+      showToast(t('inventory.remove.done'));
+      onRemoved?.(reason);
     };
-    removal.mutate({ itemIds: [item.id], reason }, { onSuccess });
+    removal.mutate({ itemIds, reason }, { onSuccess });
   }
 
   function resetForm(): void {
@@ -44,7 +52,7 @@ export function RemoveSheet({ item, onRemoved, ...sheetProps }: RemoveSheetProps
       {...sheetProps}
       isDestructive
       title={t('inventory.remove.title')}
-      message={t('inventory.remove.message', { title: item.title })}
+      message={message}
       confirmLabel={t('inventory.remove.confirm')}
       isLoading={removal.isPending}
       error={wasSubmitted && reason === null ? t('inventory.remove.reasonRequired') : saveError}
