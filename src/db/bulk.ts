@@ -33,10 +33,12 @@ function buildInsert(table: SQLiteTable, rows: readonly Record<string, unknown>[
     }),
   );
   const names = sql.raw(listColumnNames(table).join(', '));
-  const values = sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(columns.map((_column, index) => `fields ->> ${index}`).join(', '));
+  // JSONB is parsed once per row. OFFSET stops SQLite from inlining `jsonb` into every column.
+  const source = sql`select jsonb(value) as fields
+    from json_each(${JSON.stringify(valueRows)}) limit -1 offset 0`;
   // Without WHERE, SQLite parses a following ON CONFLICT as a join constraint.
-  return sql`insert into ${table} (${names})
-    select ${values} from json_each(${JSON.stringify(valueRows)}) where true`;
+  return sql`insert into ${table} (${names}) select ${values} from (${source}) where true`;
 }
 
 /** Inserts `rows` in order, with one statement. */
