@@ -121,19 +121,18 @@ export default function SalesScreen(): ReactElement {
   return (
     <Screen isTab layout="fixed" header={header}>
       <PagedList
-        // A new filter starts at the top of its result.
-        key={JSON.stringify([searchText, period, locationId, method])}
+        criteriaKey={JSON.stringify([searchText, period, locationId, method])}
         query={history}
         rows={rows}
         keyExtractor={(row) => row.id}
         header={<ConflictNotice />}
         empty={empty}
-        renderRow={(row, index) => (
+        renderRow={({ dayTotals, ...entry }, index) => (
           <>
-            {rows?.[index - 1]?.businessDate === row.businessDate ? null : (
-              <DayHeading date={row.businessDate} today={today} totals={row.dayTotals} />
+            {rows?.[index - 1]?.businessDate === entry.businessDate ? null : (
+              <DayHeading date={entry.businessDate} today={today} totals={dayTotals} />
             )}
-            <SaleRow entry={row} partMethod={method === 'split' ? null : method} />
+            <SaleRow entry={entry} partMethod={method === 'split' ? null : method} />
           </>
         )}
       />

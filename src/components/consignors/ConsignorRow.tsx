@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, ListRow, Text } from '@/components/ui';
+import { Badge, ListRow, memoByValue, Text } from '@/components/ui';
 import type { ConsignorEntry } from '@/db/queries/consignors';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -12,7 +12,11 @@ function getInitials(name: string): string {
   return [initials.shift(), initials.pop()].join('').toUpperCase();
 }
 
-export function ConsignorRow({ entry }: { entry: ConsignorEntry }): ReactElement {
+export const ConsignorRow = memoByValue(function ConsignorRow({
+  entry,
+}: {
+  entry: ConsignorEntry;
+}): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatMoney } = useFormatters();
@@ -38,4 +42,4 @@ export function ConsignorRow({ entry }: { entry: ConsignorEntry }): ReactElement
       onPress={() => router.push(`/consignors/${id}`)}
     />
   );
-}
+});

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, PagedList } from '@/components/ui';
@@ -34,11 +33,7 @@ export function ItemBrowser({
   const [params, setParams] = useCriteriaParams();
   const criteria = { ...params, text, isActiveOnly };
   const search = useItemSearch(criteria);
-  const listRef = useRef<FlashListRef<ItemEntry>>(null);
   const isFiltered = hasFilters(params);
-
-  const criteriaKey = JSON.stringify(criteria);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteriaKey]);
 
   const showAllItems = (): void => {
     onChangeText('');
@@ -55,7 +50,7 @@ export function ItemBrowser({
       />
       <ItemFilters isActiveOnly={isActiveOnly} />
       <PagedList
-        ref={listRef}
+        criteriaKey={JSON.stringify(criteria)}
         query={search}
         rows={search.data}
         keyExtractor={({ id }) => id}

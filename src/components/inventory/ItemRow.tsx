@@ -1,7 +1,7 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ItemThumbnail } from '@/components/photos/ItemThumbnail';
-import { ListRow } from '@/components/ui';
+import { ListRow, memoByValue } from '@/components/ui';
 import type { Item } from '@/db/schema';
 import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -20,7 +20,7 @@ interface ItemRowProps {
   onLongPress?: (item: Item) => void;
 }
 
-export const ItemRow = memo(function ItemRow({
+export const ItemRow = memoByValue(function ItemRow({
   item,
   caption,
   onPress,

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListRow } from '@/components/ui';
+import { Badge, ListRow, memoByValue } from '@/components/ui';
 import type { HistoryEntry } from '@/db/queries/saleHistory';
 import { getPartCents, type PaymentMethod } from '@/domain/refund';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -28,7 +28,7 @@ function EntryBadge({ entry }: { entry: HistoryEntry }): ReactElement | null {
 }
 
 /** A sale or a refund in a list. It opens the sale. */
-export const SaleRow = memo(function SaleRow({
+export const SaleRow = memoByValue(function SaleRow({
   entry,
   isDateShown,
   partMethod,

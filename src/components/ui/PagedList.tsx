@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ErrorState } from './EmptyState';
@@ -23,7 +23,8 @@ interface PagedListProps<TRow> extends Omit<
   FlashListProps<TRow>,
   'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
-  ref?: Ref<FlashListRef<TRow>>;
+  /** The list scrolls to its top when this changes. */
+  criteriaKey?: string;
   query: ListQuery;
   /** The rows of all loaded pages. */
   rows: readonly TRow[] | undefined;
@@ -37,6 +38,7 @@ interface PagedListProps<TRow> extends Omit<
 
 /** A virtualized list with its loading, error and empty states. Needs a `fixed` screen. */
 export function PagedList<TRow>({
+  criteriaKey,
   query,
   rows,
   renderRow,
@@ -45,6 +47,9 @@ export function PagedList<TRow>({
   skeleton,
   ...listProps
 }: PagedListProps<TRow>): ReactElement {
+  const listRef = useRef<FlashListRef<TRow>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteriaKey]);
+
   if (!rows?.length) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
@@ -64,6 +69,7 @@ export function PagedList<TRow>({
   );
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={header}

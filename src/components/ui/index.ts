@@ -26,6 +26,7 @@ export { Notice } from './Notice';
 export { OptionField } from './OptionField';
 export type { Option } from './options';
 export { OptionSheet } from './OptionSheet';
+export { memoByValue } from './memoByValue';
 export { PagedList } from './PagedList';
 export { PressableArea } from './PressableArea';
 export { ProgressBar } from './ProgressBar';
