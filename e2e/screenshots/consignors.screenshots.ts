@@ -78,10 +78,18 @@ test('first intake', async ({ openDevice }) => {
   await press('Contract terms');
   await capture('terms', /not legal advice/);
   await press('Cancel');
+  await device.stallQueries(/from "consignors"/);
   await device.navigate('/consignors');
+  await expect(device.page.getByLabel('Loading').filter({ visible: true })).toBeVisible();
+  await device.capture('list-loading');
+  await device.restoreQueries();
   await capture('list-empty', 'No consignors yet');
   await press('Add consignor');
   await fill('Name', LONG_NAME);
+  await device.failQueries(/^insert into "consignors"/);
+  await press('Save');
+  await capture('editor-failed', /couldn’t be saved/);
+  await device.restoreQueries();
   await press('Save');
   await capture('detail-new', 'Add an address for contracts');
   await press('New contract');
@@ -105,12 +113,25 @@ test('first intake', async ({ openDevice }) => {
   await capture('contract-draft', 'Ends, if signed today');
   await device.page.getByText('The consignor may collect').last().scrollIntoViewIfNeeded();
   await capture('contract-draft-terms', 'The consignor may collect');
+  await device.setOffline(true);
   await press('Mark signed');
   await capture('contract-sign', /It runs from today/);
   await press('Yes, it’s signed');
+  await capture('contract-offline', /unsynced change/);
   await press('Print labels');
   await expect(device.page.getByRole('heading', { name: /label/i }).first()).toBeVisible();
 
   await device.navigate('/contracts/unknown');
   await capture('contract-deleted', 'No longer here');
+});
+
+test('staff', async ({ openDevice }) => {
+  const device = await openDevice('staff');
+  const denial = device.page.getByText('Only for owners').filter({ visible: true });
+  for (const href of ['/statistics', '/export', '/payouts', '/contracts', '/consignors'] as const) {
+    await device.navigate(href);
+    await expect(device.page).toHaveURL(href);
+    await expect(denial).toBeVisible();
+  }
+  await device.capture('staff');
 });

@@ -49,6 +49,11 @@ test('payouts of the demo shop', async ({ openDevice }) => {
   await openRecordPayout(device);
   await device.capture('record');
   await device.setOffline(true);
+  await device.failQueries(/^insert into "payouts"/);
+  await getButton(device, /^Record payout/).click();
+  await expect(page.getByText(/couldn’t be saved/)).toBeVisible();
+  await device.capture('record-failed');
+  await device.restoreQueries();
   await recordPayout(device);
   await device.capture('statement');
   await getButton(device, /Pay with your banking app/).click();
@@ -87,12 +92,35 @@ test('payouts of the demo shop', async ({ openDevice }) => {
   await getButton(device, 'Record payouts').click();
   await expect(getButton(device, 'Share file')).toBeVisible();
   await device.capture('transfer-file');
+
+  await getButton(device, /· Transfer/).click();
+  await getButton(device, 'More actions').click();
+  await getButton(device, /^Void payout/).click();
+  await expect(page.getByText('Void this payout?')).toBeVisible();
+  await getButton(device, 'Void payout').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(device, 'Back').click();
+  await expect(page.getByText(/can’t be shared any more/)).toBeVisible();
+  await page.getByText(/can’t be shared any more/).scrollIntoViewIfNeeded();
+  await device.capture('transfer-file-withheld');
+  await getButton(device, 'Void all').click();
+  await expect(page.getByText('Void every payout in this file?')).toBeVisible();
+  await device.capture('transfer-file-void');
+  await getButton(device, 'Void payouts').click();
+  await expect(getButton(device, 'Make a new file')).toBeVisible();
+  await expect(page.getByText('Payouts voided')).toBeHidden();
+  await device.capture('transfer-file-voided');
 });
 
 test('payouts of a new shop', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
   const { page } = device;
+  await device.failQueries(/"consignor_balances"/);
   await device.navigate('/payouts');
+  await expect(getButton(device, 'Try again')).toBeVisible();
+  await device.capture('load-error');
+  await device.restoreQueries();
+  await getButton(device, 'Try again').click();
   await expect(page.getByText('Nothing due')).toBeVisible();
   await device.capture('empty');
   await device.navigate('/payouts/bank');
@@ -103,6 +131,31 @@ test('payouts of a new shop', async ({ openDevice }) => {
   await getButton(device, 'Save').click();
   await expect(page.getByText(/isn’t a valid IBAN/)).toBeVisible();
   await device.capture('bank-account-error');
+});
+
+test('payouts of a shop in Swiss francs', async ({ apiUrl, openDevice }) => {
+  const register = new TestDevice(apiUrl);
+  const login = await register.createShop();
+  await register.mutate(
+    (context) => context.updateRow('shop', context.shop.id, { currency: 'CHF' }),
+    undefined,
+  );
+  const consignor = { name: 'Regula Aeschlimann', iban: 'CH9300762011623852957' };
+  const consignorId = await register.mutate(createConsignor, consignor);
+  const title = 'Longcase clock with a painted dial, '.repeat(6).slice(0, 200);
+  const fields = { title, priceCents: 9_999_999, consignorId, commissionPct: 12.5 };
+  await register.mutate(sellItems, [(await register.mutate(createItem, fields)).id]);
+  await register.sync();
+  await register.dispose();
+
+  const device = await openDevice(login);
+  await openRecordPayout(device);
+  await device.capture('francs-record');
+  await recordPayout(device);
+  await device.capture('francs-statement');
+  await device.navigate('/payouts/bank');
+  await expect(device.page.getByText('For shops in euros')).toBeVisible();
+  await device.capture('francs-bank');
 });
 
 test('a payout recorded on two devices', async ({ apiUrl, openDevice }) => {

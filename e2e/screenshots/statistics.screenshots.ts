@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { subMonths } from 'date-fns';
+
+import type { ResponseBody } from '@/api/types';
 
 import { expect, test } from '../support/fixtures';
 
@@ -14,6 +17,17 @@ async function chooseDataSet(page: Page, name: string): Promise<void> {
   await pressButton(page, /^Data/);
   await page.getByRole('radio', { name }).click();
   await expect(page.getByRole('radio', { name })).toBeHidden();
+}
+
+/** Adds a device to the server's answer that has not synced for two months. */
+async function addStaleDevice(page: Page, apiUrl: string): Promise<void> {
+  await page.route(`${apiUrl}/devices`, async (route) => {
+    const response = await route.fetch();
+    const { devices } = (await response.json()) as ResponseBody<'/devices', 'get'>;
+    const lastSyncedAt = subMonths(new Date(), 2).toISOString();
+    const staleDevice = { ...devices[0], name: 'Market iPad', isCurrent: false, lastSyncedAt };
+    await route.fulfill({ response, json: { devices: [...devices, staleDevice] } });
+  });
 }
 
 test('statistics', async ({ openDevice }) => {
@@ -84,20 +98,45 @@ test('statistics', async ({ openDevice }) => {
   const download = page.waitForEvent('download');
   await pressButton(page, 'Export CSV');
   expect((await download).suggestedFilename()).toMatch(/^relot-sale-lines-\d{4}-\d\d\.csv$/);
+
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(page.getByText(/^\d,\d+ rows$/)).toBeVisible();
+  // Only the chunks after the first compare with a cursor.
+  await device.stallQueries(/\) > \(\?/);
+  await pressButton(page, 'Export CSV');
+  await page.getByText('500 rows written').scrollIntoViewIfNeeded();
+  await device.capture('export-progress');
+  await device.failQueries(/\) > \(\?/);
+  await expect(page.getByText(/couldn’t be exported/)).toBeVisible();
+  await device.capture('export-failed');
+  await device.restoreQueries();
+
   await chooseDataSet(page, 'Items');
   await device.capture('export-items');
 });
 
-test('empty shop', async ({ openDevice }) => {
+test('empty shop', async ({ apiUrl, openDevice }) => {
   const device = await openDevice('emptyShop');
   const { page } = device;
+  await device.stallQueries(/from "refunds"/);
   await device.navigate('/statistics');
+  await expect(page.getByLabel('Loading').filter({ visible: true })).toBeVisible();
+  await device.capture('loading');
+  await device.failQueries(/monthly_line_totals/);
+  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await device.capture('load-error');
+  await device.restoreQueries();
+  await pressButton(page, 'Try again');
   await expect(page.getByText('No sales in this period')).toBeVisible();
   await device.capture('empty');
 
-  await device.setOffline(true);
+  await addStaleDevice(page, apiUrl);
   await device.navigate('/export');
   await pressButton(page, 'Previous period');
+  await page.getByText(/^1 device hasn’t synced/).scrollIntoViewIfNeeded();
+  await device.capture('export-stale-device');
+
+  await device.setOffline(true);
   await expect(page.getByText('Other devices couldn’t be checked')).toBeVisible();
   await device.capture('export-empty-offline');
   await pressButton(page, /^Data/);

@@ -28,7 +28,7 @@ function PayoutsScreen(): ReactElement {
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const { currency } = useShop();
-  const due = usePayoutsDue().data;
+  const { data: due, isError } = usePayoutsDue();
   const duplicate = useDuplicatePayouts().data?.[0];
   const [tab, setTab] = useState<(typeof TABS)[number]>('due');
 
@@ -48,7 +48,7 @@ function PayoutsScreen(): ReactElement {
       <HeroCard
         label={t('payouts.list.totalDue')}
         value={due ? formatMoney(due.dueCents) : '–'}
-        caption={due ? dueCaption : t('common.loading')}
+        caption={due ? dueCaption : t(isError ? 'common.loadFailed.title' : 'common.loading')}
       />
       <SegmentedControl
         label={t('payouts.list.tabs.label')}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { termsSchema } from '@/components/contracts/contractSchemas';
+import { createTermsSchema } from '@/components/contracts/contractSchemas';
 import { AccessGuard } from '@/components/access/AccessGuard';
 import {
   Button,
@@ -30,7 +30,7 @@ function ContractTermsScreen(): ReactElement {
   const errorMessage = useMutationErrorMessage(update.error);
   const defaultTerms: string = t('contracts.defaultTerms');
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(termsSchema),
+    resolver: zodResolver(createTermsSchema()),
     defaultValues: { terms: useShop().contractTerms ?? defaultTerms },
   });
   const { discardSheet, allowLeaving } = useLeaveGuard(formState.isDirty);

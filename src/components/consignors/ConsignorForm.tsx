@@ -21,7 +21,7 @@ import { isSameName } from '@/domain/names';
 import { useConsignorNames } from '@/hooks/useConsignors';
 import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 
-import { consignorSchema } from './consignorSchema';
+import { createConsignorSchema } from './consignorSchema';
 
 interface ConsignorFormProps {
   /** The values at the time the editor opened; omitted for a new consignor. */
@@ -55,7 +55,7 @@ export function ConsignorForm({
   const duplicateSheet = useDisclosure();
   const errorMessage = useMutationErrorMessage(error);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(consignorSchema),
+    resolver: zodResolver(createConsignorSchema()),
     defaultValues: {
       name: consignor?.name ?? '',
       phone: consignor?.phone ?? '',

@@ -1,9 +1,9 @@
-import { consignorSchema } from './consignorSchema';
+import { createConsignorSchema } from './consignorSchema';
 
 const BLANK_FORM = { name: 'Anna', phone: '', email: '', iban: '', address: '' };
 
 it('stores blank optional fields as null', () => {
-  expect(consignorSchema.parse({ ...BLANK_FORM, address: ' \n' })).toEqual({
+  expect(createConsignorSchema().parse({ ...BLANK_FORM, address: ' \n' })).toEqual({
     name: 'Anna',
     phone: null,
     email: null,
@@ -17,7 +17,7 @@ it.each([
   ['phone', '\u202a+49 (0)40 123\u2011456\u202c', '+49 (0)40 123\u2011456'],
   ['email', ' zoë@müller.de ', 'zoë@müller.de'],
 ])('accepts the %s %j', (field, text, expectedValue) => {
-  expect(consignorSchema.parse({ ...BLANK_FORM, [field]: text })).toHaveProperty(
+  expect(createConsignorSchema().parse({ ...BLANK_FORM, [field]: text })).toHaveProperty(
     field,
     expectedValue,
   );
@@ -29,6 +29,6 @@ it.each([
   ['phone', '040 123 or 0171 456'],
   ['email', 'anna.example.com'],
 ])('rejects the %s %j', (field, text) => {
-  const { error } = consignorSchema.safeParse({ ...BLANK_FORM, [field]: text });
+  const { error } = createConsignorSchema().safeParse({ ...BLANK_FORM, [field]: text });
   expect(error?.issues).toMatchObject([{ path: [field] }]);
 });

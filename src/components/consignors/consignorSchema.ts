@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createNameSchema, createTextSchema } from '@/components/ui/fieldSchemas';
 import { LIMITS } from '@/constants/limits';
+import type { ConsignorFields } from '@/db/mutations/consignors';
 import { parseIban } from '@/domain/iban';
 import { t } from '@/i18n';
 
@@ -19,19 +20,24 @@ function createOptionalSchema(
     .transform((text) => text || null);
 }
 
-export const consignorSchema = z.object({
-  name: createNameSchema(t('consignors.form.nameRequired')),
-  phone: createOptionalSchema(
-    (text) => PHONE_PATTERN.test(text),
-    t('consignors.form.phoneInvalid'),
-  ),
-  email: createOptionalSchema(
-    (text) => z.regexes.unicodeEmail.test(text),
-    t('consignors.form.emailInvalid'),
-  ),
-  iban: createOptionalSchema(
-    (text) => parseIban(text) !== null,
-    t('consignors.form.ibanInvalid'),
-  ).transform((text) => text && parseIban(text)),
-  address: createTextSchema(LIMITS.maxNotesLength).transform((text) => text || null),
-});
+export function createConsignorSchema(): z.ZodType<
+  ConsignorFields,
+  Record<keyof ConsignorFields, string>
+> {
+  return z.object({
+    name: createNameSchema(t('consignors.form.nameRequired')),
+    phone: createOptionalSchema(
+      (text) => PHONE_PATTERN.test(text),
+      t('consignors.form.phoneInvalid'),
+    ),
+    email: createOptionalSchema(
+      (text) => z.regexes.unicodeEmail.test(text),
+      t('consignors.form.emailInvalid'),
+    ),
+    iban: createOptionalSchema(
+      (text) => parseIban(text) !== null,
+      t('consignors.form.ibanInvalid'),
+    ).transform((text) => text && parseIban(text)),
+    address: createTextSchema(LIMITS.maxNotesLength).transform((text) => text || null),
+  });
+}

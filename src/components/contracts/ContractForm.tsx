@@ -24,7 +24,7 @@ import type { ContractFormData } from '@/hooks/useContracts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { t as translate } from '@/i18n';
 
-import { draftSchema } from './contractSchemas';
+import { createDraftSchema } from './contractSchemas';
 import { ItemSelectionList, type ItemRowText } from './ItemSelectionList';
 import { UnsoldRuleField } from './UnsoldRuleField';
 import { useContractErrorMessage } from './useContractErrorMessage';
@@ -75,7 +75,7 @@ export function ContractForm({
   const { formatMoney, formatPercentage, formatPercentageInput } = useFormatters();
   const selection = useItemSelection(eligibleItems, initialValues.itemIds);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(draftSchema),
+    resolver: zodResolver(createDraftSchema()),
     defaultValues: {
       commissionPct: formatPercentageInput(initialValues.commissionPct),
       durationDays: String(initialValues.durationDays),

@@ -10,7 +10,7 @@ import { useOpenBalance } from '@/hooks/usePayouts';
 export function BalanceCard({ consignorId }: { consignorId: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
-  const balance = useOpenBalance(consignorId).data;
+  const { data: balance, isError } = useOpenBalance(consignorId);
 
   function getCaption({ balanceCents, entries, lastPayoutDate }: OpenBalance): string {
     if (balanceCents < 0) {
@@ -27,7 +27,8 @@ export function BalanceCard({ consignorId }: { consignorId: string }): ReactElem
   }
 
   if (!balance) {
-    return <HeroCard label={t('payouts.balance.due')} value="–" caption={t('common.loading')} />;
+    const caption = t(isError ? 'common.loadFailed.title' : 'common.loading');
+    return <HeroCard label={t('payouts.balance.due')} value="–" caption={caption} />;
   }
   return (
     <HeroCard

@@ -103,6 +103,13 @@ describe('sale lines', () => {
     ]);
   });
 
+  it('gives a line in open conflict no cost, as the statistics do', async () => {
+    const { db } = await createTestDatabase(
+      buildSaleRows('2027-03-10', [{ costCents: 4000, conflictStatus: 'open' }]),
+    );
+    expect(await readExport(db, 'sale-lines', MARCH)).toMatchObject([{ cost: '0.00' }]);
+  });
+
   it('writes each line once and in order when a sale spans chunks', async () => {
     const rows = buildLongSale();
     const { db } = await createTestDatabase(rows);
@@ -322,9 +329,33 @@ it('sums VAT by scheme and rate, less the refunds of the period', async () => {
   );
   const rows = await readExport(db, 'vat-summary', MARCH);
   expect(rows.map((row) => Object.values(row))).toEqual([
-    ['margin', '20', '106.00', '100.00', '11.00', '6.67', '4.33', '1', 'EUR'],
-    ['standard', '5.5', '10.55', '0.00', '0.55', '0.00', '0.55', '0', 'EUR'],
+    ['margin', '20', '106.00', '100.00', '11.00', '6.67', '4.33', '21.67', '1', 'EUR'],
+    ['standard', '5.5', '10.55', '0.00', '0.55', '0.00', '0.55', '10.00', '0', 'EUR'],
   ]);
+});
+
+describe('the tax base of the VAT summary', () => {
+  const OWN_LINE = { ...MARGIN, priceCents: 10_000, costCents: 4000, vatCents: 1000 };
+
+  it.each([
+    ['the margin over the cost, without VAT', OWN_LINE, '50.00'],
+    ['the commission, without VAT', { ...CONSIGNED_LINE, ...MARGIN, vatCents: 667 }, '33.33'],
+    ['zero for a sale below cost', { ...OWN_LINE, costCents: 12_000, vatCents: 0 }, '0.00'],
+    [
+      'the price without VAT under the standard scheme',
+      { ...OWN_LINE, vatScheme: 'standard', vatCents: 1667 } as const,
+      '83.33',
+    ],
+  ])('is %s', async (_description, line, expectedBase) => {
+    const { db } = await createTestDatabase(buildSaleRows('2027-03-10', [line]));
+    expect(await readExport(db, 'vat-summary', MARCH)).toMatchObject([{ tax_base: expectedBase }]);
+  });
+
+  it('is reduced in the month of a refund', async () => {
+    const rows = buildSaleRows('2027-03-10', [{ ...OWN_LINE, refundDate: '2027-04-02' }]);
+    const { db } = await createTestDatabase(rows);
+    expect(await readExport(db, 'vat-summary', APRIL)).toMatchObject([{ tax_base: '-50.00' }]);
+  });
 });
 
 it.each(DATA_SET_NAMES)('documents the headers of %s in their order', (name) => {

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/period';
 
 import {
+  lineCostCents,
   lineNetCents,
   lineRefundDate,
   lineShareCents,
@@ -45,7 +46,7 @@ export function createSaleLineDataSet(range: DateRange): DataSet {
       refund_date: ['text', lineRefundDate],
       category: lookUpCategoryPath(saleLines.categoryId),
       brand: ['text', saleLines.brandSnapshot],
-      cost: ['money', saleLines.costCents],
+      cost: ['money', lineCostCents],
       vat_scheme: ['text', saleLines.vatScheme],
       vat_rate_pct: ['number', saleLines.vatRatePct],
       vat: ['money', saleLines.vatCents],

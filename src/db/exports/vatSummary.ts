@@ -15,6 +15,7 @@ export function createVatSummaryDataSet(range: DateRange): DataSet {
       sales_vat: ['money', (group) => group.salesVatCents],
       refunded_vat: ['money', (group) => group.refundedVatCents],
       vat: ['money', (group) => group.vatCents],
+      tax_base: ['money', (group) => group.taxBaseCents],
       lines_without_cost: ['number', (group) => group.missingCostCount],
     },
   });
