@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createShopAccount } from '../../tests/helpers/createShopAccount';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/salesSteps';
 
 async function addBySearch(page: Page, title: string) {
   await page.getByRole('searchbox', { name: 'Search or type a code' }).fill(title);
@@ -88,6 +85,11 @@ test('cart and payment', async ({ openDevice }) => {
 
   await pressButton(page, /^Charge/);
   await page.getByRole('radio', { name: '€50' }).click();
+  await device.failQueries(/^insert into "sales"/i);
+  await pressButton(page, 'Confirm cash payment');
+  await expect(page.getByText(/^The sale wasn’t saved/)).toBeVisible();
+  await device.capture('payment-failed');
+  await device.restoreQueries();
   await pressButton(page, 'Confirm cash payment');
   await expect(page.getByText('Give change')).toBeVisible();
   await device.capture('receipt');
@@ -119,6 +121,9 @@ test('an item in two carts', async ({ openDevice, apiUrl }) => {
 
   await pressButton(first.page, /^Charge/);
   await first.capture('payment-large');
+  await first.page.getByRole('radio', { name: 'Split' }).click();
+  await pressButton(first.page, '5');
+  await first.capture('payment-split-large');
   await pressButton(second.page, 'Take over');
   await expect(first.page.getByText('The cart has changed')).toBeVisible();
   await first.capture('payment-cart-changed');

@@ -76,6 +76,15 @@ test('demo shop', async ({ openDevice }) => {
   await device.capture('closing');
 });
 
+test('staff', async ({ openDevice }) => {
+  const device = await openDevice('staff');
+  await waitForText(device.page, 'Latest sales');
+  await device.capture('dashboard-staff');
+  await device.navigate('/conflicts');
+  await waitForText(device.page, 'Only for owners');
+  await device.capture('conflicts-staff');
+});
+
 test('first use', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
   const { page } = device;
@@ -90,9 +99,18 @@ test('first use', async ({ openDevice }) => {
   await device.navigate('/sync');
   await waitForText(page, 'Up to date');
   await device.capture('sync-up-to-date');
+  await device.stallQueries(/from "sales"/);
   await device.navigate('/sales/unknown');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await device.capture('sale-loading');
+  await device.restoreQueries();
   await waitForText(page, 'Sale not found');
   await device.capture('sale-not-found');
+  await device.failQueries(/from "sales"/);
+  await device.navigate('/sales?from=2027-01-01&to=2027-01-31');
+  await waitForText(page, 'Try again');
+  await device.capture('history-error');
+  await device.restoreQueries();
   await device.navigate('/register');
   await pressButton(page, 'Open the day');
   await pressButton(page, 'Open day');
@@ -145,6 +163,9 @@ test('two devices', async ({ openDevice, apiUrl }) => {
   await waitForText(second.page, 'Dismiss all');
   await second.capture('sync-conflicts');
 
+  await first.navigate('/sales');
+  await waitForText(page, 'Refunded');
+  await first.capture('history-badges');
   await first.navigate('/conflicts');
   await waitForText(page, 'Refunded twice');
   await first.capture('conflicts');
@@ -186,4 +207,7 @@ test('refused changes', async ({ openDevice, apiUrl }) => {
   await device.navigate('/sync');
   await waitForText(page, 'Not accepted');
   await device.capture('sync-rejected');
+  await device.navigate('/checkout');
+  await expect(page.getByText('Not accepted')).toBeHidden();
+  await device.capture('checkout-expired');
 });

@@ -23,6 +23,14 @@ describe('allocatePayment', () => {
   ] as const)('books the remainder of a split payment to %s', (remainderMethod, expectedParts) => {
     expect(allocatePayment(4250, { ...SPLIT, remainderMethod })).toMatchObject(expectedParts);
   });
+
+  it.each([
+    ['card', '573539'],
+    ['other', null],
+  ] as const)('of a split with a %s part stores the reference %s', (remainderMethod, expected) => {
+    const payment = { ...SPLIT, remainderMethod, cardPaymentRef: '573539' };
+    expect(allocatePayment(4250, payment).cardPaymentRef).toBe(expected);
+  });
 });
 
 describe('calculateChangeCents', () => {

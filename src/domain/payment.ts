@@ -2,7 +2,14 @@ export type Payment =
   | { method: 'cash'; receivedCents: number }
   | { method: 'card'; cardPaymentRef: string | null }
   | { method: 'other' }
-  | { method: 'split'; cashCents: number; receivedCents: number; remainderMethod: RemainderMethod };
+  | {
+      method: 'split';
+      cashCents: number;
+      receivedCents: number;
+      remainderMethod: RemainderMethod;
+      /** Stored only with a card part. */
+      cardPaymentRef?: string | null;
+    };
 
 /** Pays the part of a split payment that is not cash. */
 export type RemainderMethod = 'card' | 'other';
@@ -45,6 +52,8 @@ export function allocatePayment(totalCents: number, payment: Payment): PaymentAm
         ...amounts,
         cashCents: payment.cashCents,
         cashReceivedCents: payment.receivedCents,
+        cardPaymentRef:
+          payment.remainderMethod === 'card' ? (payment.cardPaymentRef ?? null) : null,
         [`${payment.remainderMethod}Cents` as const]: totalCents - payment.cashCents,
       };
   }

@@ -15,7 +15,7 @@ import { locations, saleLines } from '@/db/schema';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 import { useDeviceLocationId } from './useLocations';
-import { useSalesErrorMessage } from './useSalesErrorMessage';
+import { useMutationErrorMessage } from './useMutationErrorMessage';
 
 /** The day at this device's location. `day` is null while it is closed. */
 export function useOpenDay(): UseQueryResult<{ day: OpenDay | null }> {
@@ -58,7 +58,8 @@ export function useCloseDay(): UseMutationResult<string, Error, CloseDayInput> {
 
 export function useRegisterErrorMessage(error: Error | null): string | undefined {
   const { t } = useTranslation();
-  const generalMessage = useSalesErrorMessage(error);
-  if (!(error instanceof RegisterStateError)) return generalMessage;
-  return t(error.isOpen ? 'register.errors.alreadyOpen' : 'register.errors.notOpen');
+  return useMutationErrorMessage(error, (cause) => {
+    if (!(cause instanceof RegisterStateError)) return undefined;
+    return t(cause.isOpen ? 'register.errors.alreadyOpen' : 'register.errors.notOpen');
+  });
 }

@@ -66,6 +66,17 @@ describe('the cart', () => {
     expect(await findButton('Charge €1.00')).toBeEnabled();
   });
 
+  it('adds a custom line once when the return key is pressed twice', async () => {
+    const { user, press } = await openCheckout();
+    await press('Sell without a label');
+    const field = await screen.findByLabelText('Price');
+    await user.type(field, '1', { submitEditing: true });
+    await user.type(field, '', { submitEditing: true });
+    await press('Charge €1.00');
+    await press('Confirm cash payment');
+    expect(await screen.findAllByText('Untagged item')).toHaveLength(1);
+  });
+
   it('applies a suggested percentage to a line', async () => {
     const { press, scan } = await openCheckout();
     await scan('VIN-A0001');
@@ -176,6 +187,17 @@ describe('payment', () => {
     for (const key of ['2', '0']) await press(key);
     await press('Confirm split payment');
     expect(await screen.findByText('€12.50 in cash and €20.00 by card')).toBeOnTheScreen();
+  });
+
+  it('prints the card reference of a split payment on the receipt', async () => {
+    const { user, adapters, press, choose } = await openPayment();
+    const openPrintDialog = jest.spyOn(adapters.printer, 'openPrintDialog');
+    await choose('Split');
+    await press('5');
+    await user.paste(screen.getByLabelText('Card reference'), 'TX573539');
+    await press('Confirm split payment');
+    await press('Print');
+    await waitFor(() => expect(JSON.stringify(openPrintDialog.mock.calls)).toContain('TX573539'));
   });
 
   it('reports a failed write and succeeds on the next tap', async () => {

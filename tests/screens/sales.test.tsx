@@ -1,12 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { SyncedRows } from '@/db/syncedTables';
+import { getDatabaseKeyName, getDatabaseName } from '@/session/memberDatabase';
 
 import {
   buildCashMovement,
   buildItem,
   buildMember,
   buildRegisterClosing,
+  MEMBER_ID,
 } from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
 import {
@@ -253,6 +255,14 @@ describe('Sync', () => {
     app.server.shop.decideOutcome = () => ({ outcome: 'accepted' });
     return app;
   }
+
+  it('warns in the banner that the database was reset', async () => {
+    const { user } = await renderApp({
+      prepare: (adapters) => adapters.secureStorage.removeItem(getDatabaseKeyName(MEMBER_ID)),
+    });
+    await user.press(await screen.findByText('This device’s data was loaded again'));
+    expect(await screen.findByText(/Changes that hadn’t synced are lost/)).toBeOnTheScreen();
+  });
 
   it('lists what is waiting', async () => {
     await renderWaitingChange();

@@ -35,7 +35,7 @@ export function CustomLineSheet({
     priceCents: createMoneySchema(formatters, t('checkout.customLine.priceRequired')),
     title: createTextSchema(),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { priceCents: '', title: '' },
   });
@@ -48,18 +48,18 @@ export function CustomLineSheet({
   const addLine = handleSubmit(({ priceCents, title }) =>
     mutate({ priceCents, title: title || defaultTitle, categoryId }, { onSuccess: handleAdded }),
   );
-  const submit = (): void => void addLine();
+  // The return key stays active while the sheet closes, and must not add the line again.
+  const isSaving = formState.isSubmitting || isPending || isSuccess;
+  const submit = (): void => {
+    if (!isSaving) void addLine();
+  };
 
   return (
     <Sheet
       {...sheetProps}
       title={t('checkout.customLine.title')}
       actions={
-        <Button
-          label={t('checkout.customLine.add')}
-          isLoading={isPending || isSuccess}
-          onPress={submit}
-        />
+        <Button label={t('checkout.customLine.add')} isLoading={isSaving} onPress={submit} />
       }
     >
       <FormMoneyField

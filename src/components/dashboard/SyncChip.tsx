@@ -9,7 +9,7 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 export function SyncChip(): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const count = useSyncStatus((status) => status.conflictCount + Number(status.wasDatabaseReset));
+  const count = useSyncStatus((status) => status.conflictCount);
   if (count === 0) return null;
   return (
     <Chip

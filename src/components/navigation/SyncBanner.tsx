@@ -34,6 +34,7 @@ function useBannerContent(): BannerContent | null {
   const hasSyncFailed = useSyncStatus((status) => status.hasSyncFailed);
   const count = useSyncStatus((status) => status.pendingChangeCount);
   const rejectedCount = useSyncStatus((status) => status.rejectedChangeCount);
+  const wasDatabaseReset = useSyncStatus((status) => status.wasDatabaseReset);
   const isPushSlow = useIsPushSlow(count > 0);
 
   if (!isOnline) {
@@ -42,6 +43,8 @@ function useBannerContent(): BannerContent | null {
       text: count > 0 ? t('sync.banner.offlineWithChanges', { count }) : t('sync.banner.offline'),
     };
   }
+  if (wasDatabaseReset)
+    return { icon: 'alert-triangle', text: t('sync.reset.title'), isDanger: true };
   if (rejectedCount > 0) {
     return {
       icon: 'alert-triangle',

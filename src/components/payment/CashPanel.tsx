@@ -2,18 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, Keypad, StatTile, StatTileRow } from '@/components/ui';
+import { Chip, Keypad, StatTileRow } from '@/components/ui';
 import { suggestCashAmounts } from '@/domain/payment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
 
-import { ChangeTile } from './ChangeTile';
+import { AmountTile, ChangeTile } from './AmountTile';
 import type { PaymentForm } from './usePaymentDraft';
 
 export function CashPanel({ form }: { form: PaymentForm }): ReactElement {
   const { t } = useTranslation();
   const { fractionDigits } = useShop();
-  const { formatMoney, formatWholeMoney, formatMoneyInput } = useFormatters();
+  const { formatWholeMoney, formatMoneyInput } = useFormatters();
   const { draft, updateDraft, cashCents, receivedCents } = form;
   // After a suggestion is chosen, the next key starts a new amount.
   const [isTyping, setIsTyping] = useState(false);
@@ -43,11 +43,7 @@ export function CashPanel({ form }: { form: PaymentForm }): ReactElement {
         ))}
       </View>
       <StatTileRow>
-        <StatTile
-          isHalfWidth
-          label={t('checkout.payment.received')}
-          value={formatMoney(receivedCents)}
-        />
+        <AmountTile label={t('checkout.payment.received')} amountCents={receivedCents} />
         <ChangeTile changeCents={receivedCents - cashCents} />
       </StatTileRow>
       <Keypad

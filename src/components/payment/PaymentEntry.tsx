@@ -1,16 +1,26 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Notice, SegmentedControl, Text, TextField } from '@/components/ui';
-import { LIMITS } from '@/constants/limits';
+import { useIsShortWindow } from '@/components/checkout/useIsShortWindow';
+import { Notice, SegmentedControl, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { CardReferenceField } from './CardReferenceField';
 import { CashPanel } from './CashPanel';
 import { SplitPanel } from './SplitPanel';
 import type { PaymentForm } from './usePaymentDraft';
 
-const METHODS = ['cash', 'card', 'other', 'split'] as const;
+const METHODS = [
+  { value: 'cash', icon: 'banknote' },
+  { value: 'card', icon: 'credit-card' },
+  { value: 'other', icon: 'more-horizontal' },
+  { value: 'split', icon: 'pie-chart' },
+] as const;
+
+// Below this window width the four methods fit on one row only without icons.
+const MIN_ICON_WINDOW_WIDTH = 375;
 
 interface PaymentEntryProps {
   form: PaymentForm;
@@ -23,12 +33,15 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
   const { t } = useTranslation();
   const amount = useFormatters().formatMoney(totalCents);
   const { draft, updateDraft } = form;
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const isDense = useIsShortWindow() || draft.method === 'split';
   return (
-    <>
+    <View className={clsx('-mb-8 grow', isDense ? 'gap-2' : 'gap-4')}>
       <SegmentedControl
         label={t('checkout.payment.method')}
-        options={METHODS.map((value) => ({
+        options={METHODS.map(({ value, icon }) => ({
           value,
+          icon: hasIcons ? icon : undefined,
           label: t(`checkout.methods.${value}`),
           isDisabled: value === 'card' && !isOnline,
         }))}
@@ -46,7 +59,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
         }}
       />
       {isOnline ? null : (
-        <Text variant="caption" tone="warning" className="-my-1.5">
+        <Text variant="caption" tone="warning">
           {t('checkout.payment.cardOffline')}
         </Text>
       )}
@@ -61,16 +74,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
             title={t('checkout.payment.cardTitle', { amount })}
             message={t('checkout.payment.cardMessage')}
           />
-          <TextField
-            label={t('checkout.payment.cardReference')}
-            placeholder={t('common.fields.optional')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={LIMITS.maxNameLength}
-            value={draft.cardPaymentRef}
-            onChangeText={(cardPaymentRef) => updateDraft({ cardPaymentRef })}
-            onSubmit={() => Keyboard.dismiss()}
-          />
+          <CardReferenceField form={form} />
         </>
       ) : null}
       {draft.method === 'other' ? (
@@ -80,6 +84,6 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
           message={t('checkout.payment.otherMessage')}
         />
       ) : null}
-    </>
+    </View>
   );
 }

@@ -43,11 +43,12 @@ export function usePaymentDraft(totalCents: number): PaymentForm {
   const splitCashCents = draft.typedPart === 'cash' ? partCents : totalCents - partCents;
   const cashCents = method === 'split' ? splitCashCents : totalCents;
   const receivedCents = parseKeypadText(draft.receivedText) ?? Math.max(0, cashCents);
+  const cardPaymentRef = draft.cardPaymentRef.trim() || null;
   const payments: Record<Payment['method'], Payment> = {
     cash: { method: 'cash', receivedCents },
-    card: { method: 'card', cardPaymentRef: draft.cardPaymentRef.trim() || null },
+    card: { method: 'card', cardPaymentRef },
     other: { method: 'other' },
-    split: { method: 'split', cashCents, receivedCents, remainderMethod },
+    split: { method: 'split', cashCents, receivedCents, remainderMethod, cardPaymentRef },
   };
 
   return {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeletedState, QueryState, Screen, StackHeader } from '@/components/ui';
+import { DeletedState, QueryScreen, Screen, StackHeader } from '@/components/ui';
 import type { SaleDetail } from '@/db/queries/saleDetail';
 import { useSaleDetail } from '@/hooks/useSaleDetail';
 
@@ -21,12 +21,8 @@ export function SaleLoader({
     />
   );
   return (
-    (query.data && children(query.data)) ?? (
-      <Screen header={<StackHeader />}>
-        <QueryState query={query} deleted={notFound}>
-          {() => notFound}
-        </QueryState>
-      </Screen>
-    )
+    <QueryScreen query={query} deleted={notFound}>
+      {(detail) => children(detail) ?? <Screen header={<StackHeader />}>{notFound}</Screen>}
+    </QueryScreen>
   );
 }

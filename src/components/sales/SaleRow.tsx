@@ -59,6 +59,7 @@ export const SaleRow = memoByValue(function SaleRow({
       amount={formatMoney(isRefund ? -amountCents : amountCents)}
       amountTone={isRefund ? 'danger' : undefined}
       detail={isPart ? t('sales.partOf', { amount: formatMoney(totalCents) }) : undefined}
+      isBadgeInline={!isPart}
       badge={<EntryBadge entry={entry} />}
       onPress={() => router.push(`/sales/${sale.id}`)}
     />

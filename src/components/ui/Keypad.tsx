@@ -41,7 +41,7 @@ export function Keypad({ value, onChange, fractionDigits }: KeypadProps): ReactE
       {rows.map((keys, rowIndex) => (
         <View
           key={rowIndex}
-          className={clsx('min-h-[52px] grow flex-row border-border', rowIndex > 0 && 'border-t')}
+          className={clsx('min-h-11 grow flex-row border-border', rowIndex > 0 && 'border-t')}
         >
           {keys.map((key, columnIndex) => (
             <View

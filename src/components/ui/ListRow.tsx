@@ -23,6 +23,8 @@ interface ListRowProps {
   /** Muted text at the end of the row, such as a count. */
   detail?: string;
   badge?: ReactNode;
+  /** Puts `badge` before `amount` on its line, and below it only when both do not fit. */
+  isBadgeInline?: boolean;
   hasChevron?: boolean;
   /** When defined, the row is a checkbox or, with `selectionRole`, a radio button. */
   isSelected?: boolean;
@@ -44,6 +46,7 @@ export function ListRow({
   previousAmount,
   detail,
   badge,
+  isBadgeInline,
   hasChevron,
   isSelected,
   selectionRole = 'checkbox',
@@ -77,7 +80,12 @@ export function ListRow({
             </Text>
           ) : null}
         </View>
-        <View className="max-w-[50%] items-end gap-0.5">
+        <View
+          className={clsx(
+            'max-w-[50%] gap-y-0.5',
+            isBadgeInline ? 'flex-row-reverse flex-wrap items-center gap-x-2' : 'items-end',
+          )}
+        >
           {amount ? (
             <Text variant="amount" tone={amountTone}>
               {amount}

@@ -48,7 +48,7 @@ function assertPayable(cart: Cart, { totalCents, payment }: CreateSaleInput): vo
     throw new CartChangedError(`totalCents (${totalCents}) is not the cart's (${cart.totalCents})`);
   }
   assertWithinLimit('maxAmountCents', totalCents);
-  if (payment.method === 'card') {
+  if ('cardPaymentRef' in payment) {
     assertWithinLimit('maxNameLength', payment.cardPaymentRef?.length ?? 0);
   }
   const problem = findPaymentProblem(totalCents, payment);

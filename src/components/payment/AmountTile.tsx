@@ -1,0 +1,64 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsShortWindow } from '@/components/checkout/useIsShortWindow';
+import { PressableArea, Text, type StatusTone } from '@/components/ui';
+import { STATUS_STYLES } from '@/components/ui/tones';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface AmountTileProps {
+  label: string;
+  amountCents: number;
+  tone?: StatusTone;
+  /** With `onSelect`, the tile is one of several amounts, and the keypad edits the selected one. */
+  isSelected?: boolean;
+  onSelect?: () => void;
+}
+
+/** Takes half of a `StatTileRow`, and less height in a short window so that the keypad fits. */
+export function AmountTile({
+  label,
+  amountCents,
+  tone = 'neutral',
+  isSelected,
+  onSelect,
+}: AmountTileProps): ReactElement {
+  const { formatMoney } = useFormatters();
+  const isShortWindow = useIsShortWindow();
+  const { fillClass, textTone, captionTone } = STATUS_STYLES[tone];
+  return (
+    <PressableArea
+      accessible
+      role={onSelect ? 'radio' : undefined}
+      aria-checked={isSelected}
+      onPress={onSelect}
+      className={clsx(
+        'min-w-[48%] max-w-full grow border-2',
+        isShortWindow ? 'px-2 py-1.5' : 'gap-1 px-3 py-2.5',
+        isSelected ? 'border-primary' : 'border-transparent',
+        fillClass,
+      )}
+    >
+      <Text variant="label" tone={captionTone}>
+        {label}
+      </Text>
+      <Text variant={isShortWindow ? 'amount' : 'heading'} tone={textTone}>
+        {formatMoney(Math.max(0, amountCents))}
+      </Text>
+    </PressableArea>
+  );
+}
+
+/** `changeCents` is negative while too little cash was received. */
+export function ChangeTile({ changeCents }: { changeCents: number }): ReactElement {
+  const { t } = useTranslation();
+  const isInsufficient = changeCents < 0;
+  return (
+    <AmountTile
+      tone={isInsufficient ? 'warning' : 'success'}
+      label={t(isInsufficient ? 'checkout.payment.stillDue' : 'checkout.payment.changeDue')}
+      amountCents={Math.abs(changeCents)}
+    />
+  );
+}
