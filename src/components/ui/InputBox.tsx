@@ -1,6 +1,16 @@
 import { clsx } from 'clsx';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+
+import { MOTION_DURATION_MS } from '@/constants/theme';
 
 import { getFieldBoxClass } from './Field';
 import { useTheme } from './ThemeScope';
@@ -16,6 +26,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'
 }
 
 export function InputBox({
+  ref,
+  autoFocus = false,
   leading,
   trailing,
   hasError = false,
@@ -26,10 +38,23 @@ export function InputBox({
 }: InputBoxProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  // Android applies autoFocus before a modal's window has the focus, and then shows no keyboard.
+  const [isFocusDeferred] = useState(autoFocus && Platform.OS === 'android');
+  useEffect(() => {
+    if (!isFocusDeferred) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isFocusDeferred]);
+
   return (
     <View className={getFieldBoxClass({ hasError, isFocused, isDisabled: inputProps.readOnly })}>
       {leading ? <View className="pl-3.5">{leading}</View> : null}
       <TextInput
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDeferred}
         placeholderTextColor={colors.muted}
         cursorColor={colors.foreground}
         keyboardAppearance={colorScheme}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Field, FieldButton, type FieldProps } from './Field';
 import { findOptionLabel } from './options';
@@ -31,10 +30,7 @@ export function OptionField<TValue extends string>({
         valueLabel={findOptionLabel(options, value)}
         placeholder={onClear && clearLabel}
         isDisabled={isDisabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          sheet.open();
-        }}
+        onPress={sheet.open}
       />
       <OptionSheet {...sheet.sheetProps} {...choiceProps} title={label} />
     </Field>

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 
@@ -75,17 +75,13 @@ export function SelectField<TValue extends string>({
     );
   }
 
-  const openSheet = (): void => {
-    Keyboard.dismiss();
-    sheet.open();
-  };
   const startCreating = (): void => {
     deferAction(() => createAction?.onPress(''));
     sheet.close();
   };
   return (
     <Field label={label} hint={hint} error={error}>
-      <FieldButton {...buttonProps} onPress={openSheet} />
+      <FieldButton {...buttonProps} onPress={sheet.open} />
       <Sheet
         {...sheet.sheetProps}
         title={label}

@@ -1,10 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard, Platform, TextInput } from 'react-native';
 
 import '@/i18n';
 
 import { ActionSheet } from './ActionSheet';
+import { InputBox } from './InputBox';
 import { OptionSheet } from './OptionSheet';
+import { PagedList } from './PagedList';
 import { QueryState } from './QueryState';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';
@@ -19,6 +22,14 @@ describe('Sheet', () => {
     ['Second', 'First'].map((title) => (
       <Sheet key={title} title={title} isOpen={title === openTitle} onClose={jest.fn()} />
     ));
+
+  it('dismisses the keyboard of the screen behind it', () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    render(<>{renderSheets('First')}</>);
+
+    expect(dismiss).toHaveBeenCalledTimes(1);
+  });
 
   it('is not presented while another sheet is closing', () => {
     render(<>{renderSheets('First')}</>);
@@ -135,5 +146,53 @@ describe('QueryState', () => {
     );
 
     expect(screen.getByText('Coat')).toBeOnTheScreen();
+  });
+});
+
+describe('InputBox', () => {
+  it('defers autoFocus on Android until a sheet has opened', () => {
+    const system = jest.replaceProperty(Platform, 'OS', 'android');
+    const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+    render(<InputBox autoFocus aria-label="Name" />);
+    system.restore();
+    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+
+    advanceTime(1000);
+
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('PagedList', () => {
+  function renderList(paging: { hasNextPage: boolean; isFetchNextPageError?: boolean }) {
+    const fetchNextPage = jest.fn();
+    const rows = ['Coat', 'Scarf'];
+    render(
+      <PagedList
+        query={{ data: rows, isError: false, refetch: jest.fn(), fetchNextPage, ...paging }}
+        rows={rows}
+        keyExtractor={(row) => row}
+        renderRow={(row) => <Text>{row}</Text>}
+        empty={null}
+      />,
+    );
+    advanceTime(1000);
+    return fetchNextPage;
+  }
+
+  it('loads the next page when the end of the list is in view', () => {
+    expect(renderList({ hasNextPage: true })).toHaveBeenCalledTimes(1);
+  });
+
+  it('requests nothing after the last page', () => {
+    expect(renderList({ hasNextPage: false })).not.toHaveBeenCalled();
+  });
+
+  it('retries a page that failed', () => {
+    const fetchNextPage = renderList({ hasNextPage: true, isFetchNextPageError: true }).mockClear();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(fetchNextPage).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { MOTION_DURATION_MS } from '@/constants/theme';
 
@@ -34,6 +35,8 @@ export function useSheetPresence(isOpen: boolean, onClosed?: () => void): boolea
 
   useEffect(() => {
     if (!isOpen) return;
+    // The keyboard of a field behind the sheet would cover it.
+    Keyboard.dismiss();
     const timer = setTimeout(() => setPhase('mounted'), closingSheetCount > 0 ? DISMISSAL_MS : 0);
     return () => clearTimeout(timer);
   }, [isOpen]);
