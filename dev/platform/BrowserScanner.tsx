@@ -30,14 +30,13 @@ function createScannerView(camera: FakeCamera): Scanner['View'] {
     input.value = '';
   }
 
-  return function Viewfinder({ isActive, isTorchOn, onScan }: ScannerViewProps): ReactElement {
-    useEffect(() => (isActive ? camera.onScan(onScan) : undefined), [isActive, onScan]);
+  return function Viewfinder({ isTorchOn, onScan }: ScannerViewProps): ReactElement {
+    useEffect(() => camera.onScan(onScan), [onScan]);
     const background = `radial-gradient(${isTorchOn ? '#52525B' : '#27272A'}, #09090B)`;
     return (
       <input
         aria-label="Simulated camera"
         placeholder="Type a code, then Enter"
-        disabled={!isActive}
         style={{ ...INPUT_STYLE, background }}
         onKeyDown={submitCode}
       />

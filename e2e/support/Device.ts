@@ -54,9 +54,7 @@ export class Device {
 
   /** Waits for an active camera, then reports `code` to it. */
   async scanCode(code: string): Promise<void> {
-    await expect(
-      this.page.getByLabel('Simulated camera').and(this.page.locator(':enabled')),
-    ).toBeAttached();
+    await expect(this.page.getByLabel('Simulated camera')).toBeAttached();
     await this.page.evaluate((data) => window.relot.scanner.scanCode(data), code);
   }
 

@@ -11,8 +11,6 @@ export interface ScannedCode {
 }
 
 export interface ScannerViewProps {
-  /** False releases the camera, as a screen without focus must. */
-  isActive: boolean;
   isTorchOn: boolean;
   onScan: (code: ScannedCode) => void;
 }
@@ -20,7 +18,7 @@ export interface ScannerViewProps {
 export type CameraPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Scanner {
-  /** The camera image. It fills its parent, so overlays are siblings that follow it. */
+  /** Holds the camera while mounted. It fills its parent, so overlays are siblings after it. */
   View: ComponentType<ScannerViewProps>;
   getPermission(): Promise<CameraPermission>;
   /** Shows the system prompt if the system still allows one. */

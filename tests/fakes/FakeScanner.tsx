@@ -17,9 +17,9 @@ export class FakeScanner extends FakeCamera implements Scanner {
 }
 
 function createScannerView(scanner: FakeScanner): Scanner['View'] {
-  return function FakeScannerView({ isActive, isTorchOn, onScan }: ScannerViewProps): ReactElement {
-    useEffect(() => (isActive ? scanner.onScan(onScan) : undefined), [isActive, onScan]);
+  return function FakeScannerView({ isTorchOn, onScan }: ScannerViewProps): ReactElement {
+    useEffect(() => scanner.onScan(onScan), [onScan]);
     useEffect(() => scanner.setTorch(isTorchOn), [isTorchOn]);
-    return <View testID={isActive ? 'camera' : 'inactive-camera'} />;
+    return <View testID="camera" />;
   };
 }

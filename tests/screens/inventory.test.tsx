@@ -173,6 +173,18 @@ describe('scanner', () => {
       expect(await screen.findByRole('heading', { name: 'Wool coat' })).toBeOnTheScreen();
     });
 
+    it('asks again while the system still prompts', async () => {
+      await renderApp({
+        url: '/scan',
+        rows,
+        prepare: ({ scanner }) => {
+          scanner.permission = 'denied';
+          scanner.requestPermission = () => Promise.resolve('granted');
+        },
+      });
+      expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+    });
+
     it('starts the camera once it is allowed', async () => {
       const { adapters } = await renderDeniedScanner();
       await screen.findByText('Relot can’t use the camera');

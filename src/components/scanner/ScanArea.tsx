@@ -50,7 +50,7 @@ function Camera({ onScan, isPaused, hint }: Omit<ScanAreaProps, 'className'>): R
 
   return (
     <>
-      <scanner.View isActive isTorchOn={isTorchOn} onScan={(code) => void handleScan(code)} />
+      <scanner.View isTorchOn={isTorchOn} onScan={(code) => void handleScan(code)} />
       <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
         <View className="h-3/5 max-h-60 w-3/5 max-w-72">
           {CORNER_CLASSES.map((cornerClass) => (

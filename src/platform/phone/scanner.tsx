@@ -6,9 +6,7 @@ import { CODE_TYPES, type Scanner, type ScannerViewProps } from '../scanner';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: [...CODE_TYPES] };
 
-function ScannerView({ isActive, isTorchOn, onScan }: ScannerViewProps): ReactElement | null {
-  // CameraView's `active` prop exists on iOS only; unmounting releases the camera on both systems.
-  if (!isActive) return null;
+function ScannerView({ isTorchOn, onScan }: ScannerViewProps): ReactElement {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
