@@ -46,6 +46,9 @@ export const browserFiles: Files = {
     return URL.createObjectURL(new Blob(parts));
   },
 
+  // Temporary files are blobs in the page's memory.
+  deleteTemporaryFiles: () => Promise.resolve(),
+
   async readBytes(uri) {
     return new Uint8Array(await (await fetch(uri)).arrayBuffer());
   },

@@ -4,7 +4,7 @@ import { html } from './html';
 
 const { foreground, muted, border } = themeTokens.colors.light;
 
-/** The print engine cannot load the app's fonts, so documents use the system's grotesque. */
+/** The print engine is a web view without the app's fonts, so documents use the system's. */
 export const DOCUMENT_STYLES = html`<style>
   * {
     box-sizing: border-box;

@@ -35,7 +35,7 @@ export interface ShopSession {
   syncNow: () => Promise<void>;
   /** Starts the background services. Until then only `syncNow` uses the network. */
   start: () => void;
-  /** Stops the services and keeps all data. */
+  /** Stops the services and deletes temporary files. The database and the photos stay. */
   close: () => Promise<void>;
   /** Closes the session, deletes the member's data from the device and signs out. */
   eraseShop: (reason: SignOutReason) => Promise<void>;
@@ -79,6 +79,8 @@ export async function openShopSession(
     unsubscribeFromCommits();
     queryClient.clear();
     await database.close();
+    // Exports and documents are not encrypted, and can hold consignors' IBANs.
+    await adapters.files.deleteTemporaryFiles();
   }
 
   /** Signs out last, so that an interrupted erase is repeated at the next start. */

@@ -10,6 +10,8 @@ import type { FakeNetwork } from './FakeNetwork';
 
 type FileContent = Parameters<typeof writeFile>[1];
 
+const TEMPORARY_DIRECTORY = 'cache/temporary';
+
 export class FakeFiles implements Files {
   constructor(
     private readonly directory: string,
@@ -37,13 +39,17 @@ export class FakeFiles implements Files {
   }
 
   writeTemporaryText(chunks: Iterable<string> | AsyncIterable<string>): Promise<string> {
-    return this.writeTemporaryFile(chunks);
+    return this.writeTemporaryFile(chunks, TEMPORARY_DIRECTORY);
   }
 
-  async writeTemporaryFile(content: FileContent): Promise<string> {
-    const absolutePath = join(this.directory, 'cache', randomUUID());
+  async writeTemporaryFile(content: FileContent, subdirectory = 'cache'): Promise<string> {
+    const absolutePath = join(this.directory, subdirectory, randomUUID());
     await createFile(absolutePath, content);
     return pathToFileURL(absolutePath).href;
+  }
+
+  deleteTemporaryFiles(): Promise<void> {
+    return rm(join(this.directory, TEMPORARY_DIRECTORY), { recursive: true, force: true });
   }
 
   async readBytes(uri: string): Promise<Uint8Array> {

@@ -18,6 +18,13 @@ it('starts offline from the cached session', async () => {
   expect(await device.listRows('items')).toEqual([item]);
 });
 
+it('deletes exported files when the session closes', async () => {
+  const { device } = await startShop();
+  const uri = await device.adapters.files.writeTemporaryText(['name,iban']);
+  await device.session.close();
+  await expect(device.adapters.files.readBytes(uri)).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
 it('sends the language with each request', async () => {
   const { server } = await startShop();
   expect(server.requests.map(({ headers }) => headers['accept-language'])).toEqual([

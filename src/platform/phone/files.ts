@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../files';
 import { runAsync } from './runAsync';
+import { getTemporaryDirectory, prepareTemporaryFile } from './temporaryFiles';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -44,12 +45,13 @@ export const files: Files = {
     }),
 
   async writeTemporaryText(chunks) {
-    const file = new File(Paths.cache, randomUUID());
+    const file = prepareTemporaryFile('document.txt');
     file.create();
     for await (const chunk of chunks) file.write(chunk, { append: true });
     return file.uri;
   },
 
+  deleteTemporaryFiles: () => runAsync(() => deleteIfPresent(getTemporaryDirectory())),
   readBytes: (uri) => new File(uri).bytes(),
   deleteFile: (path) => runAsync(() => deleteIfPresent(getFile(path))),
   deleteDirectory: (path) => runAsync(() => deleteIfPresent(new Directory(Paths.document, path))),

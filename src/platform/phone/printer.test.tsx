@@ -1,9 +1,12 @@
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
+import { files } from './files';
 import { printer } from './printer';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 
 const JOB = { html: '<p>Receipt</p>', page: { widthPt: 595.28, heightPt: 841.89, marginPt: 40 } };
 
@@ -12,7 +15,9 @@ function rejectDialog(code: string) {
 }
 
 beforeEach(() => {
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///a.pdf', numberOfPages: 1 });
+  const printedFile = new File(Paths.cache, 'printed.pdf');
+  printedFile.create({ intermediates: true, overwrite: true });
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 });
 });
 
 it.each([
@@ -29,6 +34,15 @@ it.each([
       margins: { top: 40, right: 40, bottom: 40, left: 40 },
     }),
   );
+});
+
+it('creates the PDF among the temporary files', async () => {
+  const uri = await printer.createPdf(JOB);
+  expect(new File(uri).exists).toBe(true);
+
+  await files.deleteTemporaryFiles();
+
+  expect(new File(uri).exists).toBe(false);
 });
 
 it('resolves when the user dismisses the print dialog', async () => {

@@ -1,8 +1,10 @@
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import type { Printer, PrintJob } from '../printer';
 import { hasErrorCode } from './hasErrorCode';
+import { prepareTemporaryFile } from './temporaryFiles';
 
 async function createPdf({ html, page }: PrintJob): Promise<string> {
   const { widthPt, heightPt, marginPt } = page;
@@ -16,7 +18,9 @@ async function createPdf({ html, page }: PrintJob): Promise<string> {
     // Android would otherwise scale the text by the system font size.
     textZoom: 100,
   });
-  return uri;
+  const pdfFile = prepareTemporaryFile('document.pdf');
+  await new File(uri).move(pdfFile);
+  return pdfFile.uri;
 }
 
 export const printer: Printer = {

@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
+import { prepareTemporaryFile } from './temporaryFiles';
 
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
@@ -11,8 +11,7 @@ export const sharing: Sharing = {
   async shareFile({ uri, fileName, mimeType }) {
     // The share sheet shows the name of the file on disk.
     const safeName = fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-');
-    const copy = new File(Paths.cache, randomUUID(), safeName);
-    copy.parentDirectory.create();
+    const copy = prepareTemporaryFile(safeName);
     await new File(uri).copy(copy);
     await shareAsync(copy.uri, { mimeType });
   },
