@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { CatalogRow } from '@/components/catalog/CatalogRow';
 import { CategorySheet, type CategoryDraft } from '@/components/catalog/CategorySheet';
 import { DeleteSheet } from '@/components/catalog/DeleteSheet';
@@ -34,6 +35,7 @@ function Indentation({ depth }: { depth: number }): ReactElement {
 
 export default function CategoriesScreen(): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const query = useCategories();
   const itemCounts = useActiveItemCounts('categoryId').data;
   const deleteCategory = useDeleteCategory();
@@ -54,7 +56,9 @@ export default function CategoriesScreen(): ReactElement {
         <Button
           icon="plus"
           label={t('catalog.categories.new')}
-          onPress={() => editSheet.open({ name: '', parentId: null })}
+          onPress={guardAction('manageCategories', () =>
+            editSheet.open({ name: '', parentId: null }),
+          )}
         />
       }
     >
@@ -67,7 +71,7 @@ export default function CategoriesScreen(): ReactElement {
             title={row.name}
             leading={row.depth > 0 ? <Indentation depth={row.depth} /> : null}
             itemCount={totalCounts && (totalCounts[row.id] ?? 0)}
-            onPress={() => editSheet.open(row)}
+            onPress={guardAction('manageCategories', () => editSheet.open(row))}
             onOpenMenu={() => menu.open(row)}
           />
         )}
@@ -96,18 +100,20 @@ export default function CategoriesScreen(): ReactElement {
               {
                 icon: 'edit-2',
                 label: t('catalog.renameOrMove'),
-                onPress: () => editSheet.open(category),
+                onPress: guardAction('manageCategories', () => editSheet.open(category)),
               },
               {
                 icon: 'folder-plus',
                 label: t('catalog.categories.addSubcategory'),
-                onPress: () => editSheet.open({ name: '', parentId: category.id }),
+                onPress: guardAction('manageCategories', () =>
+                  editSheet.open({ name: '', parentId: category.id }),
+                ),
               },
               {
                 icon: 'trash-2',
                 label: t('common.actions.delete'),
                 isDestructive: true,
-                onPress: deleteSheet.open,
+                onPress: guardAction('manageCategories', deleteSheet.open),
               },
             ]}
           />

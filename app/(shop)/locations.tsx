@@ -68,7 +68,7 @@ function Locations(): ReactElement {
               ) : null
             }
             itemCount={itemCounts && (itemCounts[row.id] ?? 0)}
-            onPress={() => editSheet.open(row)}
+            onPress={guardAction('manageLocations', () => editSheet.open(row))}
             onOpenMenu={() => menu.open(row)}
           />
         )}
@@ -98,13 +98,13 @@ function Locations(): ReactElement {
               {
                 icon: 'edit-2',
                 label: t('catalog.locations.rename'),
-                onPress: () => editSheet.open(location),
+                onPress: guardAction('manageLocations', () => editSheet.open(location)),
               },
               !isOnlyLocation && {
                 icon: 'trash-2',
                 label: t('common.actions.delete'),
                 isDestructive: true,
-                onPress: deleteSheet.open,
+                onPress: guardAction('manageLocations', deleteSheet.open),
               },
             ]}
           />

@@ -197,6 +197,22 @@ describe('the end of a session', () => {
     expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
   });
 
+  it('locks a device that an owner signs out', async () => {
+    await openApp(await joinShop(server.apiUrl, owner));
+    await screen.findByRole('tab', { name: 'Dashboard' });
+    const { devices } = await requestAsOwner<{ devices: Schemas['SignedInDevice'][] }>(
+      'GET',
+      '/devices',
+    );
+    const lostDevice = devices.find(({ registerCode }) => registerCode !== null)!;
+
+    await requestAsOwner('DELETE', `/sessions/${lostDevice.sessionId}`);
+    await screen.findByText(/Please sign in again/);
+    act(() => router.navigate('/inventory'));
+
+    expect(screen.queryByRole('tab', { name: 'Inventory' })).not.toBeOnTheScreen();
+  });
+
   it('erases the device’s copy of a deleted shop', async () => {
     const [member] = await listMembers();
     const { adapters } = await openApp(owner);

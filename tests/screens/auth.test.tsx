@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { runMutation } from '@/db/mutations/context';
 
@@ -115,5 +115,19 @@ describe('signing out', () => {
     await confirmSignOut(await renderApp({ url: '/settings', prepare: queueChangeOffline }));
 
     expect(await screen.findByText('1 change isn’t synced')).toBeOnTheScreen();
+  });
+
+  it('keeps unsynced changes for the next sign-in', async () => {
+    const app = await renderApp({ url: '/settings', prepare: queueChangeOffline });
+    await confirmSignOut(app);
+    await app.user.press(await screen.findByRole('button', { name: 'Sign out anyway' }));
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    app.adapters.network.setOnline(true);
+    await signIn(app);
+
+    await waitFor(() =>
+      expect(app.server.shop.getRows('categories')).toMatchObject([{ name: 'Coats' }]),
+    );
   });
 });

@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProblem } from '../../dev/memory-server/MemoryServer';
-import { buildItem, buildLocation, buildMember, buildShop } from '../helpers/builders';
+import {
+  buildCategory,
+  buildItem,
+  buildLocation,
+  buildMember,
+  buildShop,
+} from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
 
 const STAFF = { members: [buildMember({ role: 'staff' })] };
@@ -85,6 +91,36 @@ describe('route guards', () => {
     });
 
     expect(await screen.findByText(/Ask the shop’s owner to change the plan/)).toBeOnTheScreen();
+  });
+});
+
+describe('a read-only member', () => {
+  it.each([
+    ['/categories', 'New category'],
+    ['/containers', 'New container'],
+  ])('gets the upgrade prompt instead of the form on %s', async (url, name) => {
+    const members = [buildMember({ isReadOnly: true })];
+    const { user } = await renderApp({
+      url,
+      rows: { shops: [buildShop({ plan: 'single' })], members },
+    });
+
+    await user.press(await screen.findByRole('button', { name }));
+
+    expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+  });
+});
+
+describe('the More menu', () => {
+  it('counts the categories that are not deleted', async () => {
+    const categories = [
+      buildCategory({ name: 'Coats' }),
+      buildCategory({ name: 'Bags' }),
+      buildCategory({ name: 'Hats', deletedAt: '2027-01-01T00:00:00.000Z' }),
+    ];
+    await renderApp({ url: '/more', rows: { categories } });
+
+    expect(await screen.findByRole('button', { name: /^Categories\s*2$/ })).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { CatalogRow } from '@/components/catalog/CatalogRow';
 import { ContainerMenu } from '@/components/catalog/ContainerMenu';
 import { ContainerSheet, type ContainerDraft } from '@/components/catalog/ContainerSheet';
@@ -15,6 +16,7 @@ import { useLocations } from '@/hooks/useLocations';
 
 export default function ContainersScreen(): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const query = useContainers();
   const { data: locations } = useLocations();
@@ -40,7 +42,7 @@ export default function ContainersScreen(): ReactElement {
         <Button
           icon="plus"
           label={t('catalog.containers.new')}
-          onPress={() => newSheet.open({ name: '', locationId })}
+          onPress={guardAction('manageContainers', () => newSheet.open({ name: '', locationId }))}
         />
       }
     >

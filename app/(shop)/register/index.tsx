@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { CashMovementSheet } from '@/components/register/CashMovementSheet';
 import { ClosingRow } from '@/components/register/ClosingRow';
 import { OpenDaySheet } from '@/components/register/OpenDaySheet';
@@ -25,6 +26,7 @@ import { useClosings, useOpenDay } from '@/hooks/useRegister';
 
 export default function RegisterScreen(): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const { data: locations = [] } = useLocations();
   const deviceLocationId = useDeviceLocationId() ?? '';
@@ -40,7 +42,11 @@ export default function RegisterScreen(): ReactElement {
       <QueryState query={openDay}>
         {({ day }) =>
           day ? (
-            <OpenDaySummary day={day} onCashIn={cashInSheet.open} onCashOut={cashOutSheet.open} />
+            <OpenDaySummary
+              day={day}
+              onCashIn={guardAction('manageCash', cashInSheet.open)}
+              onCashOut={guardAction('manageCash', cashOutSheet.open)}
+            />
           ) : (
             <Section>
               <Notice
@@ -70,9 +76,16 @@ export default function RegisterScreen(): ReactElement {
   );
 
   const mainAction = openDay.data?.day ? (
-    <Button label={t('register.close.action')} onPress={() => router.push('/register/close')} />
+    <Button
+      label={t('register.close.action')}
+      onPress={guardAction('manageCash', () => router.push('/register/close'))}
+    />
   ) : (
-    <Button label={t('register.open.action')} isDisabled={!openDay.data} onPress={openSheet.open} />
+    <Button
+      label={t('register.open.action')}
+      isDisabled={!openDay.data}
+      onPress={guardAction('manageCash', openSheet.open)}
+    />
   );
 
   return (

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { ActionSheet, useDisclosure, type SheetControlProps } from '@/components/ui';
 import type { Container } from '@/db/schema';
 import { useDeleteContainer } from '@/hooks/useContainers';
@@ -24,6 +25,7 @@ export function ContainerMenu({
   ...sheetProps
 }: ContainerMenuProps): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const deleteContainer = useDeleteContainer();
   const router = useRouter();
   const editSheet = useTargetSheet<Container>();
@@ -42,13 +44,13 @@ export function ContainerMenu({
           {
             icon: 'edit-2',
             label: t('catalog.renameOrMove'),
-            onPress: () => editSheet.open(container),
+            onPress: guardAction('manageContainers', () => editSheet.open(container)),
           },
           {
             icon: 'trash-2',
             label: t('common.actions.delete'),
             isDestructive: true,
-            onPress: deleteSheet.open,
+            onPress: guardAction('manageContainers', deleteSheet.open),
           },
         ]}
       />

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, MenuRow } from '@/components/ui';
 import { useContractAttention } from '@/hooks/useContracts';
+import { useRowCountText } from '@/hooks/useRowCountText';
 
 export function ConsignmentMenuRows(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const consignorCountText = useRowCountText('consignors');
   const count = useContractAttention().data?.expiredCount ?? 0;
   return (
     <>
       <MenuRow
         icon="users"
         title={t('consignors.title')}
+        detail={consignorCountText}
         onPress={() => router.push('/consignors')}
       />
       <MenuRow
