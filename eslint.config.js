@@ -134,6 +134,11 @@ module.exports = defineConfig(
           selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'The app is written for phones; pass a browser adapter from dev/ instead.',
         },
+        {
+          selector: 'CallExpression[callee.name="t"]:not(:function *)',
+          message:
+            'A module-level t() call keeps its language after a change; call it in a function.',
+        },
       ],
     },
   },

@@ -12,12 +12,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { STACK_OPTIONS } from '@/components/navigation/stackOptions';
 import { AuthProvider } from '@/components/providers/AuthProvider';
-import { usePlatform } from '@/components/providers/PlatformProvider';
+import { LanguageProvider } from '@/components/providers/LanguageProvider';
 import { SettingsProvider } from '@/components/providers/SettingsProvider';
 import { ThemeProvider } from '@/components/providers/ThemeProvider';
 import { ToastProvider } from '@/components/providers/ToastProvider';
 import { useAuth } from '@/hooks/useAuth';
-import { getLanguage, setNumberLocale } from '@/i18n';
+import { getLanguage } from '@/i18n';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
@@ -46,19 +46,19 @@ function RootStack(): ReactElement | null {
 }
 
 export default function RootLayout(): ReactElement {
-  const { locale } = usePlatform().device;
-  useEffect(() => setNumberLocale(locale), [locale]);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
         <SettingsProvider>
-          <ThemeProvider>
-            <ToastProvider>
-              <AuthProvider getLanguage={getLanguage}>
-                <RootStack />
-              </AuthProvider>
-            </ToastProvider>
-          </ThemeProvider>
+          <LanguageProvider>
+            <ThemeProvider>
+              <ToastProvider>
+                <AuthProvider getLanguage={getLanguage}>
+                  <RootStack />
+                </AuthProvider>
+              </ToastProvider>
+            </ThemeProvider>
+          </LanguageProvider>
         </SettingsProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { setLanguage } from '@/i18n';
 import { registerApp } from '@/registerApp';
 
 import { getDevApiUrl } from './getDevApiUrl';
@@ -9,8 +10,11 @@ declare global {
   interface Window {
     /** Lets Playwright open a route without a page load. */
     relotRouter: typeof router;
+    /** Lets Playwright switch the language of the open screen. */
+    relotSetLanguage: typeof setLanguage;
   }
 }
 
 window.relotRouter = router;
+window.relotSetLanguage = setLanguage;
 registerApp(createBrowserAdapters({ apiUrl: getDevApiUrl(window.location.hostname) }));

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { forgotPasswordSchema } from '@/components/auth/authSchemas';
-import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
+import { getEmailFieldProps } from '@/components/auth/fieldProps';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import { Button, FormTextField, Screen, StackHeader, Text } from '@/components/ui';
 import { useSendResetCode } from '@/hooks/useAccount';
@@ -36,7 +36,12 @@ export default function ForgotPasswordScreen(): ReactElement {
       }
     >
       <Text tone="muted">{t('auth.forgotPassword.intro')}</Text>
-      <FormTextField control={form.control} name="email" {...EMAIL_FIELD_PROPS} onSubmit={submit} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        {...getEmailFieldProps()}
+        onSubmit={submit}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NEW_PASSWORD_FIELD_PROPS, resetPasswordSchema } from '@/components/auth/authSchemas';
+import { resetPasswordSchema } from '@/components/auth/authSchemas';
+import { getNewPasswordFieldProps } from '@/components/auth/fieldProps';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
   Button,
@@ -65,7 +66,7 @@ function ResetPasswordScreen({ email }: { email: string }): ReactElement {
         control={form.control}
         name="password"
         label={t('auth.fields.newPassword')}
-        {...NEW_PASSWORD_FIELD_PROPS}
+        {...getNewPasswordFieldProps()}
         onSubmit={submit}
       />
       <TextLink

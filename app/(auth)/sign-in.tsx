@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { AppleSignInButton } from '@/components/auth/AppleSignInButton';
 import { signInSchema } from '@/components/auth/authSchemas';
+import { getEmailFieldProps } from '@/components/auth/fieldProps';
 import { BrandMark } from '@/components/auth/BrandMark';
-import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
 import { useShopIntent, type ShopIntent } from '@/components/auth/ShopIntentContext';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
@@ -77,7 +77,7 @@ export default function SignInScreen(): ReactElement {
           title={t(`auth.signOutReasons.${signOutReason}`)}
         />
       ) : null}
-      <FormTextField control={form.control} name="email" {...EMAIL_FIELD_PROPS} />
+      <FormTextField control={form.control} name="email" {...getEmailFieldProps()} />
       <FormPasswordField
         control={form.control}
         name="password"

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppleSignInButton } from '@/components/auth/AppleSignInButton';
-import { NEW_PASSWORD_FIELD_PROPS, signUpSchema } from '@/components/auth/authSchemas';
-import { EMAIL_FIELD_PROPS } from '@/components/auth/emailFieldProps';
+import { signUpSchema } from '@/components/auth/authSchemas';
+import { getEmailFieldProps, getNewPasswordFieldProps } from '@/components/auth/fieldProps';
 import { useShopIntent } from '@/components/auth/ShopIntentContext';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
@@ -56,12 +56,12 @@ export default function SignUpScreen(): ReactElement {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormTextField control={form.control} name="email" {...EMAIL_FIELD_PROPS} />
+      <FormTextField control={form.control} name="email" {...getEmailFieldProps()} />
       <FormPasswordField
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        {...NEW_PASSWORD_FIELD_PROPS}
+        {...getNewPasswordFieldProps()}
         onSubmit={submit}
       />
       {discardSheet}

@@ -1,17 +1,44 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import type { Language } from '@/i18n/languages';
+
+import { findClippedMessages } from './findClippedMessages';
 import { emulateScreen } from './safeArea';
 
-const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const VIEWPORTS = [DEFAULT_VIEWPORT, { width: 320, height: 568 }, { width: 820, height: 1180 }];
-const ALL_VARIANTS = (['light', 'dark'] as const).flatMap((colorScheme) =>
-  VIEWPORTS.map((viewport) => ({
-    name: `${colorScheme}-${viewport.width}`,
-    colorScheme,
-    viewport,
-  })),
-);
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+  language: Language;
+  textScale: number;
+}
+
+const NARROW_VIEWPORT = { width: 320, height: 568 };
+const DEFAULT_VARIANT: Variant = {
+  name: 'light-390',
+  colorScheme: 'light',
+  viewport: { width: 390, height: 844 },
+  language: 'en',
+  textScale: 1,
+};
+const VIEWPORTS = [DEFAULT_VARIANT.viewport, NARROW_VIEWPORT, { width: 820, height: 1180 }];
+const ALL_VARIANTS: Variant[] = [
+  ...(['light', 'dark'] as const).flatMap((colorScheme) =>
+    VIEWPORTS.map((viewport) => ({
+      ...DEFAULT_VARIANT,
+      name: `${colorScheme}-${viewport.width}`,
+      colorScheme,
+      viewport,
+    })),
+  ),
+  { ...DEFAULT_VARIANT, name: 'large-text', textScale: 1.3 },
+  { ...DEFAULT_VARIANT, name: 'de-320', viewport: NARROW_VIEWPORT, language: 'de' },
+  { ...DEFAULT_VARIANT, name: 'fr-320', viewport: NARROW_VIEWPORT, language: 'fr' },
+];
+// The text that a phone scales to at least 130%: all but the hero figure and the tab labels.
+const SCALABLE_TEXT_SELECTOR =
+  ':is(.font-body, .font-strong, .font-display):not(.text-hero, [role="tab"] *)';
 const AXE_RULES = [
   'aria-command-name',
   'aria-input-field-name',
@@ -26,7 +53,7 @@ const AXE_RULES = [
 // Layout callbacks and list measurement take several frames after a resize.
 const LAYOUT_DELAY_MS = 300;
 
-function selectVariants(): typeof ALL_VARIANTS {
+function selectVariants(): Variant[] {
   const validNames = ALL_VARIANTS.map((variant) => variant.name);
   const names = process.env.VARIANTS?.split(',') ?? validNames;
   expect(validNames, 'VARIANTS').toEqual(expect.arrayContaining(names));
@@ -44,18 +71,40 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves each variant as `<pathPrefix>.<variant>.png`, and runs axe once per color scheme. */
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await emulateScreen(page, variant.viewport);
+  await page.evaluate(
+    ({ language, textScaleRule }) => {
+      window.relotSetLanguage(language);
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync(textScaleRule);
+      document.adoptedStyleSheets = [styleSheet];
+    },
+    {
+      language: variant.language,
+      textScaleRule: `${SCALABLE_TEXT_SELECTOR} { zoom: ${variant.textScale} }`,
+    },
+  );
+}
+
+/**
+ * Saves each variant as `<pathPrefix>.<variant>.png` and checks it for clipped text. Runs axe once
+ * per color scheme.
+ */
 export async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
   const auditedColorSchemes = new Set<string>();
-  for (const { name, colorScheme, viewport } of selectVariants()) {
-    await page.emulateMedia({ colorScheme });
-    await emulateScreen(page, viewport);
+  for (const variant of selectVariants()) {
+    const path = `${pathPrefix}.${variant.name}.png`;
+    await applyVariant(page, variant);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `${pathPrefix}.${name}.png`, animations: 'disabled' });
-    if (auditedColorSchemes.has(colorScheme)) continue;
-    auditedColorSchemes.add(colorScheme);
-    expect.soft(await findAccessibilityViolations(page), `${pathPrefix}.${name}`).toEqual([]);
+    await page.screenshot({ path, animations: 'disabled' });
+    expect
+      .soft(await findClippedMessages(page, variant.language), `clipped text in ${path}`)
+      .toEqual([]);
+    if (auditedColorSchemes.has(variant.colorScheme)) continue;
+    auditedColorSchemes.add(variant.colorScheme);
+    expect.soft(await findAccessibilityViolations(page), path).toEqual([]);
   }
-  await page.emulateMedia({ colorScheme: 'light' });
-  await emulateScreen(page, DEFAULT_VIEWPORT);
+  await applyVariant(page, DEFAULT_VARIANT);
 }

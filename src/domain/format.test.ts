@@ -59,3 +59,21 @@ describe('createFormatter', () => {
     expect(formatter.formatDateTime('2027-03-31T12:05:00.000Z')).toBe('31 Mar 2027, 14:05');
   });
 });
+
+describe('dateLocale', () => {
+  const formatter = createFormatter({
+    locale: 'en-IE',
+    dateLocale: 'de-IE',
+    currency: 'EUR',
+    fractionDigits: 2,
+    timeZone: 'UTC',
+  });
+
+  it('names the month in its language', () => {
+    expect(formatter.formatDate('2027-03-28', 'long')).toBe('28. März 2027');
+  });
+
+  it('leaves amounts in the device format', () => {
+    expect(formatter.formatMoney(123_450)).toBe('€1,234.50');
+  });
+});

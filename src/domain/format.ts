@@ -4,6 +4,8 @@ import { convertToUtcMidnight, type PlainDate } from './period';
 export interface FormatOptions {
   /** The device's BCP 47 tag. */
   locale: string;
+  /** The tag for dates and times, whose words follow the app's language. Defaults to `locale`. */
+  dateLocale?: string;
   currency: string;
   fractionDigits: number;
   /** The shop's IANA zone. */
@@ -106,7 +108,7 @@ function removeNegativeZero(value: number): number {
 
 /** Binds the display formats to a locale and a shop. Cheap to call: Intl objects are cached. */
 export function createFormatter(options: FormatOptions): Formatter {
-  const { locale, currency, fractionDigits, timeZone } = options;
+  const { locale, dateLocale = locale, currency, fractionDigits, timeZone } = options;
   const minorUnitsPerMajor = 10 ** fractionDigits;
 
   const formatMajorUnits = (amount: number, digitCount: number): string =>
@@ -130,10 +132,11 @@ export function createFormatter(options: FormatOptions): Formatter {
     formatCount: (count) => getNumberFormat(locale, 'decimal', 0).format(count),
     formatDate: (value, style = 'medium') =>
       isPlainDate(value)
-        ? getDateTimeFormat(locale, 'UTC', style).format(convertToUtcMidnight(value))
-        : getDateTimeFormat(locale, timeZone, style).format(new Date(value)),
-    formatTime: (instant) => getDateTimeFormat(locale, timeZone, 'time').format(new Date(instant)),
+        ? getDateTimeFormat(dateLocale, 'UTC', style).format(convertToUtcMidnight(value))
+        : getDateTimeFormat(dateLocale, timeZone, style).format(new Date(value)),
+    formatTime: (instant) =>
+      getDateTimeFormat(dateLocale, timeZone, 'time').format(new Date(instant)),
     formatDateTime: (instant) =>
-      getDateTimeFormat(locale, timeZone, 'dateTime').format(new Date(instant)),
+      getDateTimeFormat(dateLocale, timeZone, 'dateTime').format(new Date(instant)),
   };
 }

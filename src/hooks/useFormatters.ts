@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '@/components/providers/PlatformProvider';
 import { createFormatter, type Formatter } from '@/domain/format';
 import { formatMoneyInput, formatPercentageInput, parseMoney } from '@/domain/money';
+import { getDateLocale } from '@/i18n/languages';
 
 import { useShop } from './useShop';
 
@@ -12,17 +14,24 @@ export interface Formatters extends Formatter {
   formatPercentageInput: (percentage: number) => string;
 }
 
-/** Formats and parses in the phone's locale and the shop's currency and time zone. */
+/** The BCP 47 tag for dates and times: the app's language in the phone's region. */
+export function useDateLocale(): string {
+  const { i18n } = useTranslation();
+  return getDateLocale(i18n.language, usePlatform().device.locale);
+}
+
+/** Uses the phone's number format, the app's language, and the shop's currency and time zone. */
 export function useFormatters(): Formatters {
   const { locale } = usePlatform().device;
+  const dateLocale = useDateLocale();
   const { currency, fractionDigits, timeZone } = useShop();
   return useMemo(() => {
-    const options = { locale, currency, fractionDigits, timeZone };
+    const options = { locale, dateLocale, currency, fractionDigits, timeZone };
     return {
       ...createFormatter(options),
       parseMoney: (text) => parseMoney(text, options),
       formatMoneyInput: (amountCents) => formatMoneyInput(amountCents, options),
       formatPercentageInput: (percentage) => formatPercentageInput(percentage, locale),
     };
-  }, [locale, currency, fractionDigits, timeZone]);
+  }, [locale, dateLocale, currency, fractionDigits, timeZone]);
 }

@@ -22,6 +22,13 @@ describe('settingsStore', () => {
     expect((await loadStore(storage)).getState().themePreference).toBe('dark');
   });
 
+  it('restores the language preference after a restart', async () => {
+    const storage = createStorage();
+    (await loadStore(storage)).getState().setLanguagePreference('fr');
+
+    expect((await loadStore(storage)).getState().languagePreference).toBe('fr');
+  });
+
   it('follows the system theme when the stored value is corrupt', async () => {
     const store = await loadStore(createStorage(new Map([['settings', '{']])));
 

@@ -3,16 +3,19 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from '@/constants/theme';
 import type { LabelOffset, LabelStockId } from '@/domain/labelStock';
+import type { LanguagePreference } from '@/i18n/languages';
 import type { KeyValueStorage } from '@/platform/storage';
 
 export type ThemePreference = ColorScheme | 'system';
 
 export interface SettingsState {
   themePreference: ThemePreference;
+  languagePreference: LanguagePreference;
   labelStockId: LabelStockId;
   labelOffsets: Partial<Record<LabelStockId, LabelOffset>>;
   isLoaded: boolean;
   setThemePreference: (themePreference: ThemePreference) => void;
+  setLanguagePreference: (languagePreference: LanguagePreference) => void;
   setLabelStockId: (labelStockId: LabelStockId) => void;
   /** Applies to the selected label stock. */
   setLabelOffset: (offset: LabelOffset) => void;
@@ -24,10 +27,12 @@ export function createSettingsStore(storage: KeyValueStorage): StoreApi<Settings
     persist(
       (set) => ({
         themePreference: 'system',
+        languagePreference: 'system',
         labelStockId: 'averyL7160',
         labelOffsets: {},
         isLoaded: false,
         setThemePreference: (themePreference) => set({ themePreference }),
+        setLanguagePreference: (languagePreference) => set({ languagePreference }),
         setLabelStockId: (labelStockId) => set({ labelStockId }),
         setLabelOffset: (offset) =>
           set(({ labelOffsets, labelStockId }) => ({
@@ -37,8 +42,9 @@ export function createSettingsStore(storage: KeyValueStorage): StoreApi<Settings
       {
         name: 'settings',
         storage: createJSONStorage(() => storage),
-        partialize: ({ themePreference, labelStockId, labelOffsets }) => ({
+        partialize: ({ themePreference, languagePreference, labelStockId, labelOffsets }) => ({
           themePreference,
+          languagePreference,
           labelStockId,
           labelOffsets,
         }),

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { changePasswordSchema, NEW_PASSWORD_FIELD_PROPS } from '@/components/auth/authSchemas';
+import { changePasswordSchema } from '@/components/auth/authSchemas';
+import { getNewPasswordFieldProps } from '@/components/auth/fieldProps';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
   Button,
@@ -58,7 +59,7 @@ export default function ChangePasswordScreen(): ReactElement {
         control={form.control}
         name="newPassword"
         label={t('auth.fields.newPassword')}
-        {...NEW_PASSWORD_FIELD_PROPS}
+        {...getNewPasswordFieldProps()}
         onSubmit={submit}
       />
       {discardSheet}

@@ -19,7 +19,7 @@ export const MAIL_MESSAGES: Record<Language, MailMessages> = {
     defaultDisplayName: 'Apple user',
     resetCode: ({ code, ttlMinutes }) => ({
       subject: 'Your Relot code',
-      text: `Enter this code in Relot to choose a new password:\n\n${code}\n\nIt works once, for ${ttlMinutes} minutes. If you didn't ask for it, ignore this email: your password stays the same.`,
+      text: `Enter this code in Relot to choose a new password:\n\n${code}\n\nIt works once, for ${ttlMinutes} minutes. If you didn’t ask for it, ignore this email: your password stays the same.`,
     }),
     deletionScheduled: ({ shopName, date }) => ({
       subject: 'Your shop will be deleted from Relot',
@@ -38,7 +38,7 @@ export const MAIL_MESSAGES: Record<Language, MailMessages> = {
     defaultDisplayName: 'Utilisateur Apple',
     resetCode: ({ code, ttlMinutes }) => ({
       subject: 'Votre code Relot',
-      text: `Saisissez ce code dans Relot pour choisir un nouveau mot de passe :\n\n${code}\n\nIl est valable une seule fois, pendant ${ttlMinutes} minutes. Si vous ne l’avez pas demandé, ignorez cet e-mail : votre mot de passe reste inchangé.`,
+      text: `Saisissez ce code dans Relot pour choisir un nouveau mot de passe\u00a0:\n\n${code}\n\nIl est valable une seule fois, pendant ${ttlMinutes} minutes. Si vous ne l’avez pas demandé, ignorez cet e-mail\u00a0: votre mot de passe reste inchangé.`,
     }),
     deletionScheduled: ({ shopName, date }) => ({
       subject: 'Votre boutique sera supprimée de Relot',

@@ -2,9 +2,12 @@ import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/components/ui';
+
+const NARROW_SCREEN_WIDTH = 360;
+const NARROW_LABEL_STYLE = { fontSize: 11 };
 
 interface TabItemProps {
   label: string;
@@ -21,6 +24,7 @@ function TabItem({
   isRaised,
   onPress,
 }: TabItemProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const tone = isSelected ? 'foreground' : 'muted';
   return (
     <Pressable
@@ -46,6 +50,7 @@ function TabItem({
         numberOfLines={1}
         allowFontScaling={false}
         className="tracking-[-0.3px]"
+        style={isNarrow && NARROW_LABEL_STYLE}
       >
         {label}
       </Text>
@@ -69,7 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="h-14 w-full max-w-readable flex-row self-center">
+      <View role="tablist" className="h-14 w-full max-w-readable flex-row self-center px-1.5">
         <TabItem label={t('common.tabs.dashboard')} icon="home" {...getRouteProps('index')} />
         <TabItem label={t('common.tabs.inventory')} icon="box" {...getRouteProps('inventory')} />
         <TabItem

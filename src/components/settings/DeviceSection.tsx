@@ -5,6 +5,7 @@ import { useSettings } from '@/components/providers/SettingsProvider';
 import { SyncMenuRow } from '@/components/sync/SyncMenuRow';
 import { MenuRow, OptionSheet, SectionHeader, useDisclosure, useToast } from '@/components/ui';
 import { useDeviceLocationId, useLocations, useSetDeviceLocation } from '@/hooks/useLocations';
+import { LANGUAGE_NAMES, LANGUAGES, type LanguagePreference } from '@/i18n/languages';
 
 const THEMES = [
   { value: 'system', icon: 'smartphone' },
@@ -67,12 +68,42 @@ function ThemeRow(): ReactElement {
   );
 }
 
+function LanguageRow(): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const languagePreference = useSettings((state) => state.languagePreference);
+  const setLanguagePreference = useSettings((state) => state.setLanguagePreference);
+  const getLabel = (preference: LanguagePreference): string =>
+    preference === 'system' ? t('settings.systemLanguage') : LANGUAGE_NAMES[preference];
+  return (
+    <>
+      <MenuRow
+        icon="globe"
+        title={t('settings.language')}
+        detail={getLabel(languagePreference)}
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        {...sheet.sheetProps}
+        title={t('settings.language')}
+        options={(['system', ...LANGUAGES] as const).map((value) => ({
+          value,
+          label: getLabel(value),
+        }))}
+        value={languagePreference}
+        onChange={setLanguagePreference}
+      />
+    </>
+  );
+}
+
 export function DeviceSection(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <SectionHeader title={t('settings.sections.device')} />
       <LocationRow />
+      <LanguageRow />
       <ThemeRow />
       <SyncMenuRow />
     </>

@@ -20,15 +20,17 @@ function isSupportedTimeZone(timeZone: string): boolean {
 }
 
 export const shopDetailsSchema = z.object({
-  name: createNameSchema(t('auth.validation.shopName')),
+  name: createNameSchema({ error: () => t('auth.validation.shopName') }),
   address: createTextSchema(),
   taxNumber: createTextSchema(),
   skuPrefix: z
     .string()
     .trim()
     .toUpperCase()
-    .regex(SKU_PREFIX_PATTERN, t('settings.shop.skuPrefixInvalid')),
+    .regex(SKU_PREFIX_PATTERN, { error: () => t('settings.shop.skuPrefixInvalid') }),
   defaultCommissionPct: createPercentageSchema(),
-  timeZone: z.string().refine(isSupportedTimeZone, t('settings.shop.timeZoneUnsupported')),
+  timeZone: z
+    .string()
+    .refine(isSupportedTimeZone, { error: () => t('settings.shop.timeZoneUnsupported') }),
   currency: z.string().pipe(z.enum(CURRENCY_CODES)),
 });

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlatform } from '@/components/providers/PlatformProvider';
 import type { Statistics } from '@/db/statistics';
 import type { SeriesPoint } from '@/db/statistics/series';
 import { formatHour } from '@/domain/format';
 import { getBusinessDate, getBusinessHour } from '@/domain/period';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useDateLocale, useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
 import { useCurrentTime } from '@/hooks/useToday';
 
@@ -23,7 +22,7 @@ export interface ChartPoint {
 export function useChartPoints({ period, series }: Statistics): ChartPoint[] {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatCount } = useFormatters();
-  const { locale } = usePlatform().device;
+  const locale = useDateLocale();
   const { timeZone } = useShop();
   const now = useCurrentTime();
   const today = getBusinessDate(now, timeZone);

@@ -7,6 +7,9 @@ import { t } from '@/i18n';
 
 type MoneyFormatters = Pick<Formatters, 'parseMoney' | 'formatMoney' | 'formatMoneyInput'>;
 
+/** A module-level schema needs the `error` form, which translates at validation time. */
+export type FieldMessage = string | { error: () => string };
+
 const EXAMPLE_AMOUNT_CENTS = 1250;
 
 /** Trimmed text that may be empty. */
@@ -14,10 +17,10 @@ export function createTextSchema(maxLength: number = LIMITS.maxNameLength): z.Zo
   return z
     .string()
     .trim()
-    .max(maxLength, t('common.validation.tooLong', { limit: maxLength }));
+    .max(maxLength, { error: () => t('common.validation.tooLong', { limit: maxLength }) });
 }
 
-export function createNameSchema(requiredMessage: string): z.ZodString {
+export function createNameSchema(requiredMessage: FieldMessage): z.ZodString {
   return createTextSchema().min(1, requiredMessage);
 }
 
@@ -26,7 +29,7 @@ export function createPercentageSchema(): z.ZodType<number, string> {
   return z
     .string()
     .transform(parsePercentage)
-    .pipe(z.number(t('common.validation.percentage')));
+    .pipe(z.number({ error: () => t('common.validation.percentage') }));
 }
 
 /** Parses typed text into minor units; empty text gives `null`. */

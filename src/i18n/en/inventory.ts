@@ -47,7 +47,7 @@ export const inventoryMessages = {
     commission: 'Consignor · {{percentage}} commission',
     share: '{{name}} gets {{amount}}',
     inCart: 'In your cart',
-    reservedElsewhere: 'In the cart at till {{register}} until {{time}}',
+    reservedElsewhere: 'In the cart at register {{register}} until {{time}}',
     printLabel: 'Print label code',
     addToCart: 'Add to cart',
     finishDraft: 'Finish draft',

@@ -14,6 +14,8 @@ export const settingsMessages = {
   locationTitle: 'Where does this device sell?',
   theme: 'Appearance',
   themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  systemLanguage: 'Automatic',
   shop: {
     title: 'Shop details',
     taxNumber: 'Tax number',

@@ -1,0 +1,45 @@
+import type { Translation } from '../translation';
+
+export const labelsMessages: Translation<'labels'> = {
+  title: 'Etiketten drucken',
+  singleTitle: 'Etikett',
+  documentTitle: 'Etiketten',
+  qrCode: 'QR-Code von {{code}}',
+  print_one: '{{count, number}} Etikett drucken',
+  print_other: '{{count, number}} Etiketten drucken',
+  sheetCount_one: '{{count, number}} Bogen',
+  sheetCount_other: '{{count, number}} Bögen',
+  stock: 'Etikettenformat',
+  stockHint: 'Wählen Sie beim Drucken die Originalgröße (100 %).',
+  media: {
+    a4: '{{width, number}} × {{height, number}} mm · {{perSheet, number}} je A4-Bogen',
+    letter: '{{width, number}} × {{height, number}} mm · {{perSheet, number}} je Letter-Bogen',
+    roll: '{{width, number}} × {{height, number}} mm · Rolle',
+  },
+  start: {
+    label: 'Beginnen bei',
+    hint: 'Wählen Sie auf einem angebrochenen Bogen das erste freie Etikett.',
+    row: 'Zeile {{row, number}}',
+    column: 'Spalte {{column, number}}',
+    previousRow: 'Vorige Zeile',
+    nextRow: 'Nächste Zeile',
+    previousColumn: 'Vorige Spalte',
+    nextColumn: 'Nächste Spalte',
+  },
+  offset: {
+    title: 'Druckversatz',
+    hint: 'Trifft der Druck die Etiketten nicht, verschieben Sie ihn hier. Dieses Gerät merkt sich das für dieses Format.',
+    left: '{{distance, number}} mm links',
+    right: '{{distance, number}} mm rechts',
+    up: '{{distance, number}} mm höher',
+    down: '{{distance, number}} mm tiefer',
+    moveLeft: 'Nach links',
+    moveRight: 'Nach rechts',
+    moveUp: 'Nach oben',
+    moveDown: 'Nach unten',
+  },
+  empty: {
+    title: 'Keine Etiketten zu drucken',
+    message: 'Diese Artikel wurden gelöscht, vielleicht auf einem anderen Gerät.',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Translation } from '../translation';
+
+export const labelsMessages: Translation<'labels'> = {
+  title: 'Étiquettes',
+  singleTitle: 'Étiquette',
+  documentTitle: 'Étiquettes',
+  qrCode: 'Code QR de {{code}}',
+  print_one: 'Imprimer {{count, number}} étiquette',
+  print_other: 'Imprimer {{count, number}} étiquettes',
+  sheetCount_one: '{{count, number}} planche',
+  sheetCount_other: '{{count, number}} planches',
+  stock: 'Format d’étiquettes',
+  stockHint: 'À l’impression, choisissez la taille réelle (100 %).',
+  media: {
+    a4: '{{width, number}} × {{height, number}} mm · {{perSheet, number}} par planche A4',
+    letter: '{{width, number}} × {{height, number}} mm · {{perSheet, number}} par planche Letter',
+    roll: '{{width, number}} × {{height, number}} mm · rouleau',
+  },
+  start: {
+    label: 'Commencer à',
+    hint: 'Sur une planche entamée, choisissez la première étiquette restante.',
+    row: 'Ligne {{row, number}}',
+    column: 'Colonne {{column, number}}',
+    previousRow: 'Ligne précédente',
+    nextRow: 'Ligne suivante',
+    previousColumn: 'Colonne précédente',
+    nextColumn: 'Colonne suivante',
+  },
+  offset: {
+    title: 'Décalage d’impression',
+    hint: 'Si l’impression déborde des étiquettes, décalez-la ici. Cet appareil s’en souvient pour ce format.',
+    left: '{{distance, number}} mm à gauche',
+    right: '{{distance, number}} mm à droite',
+    up: '{{distance, number}} mm en haut',
+    down: '{{distance, number}} mm en bas',
+    moveLeft: 'Décaler à gauche',
+    moveRight: 'Décaler à droite',
+    moveUp: 'Décaler vers le haut',
+    moveDown: 'Décaler vers le bas',
+  },
+  empty: {
+    title: 'Aucune étiquette à imprimer',
+    message: 'Ces articles ont été supprimés, peut-être sur un autre appareil.',
+  },
+};
