@@ -48,6 +48,8 @@ async function renderRoutes(
   });
   // renderRouter installs fake timers, under which sockets never make progress.
   jest.useRealTimers();
+  // SQLite and the server answer at any time, which `act` cannot enclose; tests wait with `findBy`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   return { adapters, user: userEvent.setup(), getPathname: () => rendered.getPathname() };
 }
 
