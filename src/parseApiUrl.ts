@@ -1,8 +1,5 @@
-/** Validates the production API address and removes trailing slashes. */
-export function parseApiUrl(value: string | undefined): string {
+/** Returns the production API address without trailing slashes, or null unless it is `https://`. */
+export function parseApiUrl(value: string | undefined): string | null {
   const apiUrl = value?.trim() ?? '';
-  if (!/^https:\/\/[^/\s]+/i.test(apiUrl)) {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// address, but is "${apiUrl}"`);
-  }
-  return apiUrl.replace(/\/+$/, '');
+  return /^https:\/\/[^/\s]+/i.test(apiUrl) ? apiUrl.replace(/\/+$/, '') : null;
 }

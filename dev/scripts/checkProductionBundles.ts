@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { parseApiUrl } from '../../src/parseApiUrl';
+
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|tests|e2e|node_modules\/relot-dev)\//;
 
 function readBundleSources(platform: string): string[] {
@@ -27,4 +29,14 @@ for (const platform of ['ios', 'android']) {
     `The ${platform} bundle contains development code: ${developmentSources.join(', ')}`,
   );
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
+}
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (apiUrl) {
+  assert(
+    parseApiUrl(apiUrl),
+    `EXPO_PUBLIC_API_URL must be an https:// address, but is "${apiUrl}"`,
+  );
+} else {
+  console.log('EXPO_PUBLIC_API_URL is unset, so these bundles only show that they have no server.');
 }
