@@ -34,7 +34,10 @@ test('an item’s photos follow swipes, pinches and double taps', async ({ openD
   });
 
   await test.step('a pinch zooms in', async () => {
-    await touchscreen.drag([createPoint(195, 380), createPoint(195, 220)], [createPoint(195, 460), createPoint(195, 620)]);
+    await touchscreen.drag(
+      [createPoint(195, 380), createPoint(195, 220)],
+      [createPoint(195, 460), createPoint(195, 620)],
+    );
     await expect(viewer.getByRole('button', { name: 'Zoom out' })).toBeVisible();
     expect((await getPhotoBox()).width).toBeGreaterThan(600);
   });

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { createShopAccount } from '../../tests/helpers/createShopAccount';
+import { joinShop } from '../../tests/helpers/teamAccounts';
 import { expect, test } from '../support/fixtures';
+import { LONG_TITLE } from '../support/longTitle';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).filter({ visible: true }).last().click();
@@ -26,8 +29,8 @@ test('list, detail and labels', async ({ openDevice }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await device.capture('list-sorted');
 
-  await page.getByRole('searchbox').fill('hermes');
-  await expect(page.getByRole('button', { name: /Camel wool coat/ })).toHaveCount(0);
+  await page.getByRole('searchbox').fill('wool');
+  await expect(page.getByRole('button', { name: /Silk twill scarf/ })).toHaveCount(0);
   await device.capture('list-search');
 
   await page.getByRole('searchbox').fill('zeppelin');
@@ -79,7 +82,7 @@ test('list, detail and labels', async ({ openDevice }) => {
   await closeSheet(page);
   await page.getByText('Put in stock').scrollIntoViewIfNeeded();
   await device.capture('detail-history');
-  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Back to Inventory');
 
   await pressButton(page, /^Select$/);
   await page.getByRole('checkbox').nth(0).click();
@@ -94,13 +97,19 @@ test('list, detail and labels', async ({ openDevice }) => {
   await pressButton(page, '20%');
   await device.capture('selection-reduce');
   await closeSheet(page);
+  await pressButton(page, 'Change…');
+  await pressButton(page, 'Remove from stock');
+  await page.getByRole('radio', { name: 'Lost' }).click();
+  await device.capture('selection-remove');
+  await closeSheet(page);
   await pressButton(page, 'Print labels');
   await expect(page.getByRole('button', { name: 'Print 3 labels' })).toBeVisible();
   await device.capture('labels');
 });
 
-test('empty shop and scanner', async ({ openDevice }) => {
-  const device = await openDevice('emptyShop');
+test('empty shop and scanner', async ({ openDevice, apiUrl }) => {
+  const owner = await createShopAccount(apiUrl);
+  const device = await openDevice(owner);
   const { page } = device;
   await device.navigate('/inventory');
   await expect(page.getByText('No items yet')).toBeVisible();
@@ -111,9 +120,7 @@ test('empty shop and scanner', async ({ openDevice }) => {
   await device.capture('scanner');
 
   await device.scanCode('4006381333931');
-  await page
-    .getByRole('textbox', { name: 'Title' })
-    .fill('Hand-embroidered silk kimono '.repeat(7).slice(0, 200));
+  await page.getByRole('textbox', { name: 'Title' }).fill(LONG_TITLE);
   await page.getByRole('textbox', { name: 'Price' }).fill('99999.99');
   await pressButton(page, /^Save$/);
   await expect(page.getByText(/^Saved as/)).toBeVisible();
@@ -121,6 +128,33 @@ test('empty shop and scanner', async ({ openDevice }) => {
   await device.scanCode('4006381333931');
   await expect(page.getByRole('heading', { name: /^Hand-embroidered/ })).toBeVisible();
   await device.capture('detail-long-title');
+
+  const staffDevice = await openDevice(await joinShop(apiUrl, owner));
+  await staffDevice.stallQueries(/from "items" left join "containers"/);
+  await staffDevice.navigate('/inventory');
+  await expect(staffDevice.page.getByRole('searchbox')).toBeVisible();
+  await staffDevice.capture('list-loading');
+  await staffDevice.restoreQueries();
+  await expect(staffDevice.page.getByText(/^Hand-embroidered/)).toBeVisible();
+  await staffDevice.setOffline(true);
+  await expect(staffDevice.page.getByText(/^Offline/)).toBeVisible();
+  await staffDevice.capture('list-offline-long-title');
+  await staffDevice.setOffline(false);
+
+  await staffDevice.failQueries(/"item_events"/);
+  await pressButton(staffDevice.page, /Hand-embroidered/);
+  await expect(staffDevice.page.getByText('This didn’t load')).toBeVisible();
+  await staffDevice.capture('detail-error');
+  await staffDevice.restoreQueries();
+  await pressButton(staffDevice.page, 'Try again');
+  await pressButton(staffDevice.page, 'Add to cart');
+  const reservationNotice = page.getByText(/^In the cart at till/).last();
+  await reservationNotice.scrollIntoViewIfNeeded();
+  await device.capture('detail-reserved-elsewhere');
+
+  await pressButton(page, 'Print label code');
+  await expect(page.getByRole('heading', { name: 'Label code' })).toBeVisible();
+  await device.capture('label-long-title');
 
   await device.navigate('/items/unknown');
   await expect(page.getByText('This item was deleted')).toBeVisible();

@@ -1,4 +1,8 @@
+import { createShopAccount } from '../../tests/helpers/createShopAccount';
+import { joinShop } from '../../tests/helpers/teamAccounts';
 import { expect, test } from '../support/fixtures';
+import { LONG_TITLE } from '../support/longTitle';
+import { fillField, pressButton } from '../support/salesSteps';
 
 test('inventory count', async ({ openDevice }) => {
   const device = await openDevice('owner');
@@ -44,4 +48,24 @@ test('inventory count', async ({ openDevice }) => {
   await press('Back to Stocktake');
   await expect(page.getByText(/5 counted/)).toBeVisible();
   await device.capture('list');
+});
+
+test('inventory count by staff', async ({ openDevice, apiUrl }) => {
+  const device = await openDevice(await joinShop(apiUrl, await createShopAccount(apiUrl)));
+  const { page } = device;
+  await device.navigate('/items/new');
+  await fillField(page, 'Title', LONG_TITLE);
+  await fillField(page, 'Price', '99999.99');
+  await pressButton(page, 'Save');
+  await expect(page.getByText(/^Saved as/)).toBeVisible();
+
+  await device.navigate('/inventory-count');
+  await pressButton(page, 'New stocktake');
+  await page.getByRole('radio', { name: /^Main store/ }).click();
+  await pressButton(page, 'See result');
+  await expect(page.getByRole('radio', { name: 'Missing' })).toBeChecked();
+  await device.capture('result-long-title');
+  await pressButton(page, 'Finish');
+  await expect(page.getByText(/Share the report with the owner/)).toBeVisible();
+  await device.capture('finish-staff');
 });

@@ -3,13 +3,15 @@ import sharp from 'sharp';
 
 import { loadPicture } from '../../dev/demo/pictures';
 
+const DRESS_PHOTO = { id: 'photo', itemId: 'item', icon: 'dress', hueRotationDegrees: 0 };
+
 /** Picks three portrait photos of a dress in the open item editor. */
 export async function pickPhotos(page: Page): Promise<void> {
   const files = await Promise.all(
     [0, 1, 2].map(async (photoIndex) => ({
       name: `${photoIndex}.jpg`,
       mimeType: 'image/jpeg',
-      buffer: await sharp(await loadPicture({ icon: 'dress', hueRotationDegrees: 0, photoIndex }))
+      buffer: await sharp(await loadPicture({ ...DRESS_PHOTO, photoIndex }))
         .resize(1500, 2000)
         .toBuffer(),
     })),
