@@ -72,7 +72,7 @@ export function ZoomView({ size, isZoomed, onZoomChange, children }: ZoomViewPro
     ],
   }));
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
       <View collapsable={false} className="flex-1 overflow-hidden">
         <Animated.View style={[{ width, height }, style]}>{children}</Animated.View>
       </View>
