@@ -176,8 +176,15 @@ describe('payment', () => {
     const { adapters, choose } = await openPayment();
     await choose('Card');
     act(() => adapters.network.setOnline(false));
-    await screen.findByText(/^Card needs a connection/);
+    await screen.findByText(/^The connection dropped/);
     expect(await findButton('Confirm card payment')).toBeDisabled();
+  });
+
+  it('disables card offline, with the reason', async () => {
+    const { adapters } = await openPayment();
+    act(() => adapters.network.setOnline(false));
+    await screen.findByText(/^Card needs a connection/);
+    expect(screen.getByRole('radio', { name: 'Card' })).toBeDisabled();
   });
 
   it('splits between cash and card', async () => {

@@ -16,7 +16,7 @@ import {
   Text,
 } from '@/components/ui';
 import type { Cart } from '@/db/queries/cart';
-import { allocatePayment, findPaymentProblem } from '@/domain/payment';
+import { findPaymentProblem } from '@/domain/payment';
 import { isCartPayable } from '@/domain/saleAvailability';
 import { CartChangedError, useCart, useCartErrorMessage, useCreateSale } from '@/hooks/useCart';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -71,7 +71,6 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
     );
   }
 
-  const needsConnection = allocatePayment(totalCents, payment).cardCents > 0;
   const confirmPayment = (): void =>
     mutate(
       { saleId, totalCents, payment },
@@ -94,7 +93,7 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
           label={t(`checkout.payment.confirm.${payment.method}`)}
           isLoading={isPending || isSuccess}
           isDisabled={
-            findPaymentProblem(totalCents, payment) !== null || (needsConnection && !isOnline)
+            findPaymentProblem(totalCents, payment) !== null || (form.hasCardPart && !isOnline)
           }
           onPress={confirmPayment}
         />

@@ -60,7 +60,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
       />
       {isOnline ? null : (
         <Text variant="caption" tone="warning">
-          {t('checkout.payment.cardOffline')}
+          {t(`checkout.payment.${form.hasCardPart ? 'cardInterrupted' : 'cardOffline'}`)}
         </Text>
       )}
       {draft.method === 'cash' ? <CashPanel form={form} /> : null}

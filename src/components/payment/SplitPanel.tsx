@@ -23,12 +23,11 @@ interface SplitPanelProps {
 export function SplitPanel({ form, totalCents, isOnline }: SplitPanelProps): ReactElement {
   const { t } = useTranslation();
   const { fractionDigits } = useShop();
-  const { draft, updateDraft, payment, cashCents, receivedCents } = form;
+  const { draft, updateDraft, payment, hasCardPart, cashCents, receivedCents } = form;
   const [activeField, setActiveField] = useState<SplitField>('cash');
   const [keypadText, setKeypadText] = useState('');
   const isPartInvalid =
     draft.partText !== '' && findPaymentProblem(totalCents, payment) === 'split_out_of_range';
-  const hasCardPart = draft.remainderMethod === 'card';
 
   const getTileProps = (field: SplitField): Partial<ComponentProps<typeof AmountTile>> => ({
     tone: isPartInvalid && field === draft.typedPart ? 'danger' : 'neutral',

@@ -18,6 +18,8 @@ export interface PaymentForm {
   draft: PaymentDraft;
   updateDraft: (fields: Partial<PaymentDraft>) => void;
   payment: Payment;
+  /** True when the chosen method needs the card terminal, and therefore a connection. */
+  hasCardPart: boolean;
   /** What is paid in cash, before change. */
   cashCents: number;
   receivedCents: number;
@@ -55,6 +57,7 @@ export function usePaymentDraft(totalCents: number): PaymentForm {
     draft,
     updateDraft: (fields) => setDraft((current) => ({ ...current, ...fields })),
     payment: payments[method],
+    hasCardPart: method === 'card' || (method === 'split' && remainderMethod === 'card'),
     cashCents,
     receivedCents,
   };

@@ -116,6 +116,8 @@ export const checkoutMessages: Translation<'checkout'> = {
     splitWith: { card: 'Bar + Karte', other: 'Bar + andere' },
     splitHint: 'Geben Sie einen Teil ein, kleiner als die Summe.',
     cardOffline: 'Kartenzahlung braucht eine Verbindung. Kassieren Sie bar oder anders.',
+    cardInterrupted:
+      'Die Verbindung ist weg. Hat das Terminal die Karte schon akzeptiert, wählen Sie Andere.',
     cardTitle: 'Kassieren Sie {{amount}} am Kartenterminal',
     cardMessage: 'Bestätigen Sie hier, sobald die Zahlung erfolgt ist.',
     cardReference: 'Kartenreferenz',

@@ -114,6 +114,8 @@ export const checkoutMessages = {
     splitWith: { card: 'Cash + card', other: 'Cash + other' },
     splitHint: 'Type either part, below the total.',
     cardOffline: 'Card needs a connection. Take cash or another method.',
+    cardInterrupted:
+      'The connection dropped. If the terminal already approved the card, record it as Other.',
     cardTitle: 'Take {{amount}} on your card terminal',
     cardMessage: 'Confirm here once it is approved.',
     cardReference: 'Card reference',

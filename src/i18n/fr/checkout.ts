@@ -116,6 +116,8 @@ export const checkoutMessages: Translation<'checkout'> = {
     splitWith: { card: 'Espèces + carte', other: 'Espèces + autre' },
     splitHint: 'Saisissez l’une des parts, inférieure au total.',
     cardOffline: 'La carte nécessite du réseau. Encaissez en espèces ou autrement.',
+    cardInterrupted:
+      'Le réseau est coupé. Si le terminal a déjà accepté la carte, choisissez Autre.',
     cardTitle: 'Encaissez {{amount}} sur votre terminal',
     cardMessage: 'Validez ici une fois le paiement accepté.',
     cardReference: 'Référence carte',
