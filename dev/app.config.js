@@ -1,6 +1,6 @@
 const { expo } = require('../app.json');
 
-// Native projects are built from the repository root, so the plugins are not needed here.
+// Native projects are built from the repository root, so plugins and locales are not needed.
 module.exports = {
   ...expo,
   platforms: [...expo.platforms, 'web'],
@@ -8,5 +8,6 @@ module.exports = {
   android: { package: expo.android.package },
   web: { output: 'single', favicon: '../assets/icon.png' },
   plugins: [],
+  locales: {},
   experiments: {},
 };
