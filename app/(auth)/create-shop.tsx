@@ -2,23 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { createShopSchema } from '@/components/auth/authSchemas';
 import { ShopIntentLink } from '@/components/auth/ShopIntentLink';
 import { ShopSetupHeader } from '@/components/auth/ShopSetupHeader';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import { CURRENCY_OPTIONS } from '@/components/settings/currencyOptions';
+import { useCurrencyOptions } from '@/components/settings/useCurrencyOptions';
 import {
   Button,
-  FieldRow,
   FormPercentageField,
   FormTextField,
   Notice,
   OptionField,
   Screen,
-  Text,
 } from '@/components/ui';
 import { DEFAULT_CURRENCY, getCurrencyFractionDigits } from '@/domain/currency';
 import { useAuth } from '@/hooks/useAuth';
@@ -32,6 +29,7 @@ const DEFAULT_VALUES = {
 
 export default function CreateShopScreen(): ReactElement {
   const { t } = useTranslation();
+  const currencyOptions = useCurrencyOptions();
   const { timeZone } = usePlatform().device;
   const createShop = useAuth((state) => state.createShop);
   const form = useForm({ resolver: zodResolver(createShopSchema), defaultValues: DEFAULT_VALUES });
@@ -69,29 +67,26 @@ export default function CreateShopScreen(): ReactElement {
         placeholder={t('common.fields.optional')}
         autoComplete="street-address"
       />
-      <View className="gap-1.5">
-        <FieldRow>
-          <Controller
-            control={control}
-            name="currency"
-            render={({ field }) => (
-              <OptionField
-                label={t('auth.createShop.currency')}
-                options={CURRENCY_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field }) => (
+          <OptionField
+            label={t('auth.createShop.currency')}
+            hint={t('settings.shop.currencyHint')}
+            options={currencyOptions}
+            value={field.value}
+            onChange={field.onChange}
           />
-          <FormPercentageField
-            control={control}
-            name="defaultCommissionPct"
-            label={t('auth.createShop.commission')}
-            onSubmit={submit}
-          />
-        </FieldRow>
-        <Text variant="caption">{t('auth.createShop.commissionHint')}</Text>
-      </View>
+        )}
+      />
+      <FormPercentageField
+        control={control}
+        name="defaultCommissionPct"
+        label={t('auth.createShop.commission')}
+        hint={t('auth.createShop.commissionHint')}
+        onSubmit={submit}
+      />
       <Notice
         icon="gift"
         title={t('auth.createShop.trialTitle')}

@@ -143,10 +143,6 @@ test('settings', async ({ openDevice, apiUrl }) => {
 test('plan', async ({ openDevice }) => {
   const device = await openDevice('owner');
   const { page } = device;
-  await device.navigate('/more');
-  await waitForText(page, 'Settings');
-  await device.capture('more');
-
   await device.navigate('/plan');
   await waitForText(page, 'Restore purchase');
   await device.capture('plan');

@@ -38,6 +38,13 @@ test('sign-up, shop creation and sign-out', async ({ openDevice }) => {
   await page.getByRole('textbox', { name: 'Shop name' }).fill('Vintage Nord');
   await device.capture('create-shop');
 
+  await page.getByRole('button', { name: /^Currency/ }).click();
+  const currencyOption = page.getByRole('radio', { name: /Swiss Franc/ });
+  await expect(currencyOption).toBeVisible();
+  await device.capture('currency');
+  await currencyOption.click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   await page.getByRole('textbox', { name: 'First location' }).fill('High Street');
   await page.getByRole('button', { name: 'Create shop' }).click();
   await page.getByRole('tab', { name: 'More' }).click();

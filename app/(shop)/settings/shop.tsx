@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
-import { CURRENCY_OPTIONS } from '@/components/settings/currencyOptions';
+import { useCurrencyOptions } from '@/components/settings/useCurrencyOptions';
 import { listTimeZoneOptions } from '@/components/settings/timeZoneOptions';
 import { useShopDetailsForm } from '@/components/settings/useShopDetailsForm';
 import {
@@ -22,6 +22,7 @@ import { useIsCurrencyFixed } from '@/hooks/useShopSettings';
 
 function ShopDetailsScreen(): ReactElement {
   const { t } = useTranslation();
+  const currencyOptions = useCurrencyOptions();
   const { timeZone } = useShop();
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
   const { data: isCurrencyFixed = true } = useIsCurrencyFixed();
@@ -96,7 +97,7 @@ function ShopDetailsScreen(): ReactElement {
             label={t('auth.createShop.currency')}
             hint={t(isCurrencyFixed ? 'settings.shop.currencyFixed' : 'settings.shop.currencyHint')}
             isDisabled={isCurrencyFixed}
-            options={CURRENCY_OPTIONS}
+            options={currencyOptions}
             value={field.value}
             onChange={field.onChange}
           />

@@ -119,7 +119,7 @@ export const authMessages: Translation<'auth'> = {
     currency: 'Währung',
     commission: 'Provision',
     commissionHint:
-      'Die Provision behält der Laden beim Verkauf von Kommissionsware. Sie lässt sich je Artikel ändern. Die Währung steht ab dem ersten Artikel fest.',
+      'Die Provision behält der Laden beim Verkauf von Kommissionsware. Sie lässt sich je Artikel ändern.',
     locationName: 'Erster Standort',
     locationNamePlaceholder: 'z. B. Hauptstraße',
     address: 'Adresse',

@@ -106,7 +106,7 @@ export const authMessages = {
     currency: 'Currency',
     commission: 'Commission',
     commissionHint:
-      'Commission is what the shop keeps of a consigned sale. You can change it per item. The currency is fixed once you add an item.',
+      'Commission is what the shop keeps of a consigned sale. You can change it per item.',
     locationName: 'First location',
     locationNamePlaceholder: 'Such as High Street',
     address: 'Address',

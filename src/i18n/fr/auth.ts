@@ -116,7 +116,7 @@ export const authMessages: Translation<'auth'> = {
     currency: 'Devise',
     commission: 'Commission',
     commissionHint:
-      'La commission est ce que la boutique garde sur une vente en dépôt. Elle se modifie article par article. La devise est figée dès le premier article.',
+      'La commission est ce que la boutique garde sur une vente en dépôt. Elle se modifie article par article.',
     locationName: 'Premier point de vente',
     locationNamePlaceholder: 'Par exemple Centre-ville',
     address: 'Adresse',

@@ -5,6 +5,7 @@ import { checkoutMessages } from './checkout';
 import { commonMessages } from './common';
 import { consignorsMessages } from './consignors';
 import { contractsMessages } from './contracts';
+import { currenciesMessages } from './currencies';
 import { dashboardMessages } from './dashboard';
 import { documentsMessages } from './documents';
 import { exportMessages } from './export';
@@ -32,6 +33,7 @@ export const fr: Catalog = {
   common: commonMessages,
   consignors: consignorsMessages,
   contracts: contractsMessages,
+  currencies: currenciesMessages,
   dashboard: dashboardMessages,
   documents: documentsMessages,
   export: exportMessages,
