@@ -1,7 +1,15 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 // Packages that publish ES modules only, which Jest has to transform.
-const ESM_PACKAGES = ['@formatjs', '@sindresorhus', '@kayahr', 'd3-', 'internmap', 'ensure-string'];
+const ESM_PACKAGES = [
+  '@formatjs',
+  '@sindresorhus',
+  '@kayahr',
+  'd3-',
+  'internmap',
+  'ensure-string',
+  'uuid',
+];
 const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

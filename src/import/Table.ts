@@ -1,7 +1,7 @@
 import { unescapeFormula } from '@/documents/csv';
 
 import type { ImportField } from './fields';
-import { isBlankRow } from './matchColumns';
+import { getHeaderRank, isBlankRow } from './matchColumns';
 import type { Sheet } from './readSheets';
 import { getHeaders, type ImportSettings } from './settings';
 
@@ -34,7 +34,7 @@ export class Table {
     private readonly sheet: Sheet,
     readonly settings: ImportSettings,
   ) {
-    const { columns, answers } = settings;
+    const { kind, columns, answers } = settings;
     this.headers = getHeaders(sheet);
     this.isRelotExport = this.headers.includes('container_code');
     this.stores = [...new Set(columns.flatMap(({ store }) => store ?? []))];
@@ -45,6 +45,8 @@ export class Table {
       // A store's own price takes precedence over the general one.
       this.indexesByField.set(field, store ? [index, ...indexes] : [...indexes, index]);
     });
+    const getRank = (index: number): number => getHeaderRank(this.headers[index] ?? '', kind);
+    this.indexesByField.get('address')?.sort((first, second) => getRank(first) - getRank(second));
   }
 
   /** Skips blank rows and repetitions of the header. */
@@ -73,7 +75,9 @@ export class Table {
 
   /** One value for each column of `field`. */
   listTexts({ cells }: TableRow, field: ImportField): string[] {
-    return this.indexesByField.get(field)?.map((index) => cleanCell(cells[index])) ?? [];
+    const texts = this.indexesByField.get(field)?.map((index) => cleanCell(cells[index])) ?? [];
+    const keepsWhitespace = this.isRelotExport || field === 'notes' || field === 'address';
+    return keepsWhitespace ? texts : texts.map((text) => text.replace(/\s+/g, ' '));
   }
 
   getText(row: TableRow, field: ImportField): string {

@@ -11,6 +11,7 @@ it.each([
   ['-€12.00', '.', -1200],
   ['€ -12,00', ',', -1200],
   ['(12.00)', '.', -1200],
+  ['1.25000E+03', '.', 125_000],
   ['10-12', '.', null],
 ])('reads %s with the decimal separator %s as %s', (text, separator, expectedCents) => {
   expect(parseNumberCell(text, 2, separator)).toBe(expectedCents);

@@ -60,7 +60,7 @@ const CONSIGNOR_HEADERS = {
     'phone|phone number|consignor phone|telephone|tel|mobile|portable|telefon|telefonnummer|handy',
   iban: 'iban',
   address:
-    'address|address 1|address 2|street|zip|postcode|postal code|city|state|adresse|rue|code postal|ville|anschrift|strasse|plz|ort',
+    'address|adresse|anschrift|address 1|address 2|street|rue|strasse|zip|postcode|postal code|code postal|plz|city|ville|ort|state',
   account: ACCOUNT_HEADERS,
   currency: ITEM_HEADERS.currency,
 };

@@ -62,12 +62,18 @@ function matchHeader(header: string, kind: ImportKind): HeaderMatch | undefined 
   return match;
 }
 
+/** Orders the columns of one field, such as the parts of an address. */
+export function getHeaderRank(header: string, kind: ImportKind): number {
+  return matchHeader(header, kind)?.rank ?? 0;
+}
+
 export function countKnownHeaders(row: readonly string[], kind: ImportKind): number {
   return new Set(row.flatMap((header) => matchHeader(header, kind)?.field ?? [])).size;
 }
 
+/** Also true for a row of only rules or unit signs. */
 export function isBlankRow(row: readonly string[]): boolean {
-  return row.every((cell) => cell.trim() === '');
+  return row.every((cell) => /^[\s`~_=*$€£%-]*$/.test(cell));
 }
 
 /** Returns the row with the most known headers, else the first with several values. */

@@ -7,6 +7,16 @@ const DECIMAL_SEPARATOR_PATTERN = /\d([.,])(?:\d{1,2}|\d{4,})\D*$/;
 /** A leading or trailing minus, also after a currency sign, or accounting parentheses. */
 const NEGATIVE_PATTERNS = [/^(\D*?)[-−–](.*\d.*)$/, /^(.*\d ?)[-−]()$/, /^\((.*)\)()$/];
 
+const EXPONENT_PATTERN = /^-?\d([.,]\d+)?E[+-]?\d{1,2}$/i;
+/** Excel's precision; further digits are binary rounding error. */
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+/** Writes `value` so that `parseNumberCell` reads it the same with either decimal separator. */
+export function formatNumberCell(value: number): string {
+  const text = String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+  return AMBIGUOUS_NUMBER_PATTERN.test(text) ? `${text}0` : text;
+}
+
 /** Returns the decimal separator that `text` proves, if any. */
 export function findDecimalSeparator(text: string): string | undefined {
   return DECIMAL_SEPARATOR_PATTERN.exec(text)?.[1];
@@ -18,7 +28,9 @@ export function parseNumberCell(
   fractionDigits: number,
   decimalSeparator: string | undefined,
 ): number | null {
-  const normalizedText = normalizeDigits(text).replace(/^['+]/, '');
+  const normalizedText = EXPONENT_PATTERN.test(text)
+    ? formatNumberCell(Number(text.replace(',', '.')))
+    : normalizeDigits(text).replace(/^['+]/, '');
   const negativeMatch = NEGATIVE_PATTERNS.map((pattern) => pattern.exec(normalizedText)).find(
     Boolean,
   );

@@ -24,6 +24,14 @@ it('reads mixed line endings', async () => {
   expect(await listTitles('Title,Price\r\nCoat,1\nHat,2\rMug,3')).toEqual(['Coat', 'Hat', 'Mug']);
 });
 
+it('skips rows of only rules or unit signs', async () => {
+  expect(await listTitles('Title,Price\n-,€\nCoat,1\n=====')).toEqual(['Coat']);
+});
+
+it('puts a title with a line break on one line', async () => {
+  expect(await listTitles('Title,Price\n"Wool\n\tcoat",1')).toEqual(['Wool coat']);
+});
+
 it('skips a repeated header', async () => {
   expect(await listTitles('Title,Price\nCoat,1\nTitle,Price\nHat,2')).toEqual(['Coat', 'Hat']);
 });

@@ -7,8 +7,8 @@ import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
 import { LIMITS } from '@/constants/limits';
 
-import { AMBIGUOUS_NUMBER_PATTERN } from './numberCells';
 import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT, isBlankRow } from './matchColumns';
+import { formatNumberCell } from './numberCells';
 
 export interface Sheet {
   name: string;
@@ -31,8 +31,6 @@ export class ImportFileError extends Error {
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MAX_UNZIPPED_BYTES = 10 * LIMITS.maxImportBytes;
-/** Excel's precision; further digits are binary rounding error. */
-const SIGNIFICANT_DIGIT_COUNT = 15;
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > LIMITS.maxImportBytes) throw new ImportFileError('tooLarge');
@@ -54,10 +52,7 @@ function readDelimitedText(bytes: Uint8Array): Sheet {
 
 function formatCell(value: CellValue | null): string {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
-  if (typeof value !== 'number') return String(value ?? '');
-  const text = String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
-  // A fourth decimal marks the point of a numeric cell as a decimal separator.
-  return AMBIGUOUS_NUMBER_PATTERN.test(text) ? `${text}0` : text;
+  return typeof value === 'number' ? formatNumberCell(value) : String(value ?? '');
 }
 
 /** read-excel-file inflates large entries in a `Worker`, which Hermes lacks; stored ones it copies. */

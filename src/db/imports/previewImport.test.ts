@@ -166,6 +166,11 @@ describe('sources', () => {
   });
 });
 
+it('joins the parts of an address in postal order', async () => {
+  const { consignors } = await preview('City,Zip,Street,Name\nBerlin,10115,Lindenweg 4,Anna');
+  expect(consignors).toMatchObject([{ address: 'Lindenweg 4, 10115, Berlin' }]);
+});
+
 describe('questions', () => {
   it.each([
     ['decimalSeparator', 'Title;Price\nCoat;1.234'],
