@@ -1,4 +1,4 @@
-import { getLanguage, t } from '@/i18n';
+import { t } from '@/i18n';
 import type { PageLayout, PrintJob } from '@/platform/printer';
 
 import { html, type HtmlValue, type SafeHtml } from './html';
@@ -38,7 +38,7 @@ function renderShopHeader(
 /** Returns a complete HTML file that loads nothing from the network. */
 export function renderHtmlPage({ title, body, styles }: Omit<DocumentOptions, 'shop'>): string {
   const markup = html`<!doctype html>
-    <html lang="${getLanguage()}">
+    <html>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
