@@ -39,7 +39,7 @@ async function indexNextBatch(db: Db): Promise<void> {
  * the index and the query share one definition of case and accent folding.
  */
 export async function updateSearchIndex(database: LocalDatabase): Promise<void> {
-  while (await database.db.select().from(itemSearchQueue).get()) {
+  while (await database.db.select().from(itemSearchQueue).limit(1).get()) {
     await database.runTransaction(indexNextBatch);
   }
 }
