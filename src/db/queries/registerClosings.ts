@@ -59,14 +59,17 @@ const { saleIds, refundIds, cashMovementIds, ...SUMMARY_COLUMNS } =
 function isLateRecord(table: RecordTable, getField: (column: SQLWrapper) => SQLWrapper): SQL {
   const idList = table === sales ? saleIds : table === refunds ? refundIds : cashMovementIds;
   const { locationId, openedAt, createdAt, businessDate } = registerClosings;
-  // The shop's date is at most one day ahead of the UTC date.
-  return sql`${table.businessDate}
-      between ${getField(businessDate)} and date(${getField(createdAt)}, '+1 day')
-    and (${table.businessDate} = ${getField(businessDate)}
-      or ${table.createdAt} <= ${getField(createdAt)})
-    and ${table.locationId} = ${getField(locationId)}
-    and ${table.createdAt} >= ${getField(openedAt)}
-    and ${table.id} not in (select value from json_each(${getField(idList)}))
+  // The shop's date is at most one day ahead of the UTC date. EXCEPT reads the list once per close,
+  // and a correlated NOT IN once per record.
+  return sql`${table.id} in (
+      select id from ${table}
+      where ${table.businessDate}
+          between ${getField(businessDate)} and date(${getField(createdAt)}, '+1 day')
+        and (${table.businessDate} = ${getField(businessDate)}
+          or ${table.createdAt} <= ${getField(createdAt)})
+        and ${table.locationId} = ${getField(locationId)}
+        and ${table.createdAt} >= ${getField(openedAt)}
+      except select value from json_each(${getField(idList)}))
     and not exists (select 1 from ${cashMovements} as next_opening
       where next_opening.location_id = ${getField(locationId)} and next_opening.kind = 'opening'
         and next_opening.created_at > ${getField(createdAt)}
