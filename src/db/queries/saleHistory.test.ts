@@ -107,6 +107,12 @@ describe('listHistory', () => {
     expect(await listIds({ searchText })).toEqual(expectedIds);
   });
 
+  it('finds only the matching sales of a word that more than 1,500 lines have', async () => {
+    const lines = Array.from({ length: 1501 }, () => ({ titleSnapshot: 'Teacup' }));
+    const { db } = await createTestDatabase(mergeRows(ROWS, buildSaleRows({ id: 'cups' }, lines)));
+    expect((await listHistory(db, { searchText: 'teacup' })).rows).toMatchObject([{ id: 'cups' }]);
+  });
+
   it('finds a line by the SKU of the item that was linked to it', async () => {
     const { db, mutate } = await createTestDatabase({
       ...ROWS,

@@ -148,7 +148,7 @@ export async function listHistory(
   cursor?: HistoryCursor,
 ): Promise<Page<HistoryRow, HistoryCursor>> {
   const { method, locationId } = filter;
-  const search = matchSaleSearch(filter.searchText ?? '');
+  const search = await matchSaleSearch(db, filter.searchText ?? '');
   const matchesMethod =
     method === 'split' ? eq(sales.method, method) : method && isPaidWith(method);
   const saleEntries = await listSaleEntries(

@@ -1,5 +1,7 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 
+import { hasFewRows } from '../hasFewRows';
+import type { Db } from '../localDatabase';
 import { saleLines, sales } from '../schema';
 
 const TRIGRAM_LENGTH = 3;
@@ -20,7 +22,7 @@ function selectIdsByNumber(text: string): SQL | undefined {
 }
 
 /** Matches the sales whose number is `text`, or that have a line with every term of `text`. */
-export function matchSaleSearch(text: string): SQL | undefined {
+export async function matchSaleSearch(db: Db, text: string): Promise<SQL | undefined> {
   const terms = text.split(TERM_SEPARATOR_PATTERN).filter((term) => term !== '');
   if (terms.length === 0) return undefined;
 
@@ -34,18 +36,19 @@ export function matchSaleSearch(text: string): SQL | undefined {
           coalesce(${saleLines.brandSnapshot}, '')), lower(${term})) > 0`,
       ),
   );
-  const hasPhrases = sql`${saleLines}.rowid in
-    (select rowid from sale_line_search where sale_line_search match ${phrases.join(' ')})`;
-
-  const idSelects = [
-    selectIdsByNumber(text.trim()),
-    phrases.length > 0
-      ? sql`select ${saleLines.saleId} from ${saleLines} where ${and(hasPhrases, hasShortTerms)}`
-      : undefined,
-  ].filter((select) => select !== undefined);
-  if (idSelects.length > 0) return sql`${sales.id} in (${sql.join(idSelects, sql` union all `)})`;
-
+  const numberIds = selectIdsByNumber(text.trim());
+  const hasNumber = numberIds && sql`${sales.id} in (${numberIds})`;
+  const hasLine = (condition: SQL | undefined): SQL =>
+    sql`exists (select 1 from ${saleLines} where ${saleLines.saleId} = ${sales.id} and ${condition})`;
   // No index serves one or two letters, but they are frequent, so a page fills early.
-  return sql`exists
-    (select 1 from ${saleLines} where ${saleLines.saleId} = ${sales.id} and ${hasShortTerms})`;
+  if (phrases.length === 0) return hasNumber ?? hasLine(hasShortTerms);
+
+  const hits = sql`select rowid from sale_line_search where sale_line_search match ${phrases.join(' ')}`;
+  if (!(await hasFewRows(db, hits))) {
+    // The unary plus keeps SQLite from looking up every hit for each sale.
+    return or(hasNumber, hasLine(and(sql`+${saleLines}.rowid in (${hits})`, hasShortTerms)));
+  }
+  const lineIds = sql`select ${saleLines.saleId} from ${saleLines}
+    where ${and(sql`${saleLines}.rowid in (${hits})`, hasShortTerms)}`;
+  return sql`${sales.id} in (${numberIds ? sql`${numberIds} union all ${lineIds}` : lineIds})`;
 }

@@ -1,16 +1,12 @@
 import { isNull, sql, type SQL } from 'drizzle-orm';
 
+import { hasFewRows } from '../hasFewRows';
 import type { Db } from '../localDatabase';
 import { items } from '../schema';
 import type { ItemCriteria, ItemSort } from './criteria';
 import { listFilters, type Filter } from './filters';
 import { itemSearchTexts } from './tables';
 import { buildTextMatch, type TextMatch } from './textMatch';
-
-// SQLite has no statistics for a search term or a filter value. A few matches are best read through
-// their own index and then sorted; many are best found by reading the sort index until a page is
-// full. A bounded count decides between the two.
-const MAX_SORTED_ROW_COUNT = 1_500;
 
 export interface SearchPlan {
   source: SQL;
@@ -30,11 +26,6 @@ const SORT_ORDERS: Record<ItemSort, Pick<SearchPlan, 'sortKey' | 'isDescending'>
 
 const ITEM_ROWID = sql`${items}.rowid`;
 const TEXT_JOIN = sql`${itemSearchTexts.itemId} = ${items.id}`;
-
-async function hasFewRows(db: Db, query: SQL): Promise<boolean> {
-  const rows = await db.values(sql`${query} limit 1 offset ${MAX_SORTED_ROW_COUNT}`);
-  return rows.length === 0;
-}
 
 async function findSelectiveFilter(db: Db, filters: Filter[]): Promise<Filter | undefined> {
   for (const filter of filters) {
