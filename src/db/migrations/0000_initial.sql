@@ -172,8 +172,6 @@ CREATE INDEX `items_created` ON `items` (`created_at`);--> statement-breakpoint
 CREATE INDEX `items_price` ON `items` (`price_cents`);--> statement-breakpoint
 CREATE INDEX `items_status_intake` ON `items` (`status`,`intake_date`) WHERE "items"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX `items_active_contract` ON `items` (`contract_id`,`id`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
-CREATE INDEX `items_active_category` ON `items` (`category_id`,`status`,`deleted_at`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
-CREATE INDEX `items_active_location` ON `items` (`location_id`,`status`,`deleted_at`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
 CREATE INDEX `items_active_container` ON `items` (`container_id`,`created_at`,`price_cents`,`status`,`deleted_at`) WHERE status in ('draft', 'in_stock') and deleted_at is null;--> statement-breakpoint
 CREATE INDEX `items_reserved` ON `items` (`reserved_until`) WHERE "items"."reserved_until" is not null;--> statement-breakpoint
 CREATE TABLE `consignor_adjustments` (
@@ -346,7 +344,6 @@ CREATE TABLE `sale_lines` (
 --> statement-breakpoint
 CREATE INDEX `sale_lines_sale` ON `sale_lines` (`sale_id`);--> statement-breakpoint
 CREATE INDEX `sale_lines_item` ON `sale_lines` (`item_id`);--> statement-breakpoint
-CREATE INDEX `sale_lines_consignor` ON `sale_lines` (`consignor_id`);--> statement-breakpoint
 CREATE INDEX `sale_lines_conflict` ON `sale_lines` (`conflict_status`) WHERE "sale_lines"."conflict_status" is not null;--> statement-breakpoint
 CREATE TABLE `sales` (
 	`id` text PRIMARY KEY NOT NULL,

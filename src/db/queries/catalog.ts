@@ -1,16 +1,16 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, isNull, ne, sql } from 'drizzle-orm';
 
 import { flattenCategoryTree, type CategoryNode } from '@/domain/categoryTree';
 import { compareNames } from '@/domain/names';
 
 import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
-import { categories, containers, items, locations, type Container } from '../schema';
-
-const TABLES_BY_FIELD = { categoryId: categories, locationId: locations, containerId: containers };
+import { categories, containers, items, type Container } from '../schema';
+import { sumColumn } from './revenue';
+import { stockCounts } from './stockCounts';
 
 /** The item fields by which stock is organised. */
-export type CatalogField = keyof typeof TABLES_BY_FIELD;
+export type CatalogField = 'categoryId' | 'locationId' | 'containerId';
 
 /** Matches the items that are physically in the shop: drafts, in stock and reserved. */
 export const isActiveItem = sql`(${items.status} in ('draft', 'in_stock') and ${items.deletedAt} is null)`;
@@ -30,17 +30,15 @@ export function countActiveItems(db: Db, field: CatalogField, ids: string[]): Pr
   return db.$count(items, and(inList(items[field], ids), isActiveItem));
 }
 
-/** Resolves to the number of active items for each row that `field` refers to. */
+/** Resolves to the number of active items by their value of `field`. A missing id has none. */
 export async function countActiveItemsBy(
   db: Db,
   field: CatalogField,
 ): Promise<Record<string, number>> {
-  const table = TABLES_BY_FIELD[field];
-  // A join, because SQLite does not choose the covering index for a plain GROUP BY on items.
   const rows = await db
-    .select({ id: table.id, itemCount: count(items[field]) })
-    .from(table)
-    .leftJoin(items, and(eq(items[field], table.id), isActiveItem))
-    .groupBy(table.id);
+    .select({ id: stockCounts[field], itemCount: sumColumn(stockCounts.itemCount) })
+    .from(stockCounts)
+    .where(ne(stockCounts[field], ''))
+    .groupBy(stockCounts[field]);
   return Object.fromEntries(rows.map(({ id, itemCount }) => [id, itemCount]));
 }

@@ -3,6 +3,8 @@ import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
 import { containers, items, type Item } from '../schema';
+import { sumColumn } from './revenue';
+import { stockCounts } from './stockCounts';
 
 /** An item with what its list row shows besides its own fields. */
 export interface ItemEntry extends Item {
@@ -29,7 +31,11 @@ export interface StockSummary {
 
 export async function getStockSummary(db: Db): Promise<StockSummary> {
   const isListed = isNull(items.deletedAt);
-  const inStockCount = await db.$count(items, and(eq(items.status, 'in_stock'), isListed));
+  const stock = await db
+    .select({ itemCount: sumColumn(stockCounts.itemCount) })
+    .from(stockCounts)
+    .where(eq(stockCounts.status, 'in_stock'))
+    .get();
   const firstItem = await db.select({ id: items.id }).from(items).where(isListed).limit(1).get();
-  return { inStockCount, hasItems: firstItem !== undefined };
+  return { inStockCount: stock?.itemCount ?? 0, hasItems: firstItem !== undefined };
 }

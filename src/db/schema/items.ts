@@ -52,13 +52,7 @@ export const items = sqliteTable(
     index('items_price').on(table.priceCents),
     index('items_status_intake').on(table.status, table.intakeDate).where(isNull(table.deletedAt)),
     index('items_active_contract').on(table.contractId, table.id).where(IS_ACTIVE),
-    // Covering indexes for the item counts of the catalog screens.
-    index('items_active_category')
-      .on(table.categoryId, table.status, table.deletedAt)
-      .where(IS_ACTIVE),
-    index('items_active_location')
-      .on(table.locationId, table.status, table.deletedAt)
-      .where(IS_ACTIVE),
+    // Covers a container's item count and value.
     index('items_active_container')
       .on(table.containerId, table.createdAt, table.priceCents, table.status, table.deletedAt)
       .where(IS_ACTIVE),

@@ -64,7 +64,6 @@ export const saleLines = sqliteTable(
   (table) => [
     index('sale_lines_sale').on(table.saleId),
     index('sale_lines_item').on(table.itemId),
-    index('sale_lines_consignor').on(table.consignorId),
     index('sale_lines_conflict').on(table.conflictStatus).where(isNotNull(table.conflictStatus)),
   ],
 );
