@@ -3,9 +3,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { StoredChange } from '@/api/types';
 import { LIMITS } from '@/constants/limits';
 
-import { inList, insertRows } from './bulk';
+import { inJsonList, inList, insertRows } from './bulk';
 import { LimitExceededError } from './errors';
 import type { Db } from './localDatabase';
+import { cachePreparedQuery } from './prepared';
 import { changeRows, pendingChanges } from './schema';
 import { TABLE_KEY_BY_ENTITY, TABLE_KEYS } from './syncedTables';
 
@@ -36,16 +37,17 @@ function listNamedRows(change: QueuedChange): (typeof changeRows.$inferInsert)[]
 }
 
 /** Moves the bulk changes that share a row with one of `changeIds` into the regular order. */
-async function promoteDependencies(db: Db, changeIds: string[]): Promise<void> {
+const getPromoteDependenciesQuery = cachePreparedQuery((db) => {
   const dependencyIds = sql`select other.change_id from ${changeRows}
     cross join ${changeRows} as other
-    where ${inList(changeRows.changeId, changeIds)}
+    where ${inJsonList(changeRows.changeId, sql.placeholder('changeIds'))}
       and other.table_key = ${changeRows.tableKey} and other.row_id = ${changeRows.rowId}`;
-  await db
+  return db
     .update(pendingChanges)
     .set({ isBulk: false })
-    .where(and(sql`${pendingChanges.id} in (${dependencyIds})`, eq(pendingChanges.isBulk, true)));
-}
+    .where(and(sql`${pendingChanges.id} in (${dependencyIds})`, eq(pendingChanges.isBulk, true)))
+    .prepare();
+});
 
 /** Appends `changes` in order, with a fixed number of statements. */
 export async function appendChanges(db: Db, changes: QueuedChange[]): Promise<void> {
@@ -54,7 +56,8 @@ export async function appendChanges(db: Db, changes: QueuedChange[]): Promise<vo
   await insertRows(db, changeRows, changes.flatMap(listNamedRows));
 
   const regularChangeIds = changes.filter(({ isBulk }) => !isBulk).map(({ id }) => id);
-  if (regularChangeIds.length > 0) await promoteDependencies(db, regularChangeIds);
+  if (regularChangeIds.length === 0) return;
+  await getPromoteDependenciesQuery(db).run({ changeIds: JSON.stringify(regularChangeIds) });
 }
 
 export async function deleteChanges(db: Db, changeIds: string[]): Promise<void> {

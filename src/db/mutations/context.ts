@@ -10,6 +10,7 @@ import { insertRows } from '../bulk';
 import { appendChanges, type QueuedChange } from '../changeQueue';
 import { AccessDeniedError, LimitExceededError, RowNotFoundError } from '../errors';
 import type { Db, LocalDatabase } from '../localDatabase';
+import { cachePreparedQuery } from '../prepared';
 import { findDeviceContext, listLocations, resolveLocationId } from '../queries/device';
 import { counters, deviceSettings, type CounterName, type Member, type Shop } from '../schema';
 import { getEntityTable, type EntityTable } from '../syncedTables';
@@ -70,6 +71,25 @@ function getLatestTime(timeMs: number, floor: string | null, marginMs = 0): Date
   return new Date(floor === null ? timeMs : Math.max(timeMs, Date.parse(floor) + marginMs));
 }
 
+const getIncrementQuery = cachePreparedQuery((db) =>
+  db
+    .insert(counters)
+    .values({ name: sql.placeholder('name'), value: sql.placeholder('amount') })
+    .onConflictDoUpdate({
+      target: counters.name,
+      set: { value: sql`${counters.value} + excluded.value` },
+    })
+    .returning({ value: counters.value })
+    .prepare(),
+);
+
+const getRecordMutationTimeQuery = cachePreparedQuery((db) =>
+  db
+    .update(deviceSettings)
+    .set({ lastMutationAt: sql`${sql.placeholder('now')}` })
+    .prepare(),
+);
+
 async function createMutationContext(
   db: Db,
   { clock, random }: Pick<CoreAdapters, 'clock' | 'random'>,
@@ -124,15 +144,7 @@ async function createMutationContext(
     },
 
     async incrementCounter(name, amount = 1) {
-      const { value } = await db
-        .insert(counters)
-        .values({ name, value: amount })
-        .onConflictDoUpdate({
-          target: counters.name,
-          set: { value: sql`${counters.value} + ${amount}` },
-        })
-        .returning({ value: counters.value })
-        .get();
+      const { value } = await getIncrementQuery(db).get({ name, amount });
       return value;
     },
 
@@ -170,7 +182,7 @@ export function runMutation<Result>(
   return database.runTransaction(async (db) => {
     const context = await createMutationContext(db, adapters);
     const result = await mutation(context);
-    await db.update(deviceSettings).set({ lastMutationAt: context.now });
+    await getRecordMutationTimeQuery(db).run({ now: context.now });
     return result;
   });
 }

@@ -1,11 +1,11 @@
-import { and, desc, eq, gt, isNull, ne, or } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { sortByName } from '@/domain/names';
 import type { PlainDate } from '@/domain/period';
 
 import type { Db } from '../localDatabase';
-import { consignors, contracts, items, type Consignor } from '../schema';
-import { consignorBalanceCents, getBalanceCents } from './balances';
+import { consignorBalances, consignors, contracts, items, type Consignor } from '../schema';
+import { getBalanceCents } from './balances';
 import { isActiveItem } from './catalog';
 
 export type ConsignorName = Pick<Consignor, 'id' | 'name'>;
@@ -31,10 +31,12 @@ export async function listConsignorNames(db: Db): Promise<ConsignorName[]> {
 /** By name. A deleted consignor is included while its balance is not zero. */
 export async function listConsignorEntries(db: Db): Promise<ConsignorEntry[]> {
   const { id, name, phone, email } = consignors;
+  const balanceCents = sql<number>`coalesce(${consignorBalances.balanceCents}, 0)`;
   const rows = await db
-    .select({ id, name, phone, email, balanceCents: consignorBalanceCents })
+    .select({ id, name, phone, email, balanceCents })
     .from(consignors)
-    .where(or(isNull(consignors.deletedAt), ne(consignorBalanceCents, 0)));
+    .leftJoin(consignorBalances, eq(consignorBalances.consignorId, id))
+    .where(or(isNull(consignors.deletedAt), ne(balanceCents, 0)));
   return sortByName(rows);
 }
 

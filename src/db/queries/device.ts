@@ -31,12 +31,17 @@ export function findDeviceContext(db: Db): Promise<DeviceContext | undefined> {
   return getDeviceContextQuery(db).get();
 }
 
-export function listLocations(db: Db): Promise<Location[]> {
-  return db
+const getLocationsQuery = cachePreparedQuery((db) =>
+  db
     .select()
     .from(locations)
     .where(isNull(locations.deletedAt))
-    .orderBy(asc(locations.name));
+    .orderBy(asc(locations.name))
+    .prepare(),
+);
+
+export function listLocations(db: Db): Promise<Location[]> {
+  return getLocationsQuery(db).all();
 }
 
 /** Returns the picked location, else the shop's only one; null when the member has to pick. */

@@ -41,6 +41,7 @@ describe('opening a database', () => {
       [`PRAGMA key = "x'${KEY}'"`],
       ['SELECT count(*) FROM sqlite_master'],
       ['PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL'],
+      ['PRAGMA cache_size = -16000'],
     ]);
   });
 

@@ -70,6 +70,8 @@ export const databases: DatabaseDriver = {
       await unlockDatabase(connection, name, key);
       // FULL makes a committed sale survive a power loss, which NORMAL does not in WAL mode.
       await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+      // Up to 16 MB, not 2 MB: SQLCipher decrypts a page again each time the cache has dropped it.
+      await connection.execAsync('PRAGMA cache_size = -16000');
     } catch (error) {
       await connection.closeAsync();
       throw error;
