@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { AppContext } from './context.js';
 import { runDailyBackup, type BackupSettings } from './modules/backups/backup.js';
 import { purgeDueShops, purgeExpiredRows } from './modules/deletion/purge.js';
+import { purgeRemovedPhotos } from './modules/photos/purge.js';
 
 const HOURLY = '5 * * * *';
 const JOB_TIMEOUT_HOURS = 6;
@@ -18,6 +19,7 @@ export async function startJobs(
   const jobs = {
     backup: () => runDailyBackup(context, backupSettings),
     'purge-shops': () => purgeDueShops(context),
+    'purge-photos': () => purgeRemovedPhotos(context),
     'purge-expired-rows': () => purgeExpiredRows(context),
   };
 

@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { column, defineCheck, defineLookupIndex, defineSyncKeys } from './columns.js';
 import { shopColumns } from './shops.js';
 
@@ -85,6 +85,13 @@ export const itemEvents = pgTable(
 
 export const photos = pgTable(
   'photos',
-  { ...shopColumns.synced(), itemId: uuid().notNull(), storagePath: text().notNull() },
+  {
+    ...shopColumns.synced(),
+    itemId: uuid().notNull(),
+    storagePath: text().notNull(),
+    /** When the purge job first found that the item no longer shows the photo. Not synced. */
+    removedAt: column.instant(),
+    hasFiles: boolean().notNull().default(true),
+  },
   (table) => [...defineSyncKeys(table), index().on(table.shopId, table.itemId)],
 );

@@ -41,6 +41,8 @@ export const shops = pgTable(
     plan: text({ enum: ['trial', 'single', 'network', 'expired'] }).notNull(),
     trialEndsAt: column.instant().notNull(),
     planChangedAt: column.instant(),
+    /** When the trial or the network plan last ended. The single plan's grace period starts here. */
+    networkEndedAt: column.instant(),
     primaryLocationId: uuid(),
     deletionScheduledAt: column.instant(),
     createdAt: column.instant().notNull(),

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { signUpOwner, type TestMember } from '../../../tests/helpers/accounts.js';
-import { buildItem, buildUpdate } from '../../../tests/helpers/changes.js';
+import { buildDelete, buildItem, buildUpdate } from '../../../tests/helpers/changes.js';
 import { pullRows, pushAccepted } from '../../../tests/helpers/sync.js';
 import { setUpTestServer } from '../../../tests/helpers/testServer.js';
+import { DAY_MS } from '../../time.js';
+import { purgeRemovedPhotos } from './purge.js';
 
 const server = setUpTestServer();
 let owner: TestMember;
@@ -112,4 +114,50 @@ it('hides a photo from another shop', async () => {
 
 it('serves no photo without a token', async () => {
   expect((await server.createClient().get(`/photos/${await uploadPhoto()}`)).status).toBe(401);
+});
+
+describe('the purge job', () => {
+  async function addListedPhoto() {
+    const id = randomUUID();
+    const itemId = await pushAccepted(owner, buildItem(owner, { photoIds: [id] }));
+    await uploadPhoto(createImage(), id, itemId);
+    return { id, itemId };
+  }
+
+  async function getStatusesAfterDays(id: string, dayCount: number) {
+    await purgeRemovedPhotos(server.context);
+    server.clock.advance(dayCount * DAY_MS);
+    await purgeRemovedPhotos(server.context);
+    await owner.refreshTokens();
+    const getStatus = async (size: string) =>
+      (await owner.client.get(`/photos/${id}`).query({ size })).status;
+    return [await getStatus('full'), await getStatus('thumbnail')];
+  }
+
+  it.each([
+    [29, [200, 200]],
+    [30, [404, 404]],
+  ])('%i days after a photo was removed, leaves the statuses %j', async (dayCount, expected) => {
+    const { id, itemId } = await addListedPhoto();
+    await pushAccepted(owner, buildUpdate('item', itemId, { photoIds: [] }));
+    expect(await getStatusesAfterDays(id, dayCount)).toEqual(expected);
+  });
+
+  it("deletes the files of a deleted item's photo", async () => {
+    const { id, itemId } = await addListedPhoto();
+    await pushAccepted(owner, buildDelete('item', itemId));
+    expect(await getStatusesAfterDays(id, 30)).toEqual([404, 404]);
+  });
+
+  it('keeps a photo that was removed and is listed again', async () => {
+    const { id, itemId } = await addListedPhoto();
+    await pushAccepted(owner, buildUpdate('item', itemId, { photoIds: [] }));
+    await purgeRemovedPhotos(server.context);
+    await pushAccepted(owner, buildUpdate('item', itemId, { photoIds: [id] }));
+    expect(await getStatusesAfterDays(id, 30)).toEqual([200, 200]);
+  });
+
+  it('keeps a photo whose item has not synced', async () => {
+    expect(await getStatusesAfterDays(await uploadPhoto(), 30)).toEqual([200, 200]);
+  });
 });

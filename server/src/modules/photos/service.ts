@@ -12,7 +12,7 @@ import { encodePhoto, type PhotoSize } from './image.js';
 
 type Photo = z.output<typeof photoSchema>;
 
-function getStoragePath(shopId: string, photoId: string, size: PhotoSize): string {
+export function getStoragePath(shopId: string, photoId: string, size: PhotoSize): string {
   return `${shopId}/${photoId}${size === 'full' ? '' : `.${size}`}.jpg`;
 }
 

@@ -7,6 +7,8 @@ export interface PhotoStorage {
   writeFile(storagePath: string, content: Buffer): Promise<void>;
   /** Returns null when there is no such file. */
   readFile(storagePath: string): Promise<Buffer | null>;
+  /** A missing file is not an error. */
+  deleteFile(storagePath: string): Promise<void>;
   deleteShop(shopId: string): Promise<void>;
 }
 
@@ -28,6 +30,7 @@ export function createFilePhotoStorage(rootDirectory: string): PhotoStorage {
         throw error;
       }
     },
+    deleteFile: (storagePath) => rm(path.join(rootDirectory, storagePath), { force: true }),
     deleteShop: (shopId) => rm(path.join(rootDirectory, shopId), { recursive: true, force: true }),
   };
 }

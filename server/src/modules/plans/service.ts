@@ -21,6 +21,12 @@ async function pickPrimaryLocationId(tx: Transaction, shop: Shop): Promise<strin
   return location?.id;
 }
 
+/** For a shop that leaves its plan at `now`: until when it had the network plan's features. */
+function getNetworkEndTime({ plan, trialEndsAt, networkEndedAt }: Shop, now: Date): Date | null {
+  if (plan === 'trial') return trialEndsAt < now ? trialEndsAt : now;
+  return plan === 'network' ? now : networkEndedAt;
+}
+
 export function setPlan(
   { db, clock }: Pick<AppContext, 'db' | 'clock'>,
   { shopId, memberId }: { shopId: string; memberId?: string },
@@ -32,9 +38,11 @@ export function setPlan(
     const isTrialUnaffected = write.shop.plan === 'trial' && plan === 'expired';
     if (write.shop.plan === plan || isTrialUnaffected) return write.shop;
 
+    const now = clock.now();
     const shop = await updateShop(tx, write, {
       plan,
-      planChangedAt: clock.now(),
+      planChangedAt: now,
+      networkEndedAt: getNetworkEndTime(write.shop, now),
       ...(plan === 'single' && { primaryLocationId: await pickPrimaryLocationId(tx, write.shop) }),
     });
     await assignSeats(tx, { shop, version: write.version }, memberId);

@@ -15,20 +15,27 @@ function isInGracePeriod(
   return changeTime < startsAt && serverTime < addMilliseconds(startsAt, durationMs);
 }
 
-function isExemptFromPlan(context: ChangeContext): boolean {
-  const { plan, trialEndsAt, planChangedAt } = context.shop;
-  const restrictedSince = plan === 'trial' ? trialEndsAt : planChangedAt;
-  return !!restrictedSince && isInGracePeriod(context, restrictedSince, PLAN_GRACE_PERIOD_MS);
+/** Whether the change was made on the trial or the network plan, and arrives in time. */
+function isExemptFromSinglePlan(context: ChangeContext): boolean {
+  const { networkEndedAt } = context.shop;
+  return !!networkEndedAt && isInGracePeriod(context, networkEndedAt, PLAN_GRACE_PERIOD_MS);
 }
 
 /** Whether the limits of the single plan apply to the change. */
 export function hasSinglePlanLimits(context: ChangeContext): boolean {
-  return context.shop.plan === 'single' && !isExemptFromPlan(context);
+  const { plan, planChangedAt, networkEndedAt } = context.shop;
+  const { changeTime } = context;
+  if (plan === 'single') return !isExemptFromSinglePlan(context);
+  // A change from before the expiry stays within the limits of the plan that expired.
+  if (plan !== 'expired' || !networkEndedAt || !planChangedAt) return false;
+  return changeTime >= networkEndedAt && changeTime < planChangedAt;
 }
 
 export function assertPlanActive(context: ChangeContext): void {
-  const isExpired = getEffectivePlan(context.shop, context.serverTime) === 'expired';
-  if (isExpired && !isExemptFromPlan(context)) {
+  const { shop, serverTime } = context;
+  if (getEffectivePlan(shop, serverTime) !== 'expired') return;
+  const expiredAt = shop.plan === 'trial' ? shop.trialEndsAt : shop.planChangedAt;
+  if (!expiredAt || !isInGracePeriod(context, expiredAt, PLAN_GRACE_PERIOD_MS)) {
     throw new ChangeRejection('plan_expired', 'Creating items and sales requires an active plan');
   }
 }
@@ -49,7 +56,7 @@ export function assertChangePermitted(
   if (access === 'owner' && role !== 'owner') {
     throw new ChangeRejection('role_forbidden', `entity ${entityName} requires the owner role`);
   }
-  if (isReadOnly && !isExemptFromPlan(context)) {
+  if (isReadOnly && !isExemptFromSinglePlan(context)) {
     throw new ChangeRejection('plan_limit', 'The member is read-only on the single plan');
   }
 }

@@ -21,14 +21,18 @@ const isYearInRange = (isoText: string): boolean => isoText >= '1970' && isoText
 
 const isoInstant = z.iso.datetime({ offset: true }).refine(isYearInRange, DATE_RANGE_MESSAGE);
 const id = z.guid().toLowerCase();
-/** A text field can cut an emoji in half at its length limit; that must not reject a sale. */
-const text = z.string().overwrite((value) => value.toWellFormed());
+/**
+ * Replaces what PostgreSQL cannot store, which must not reject a sale: a pasted or imported NUL,
+ * and half of an emoji that a text field has cut at its length limit.
+ */
+const text = z.string().overwrite((value) => value.toWellFormed().replaceAll('\0', '\uFFFD'));
 
 export const field = {
   id,
   idList: z.array(id).max(LIMITS.idListLength),
   name: text.trim().min(1).max(LIMITS.nameLength),
   shortText: text.max(LIMITS.nameLength),
+  barcode: text.max(LIMITS.barcodeLength),
   longText: text.max(LIMITS.notesLength),
   amountCents: z.int().min(0).max(LIMITS.amountCents),
   totalCents: z.int().min(0).max(LIMITS.totalCents),

@@ -23,7 +23,7 @@ export const categoryUpdateSchema = z
 const containerFields = {
   locationId: field.id,
   name: field.name,
-  code: z.string().max(LIMITS.barcodeLength),
+  code: field.barcode,
 };
 
 export const containerSchema = z
@@ -43,7 +43,7 @@ const itemStatus = z.enum(items.status.enumValues);
 
 const itemFields = {
   sku: field.name,
-  barcode: z.string().max(LIMITS.barcodeLength).nullable(),
+  barcode: field.barcode.nullable(),
   title: field.name,
   brand: field.shortText.nullable(),
   size: field.shortText.nullable(),

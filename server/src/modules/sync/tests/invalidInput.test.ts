@@ -31,13 +31,6 @@ const buildCustomSale = (lineFields = {}, saleFields = {}) =>
   buildSale(owner, [buildLine(null, lineFields)], saleFields);
 
 const INVALID_CHANGES: [name: string, expectedDetail: string, buildChange: () => object][] = [
-  ['a NUL character', 'payload.title', () => buildItem(owner, { title: 'a\0b' })],
-  [
-    'a NUL character in a line',
-    'lines.0.titleSnapshot',
-    () => buildCustomSale({ titleSnapshot: '\0' }),
-  ],
-  ['a NUL character in a barcode', 'payload.barcode', () => buildItem(owner, { barcode: '\0' })],
   ['a huge number', 'payload.priceCents', () => buildItem(owner, { priceCents: 1e300 })],
   ['a price past the limit', 'payload.priceCents', () => buildItem(owner, { priceCents: 1e8 })],
   ['a negative price', 'payload.priceCents', () => buildItem(owner, { priceCents: -1 })],
@@ -174,6 +167,16 @@ it('keeps the order of results when several changes of a push are invalid', asyn
 it('stores a sale whose text ends in half an emoji', async () => {
   await pushAccepted(owner, buildCustomSale({ titleSnapshot: 'Hat \ud83c' }));
   expect(await pullRows(owner, 'saleLines')).toMatchObject([{ titleSnapshot: 'Hat \ufffd' }]);
+});
+
+it('stores a sale whose text has a NUL character, with a replacement character', async () => {
+  await pushAccepted(owner, buildCustomSale({ titleSnapshot: 'a\0b' }));
+  expect(await pullRows(owner, 'saleLines')).toMatchObject([{ titleSnapshot: 'a\ufffdb' }]);
+});
+
+it('stores an item whose barcode has a NUL character', async () => {
+  await pushAccepted(owner, buildItem(owner, { barcode: 'A\0' }));
+  expect(await pullRows(owner, 'items')).toMatchObject([{ barcode: 'A\ufffd' }]);
 });
 
 it('stores quotes and backslashes as text', async () => {

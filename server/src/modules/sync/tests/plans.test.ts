@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signUpOwner, signUpStaff, type TestMember } from '../../../../tests/helpers/accounts.js';
+import {
+  signUpOwner,
+  signUpStaff,
+  subscribe,
+  type TestMember,
+} from '../../../../tests/helpers/accounts.js';
 import {
   buildCreate,
   buildItem,
@@ -139,6 +144,46 @@ describe('on the single plan', () => {
     expect(await pushChange(staff, withTimeOffset(buildCustomSale(staff), offsetMs))).toBe(
       expected,
     );
+  });
+});
+
+describe('a change that predates the last change of plan', () => {
+  const buildEarlierLocation = (offsetMs: number) =>
+    withTimeOffset(buildCreate('location', { name: 'Stall' }), offsetMs);
+
+  it('is not exempt when an expired trial preceded the single plan', async () => {
+    await advanceDays(owner, 40);
+    await subscribe(owner, 'single');
+    expect(await pushChange(owner, buildEarlierLocation(39 * DAY_MS))).toBe('rejected plan_limit');
+  });
+
+  it('is not exempt when the single plan was renewed', async () => {
+    await subscribe(owner, 'single');
+    await advanceDays(owner, 2);
+    await subscribe(owner, 'expired');
+    await subscribe(owner, 'single');
+    expect(await pushChange(owner, buildEarlierLocation(DAY_MS))).toBe('rejected plan_limit');
+  });
+
+  it('keeps the limits of the single plan that has expired since', async () => {
+    const staff = await signUpStaff(server, owner);
+    await subscribe(owner, 'single');
+    await advanceDays(owner, 2);
+    await subscribe(owner, 'expired');
+    await staff.refreshTokens();
+    expect([
+      await pushChange(owner, buildEarlierLocation(DAY_MS)),
+      await pushChange(staff, withTimeOffset(buildCustomSale(staff), DAY_MS)),
+      await pushChange(owner, withTimeOffset(buildCustomSale(owner), DAY_MS)),
+    ]).toEqual(['rejected plan_limit', 'rejected plan_limit', 'accepted']);
+  });
+
+  it('is exempt when it was made on the network plan, two changes of plan ago', async () => {
+    await subscribe(owner, 'network');
+    await advanceDays(owner, 2);
+    await subscribe(owner, 'expired');
+    await subscribe(owner, 'single');
+    expect(await pushChange(owner, buildEarlierLocation(DAY_MS))).toBe('accepted');
   });
 });
 
