@@ -14,7 +14,12 @@ import { SYNCED_TABLES, TABLE_KEYS } from '@/db/syncedTables';
 import { MILLISECONDS_PER_DAY } from '@/domain/period';
 
 import { beginFullPull, hasStaleRows, sweepStaleRows, unmarkStaleRows } from './fullPull';
-import { ACCESS_CODES, pruneAcceptedChanges, requeueRejectedChanges } from './queue';
+import {
+  ACCESS_CODES,
+  hasRejectedChanges,
+  pruneAcceptedChanges,
+  requeueRejectedChanges,
+} from './queue';
 
 /** Timestamps that a wrong clock put further ahead than this stop being a lower bound. */
 const MAX_TIMESTAMP_LEAD_MS = 7 * MILLISECONDS_PER_DAY;
@@ -30,7 +35,8 @@ export interface AppliedPage {
 function describeAccess(context: DeviceContext | undefined): string | undefined {
   if (!context) return undefined;
   const { shop, member } = context;
-  return JSON.stringify([shop.plan, shop.primaryLocationId, member.role, member.isReadOnly]);
+  const { plan, planChangedAt, primaryLocationId } = shop;
+  return JSON.stringify([plan, planChangedAt, primaryLocationId, member.role, member.isReadOnly]);
 }
 
 async function writeRows(db: Db, page: PullPage): Promise<number> {
@@ -88,8 +94,10 @@ export async function applyPage(db: Db, page: PullPage, receivedAt: Date): Promi
 
   const previousAccess = describeAccess(await findDeviceContext(db));
   const rowCount = await writeRows(db, page);
-  const hasRequeuedChanges =
-    previousAccess !== undefined && previousAccess !== describeAccess(await findDeviceContext(db));
+  // A role that changed and changed back between two pulls shows only as a resent member row.
+  const mayHaveGainedAccess =
+    !!ownMember || previousAccess !== describeAccess(await findDeviceContext(db));
+  const hasRequeuedChanges = mayHaveGainedAccess && (await hasRejectedChanges(db, ACCESS_CODES));
   if (hasRequeuedChanges) await requeueRejectedChanges(db, ACCESS_CODES);
 
   if (!page.hasMore) await storeLocation(db, settings);

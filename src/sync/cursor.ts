@@ -11,12 +11,20 @@ function getCursorKey(deviceId: string): string {
   return `syncCursor.${deviceId}`;
 }
 
+/** Returns the last stored cursor, also when a pull from the start has invalidated it. */
+export async function readStoredCursor(
+  storage: KeyValueStorage,
+  deviceId: string,
+): Promise<StoredCursor | undefined> {
+  const json = await storage.getItem(getCursorKey(deviceId));
+  return json === null ? undefined : (JSON.parse(json) as StoredCursor);
+}
+
 export async function readCursor(
   storage: KeyValueStorage,
   { deviceId, cursorGeneration }: DeviceSettings,
 ): Promise<string | undefined> {
-  const json = await storage.getItem(getCursorKey(deviceId));
-  const stored = json === null ? undefined : (JSON.parse(json) as StoredCursor);
+  const stored = await readStoredCursor(storage, deviceId);
   return stored?.generation === cursorGeneration ? stored.cursor : undefined;
 }
 

@@ -5,7 +5,7 @@ import { deviceSettings } from '@/db/schema';
 
 import { applyPage } from './applyPage';
 import type { SyncContext } from './context';
-import { readCursor, writeCursor } from './cursor';
+import { deleteCursor, readCursor, readStoredCursor, writeCursor } from './cursor';
 import { beginFullPull } from './fullPull';
 import { pushPendingChanges, pushRemainingSales } from './push';
 import { hasBulkChanges, promoteBulkBatch, requeueAcknowledgedChanges } from './queue';
@@ -31,12 +31,31 @@ async function register({ adapters, api, database, signal }: SyncContext): Promi
   await database.runTransaction((db) => db.update(deviceSettings).set({ registerCode }));
 }
 
+/** A pull from the start would adopt a restore's epoch unnoticed. The earlier cursor gets a 410. */
+async function assertNotRestored(
+  { adapters, api, signal }: SyncContext,
+  deviceId: string,
+): Promise<void> {
+  const stored = await readStoredCursor(adapters.keyValueStorage, deviceId);
+  if (stored) await pullPage(api, stored.cursor, signal);
+}
+
+/** Without a cursor, the device could not tell when a restore has undone its push. */
+async function isAwaitingCursor({ adapters, database }: SyncContext): Promise<boolean> {
+  const settings = await getDeviceSettings(database.db);
+  const cursor = await readCursor(adapters.keyValueStorage, settings);
+  return settings.isFirstSyncComplete && cursor === undefined;
+}
+
 async function pullNextPage(
-  { adapters, api, database, signal }: SyncContext,
+  context: SyncContext,
   onProgress: (progressRatio: number) => void,
 ): Promise<PullResult> {
+  const { adapters, api, database, signal } = context;
   const settings = await getDeviceSettings(database.db);
-  const page = await pullPage(api, await readCursor(adapters.keyValueStorage, settings), signal);
+  const cursor = await readCursor(adapters.keyValueStorage, settings);
+  const page = await pullPage(api, cursor, signal);
+  if (cursor === undefined) await assertNotRestored(context, settings.deviceId);
   const receivedAt = adapters.clock.now();
   const { rowCount, isRestarted, hasRequeuedChanges } = await database.runTransaction((db) =>
     applyPage(db, page, receivedAt),
@@ -55,17 +74,17 @@ export function createSyncCycle(
   const { database } = context;
   let isRegistered = false;
 
-  // A complete push precedes every page, so that a sale never waits for a long pull and the rows
-  // that a page skips belong to changes that the server has yet to apply.
+  // A complete push precedes each page that follows a cursor, so a sale never waits for a long pull.
   async function exchangeChanges(): Promise<number> {
     if (!isRegistered) await register(context);
     isRegistered = true;
     let pulledRowCount = 0;
     for (;;) {
-      await pushPendingChanges(context);
+      const isPushDeferred = await isAwaitingCursor(context);
+      if (!isPushDeferred) await pushPendingChanges(context);
       const { rowCount, hasMoreWork } = await pullNextPage(context, onFirstSyncProgress);
       pulledRowCount += rowCount;
-      if (hasMoreWork) continue;
+      if (hasMoreWork || isPushDeferred) continue;
       if (!(await hasBulkChanges(database.db))) return pulledRowCount;
       await database.runTransaction(promoteBulkBatch);
     }
@@ -77,6 +96,8 @@ export function createSyncCycle(
       await requeueAcknowledgedChanges(db);
       await beginFullPull(db);
     });
+    const { deviceId } = await getDeviceSettings(database.db);
+    await deleteCursor(context.adapters.keyValueStorage, deviceId);
     return exchangeChanges();
   }
 

@@ -1,9 +1,11 @@
 import type { ChangeCode } from '@/api/types';
 import { discardChange, dismissConflicts } from '@/db/mutations/changes';
+import { createConsignor } from '@/db/mutations/consignors';
 import { listChanges } from '@/db/queries/changes';
+import type { SyncedRows } from '@/db/syncedTables';
 
 import type { MemoryServer } from '../../dev/memory-server/MemoryServer';
-import { buildItem, buildShop, SHOP_ID } from '../helpers/builders';
+import { buildItem, buildMember, buildShop, SHOP_ID } from '../helpers/builders';
 import type { TestDevice } from '../helpers/TestDevice';
 import { waitUntil } from '../helpers/waitUntil';
 import { addItem, editItem, sellItem, startShop } from './fixtures';
@@ -58,6 +60,26 @@ it('retries rejected changes in order when an upgrade is pulled', async () => {
     'sale',
   ]);
 });
+
+it.each([
+  ['plan_expired', { shops: [buildShop({ planChangedAt: '2027-01-02T00:00:00.000Z' })] }],
+  ['role_forbidden', { members: [buildMember()] }],
+] as [ChangeCode, SyncedRows][])(
+  'retries after %s when the access ended and returned between two pulls',
+  async (code, rows) => {
+    const { server, device } = await startShop({ items: [item] });
+    rejectAll(server, code);
+    await device.mutate(sellItem, item.id);
+    await device.sync();
+    device.session.start();
+    acceptAll(server);
+    server.shop.putRows(rows);
+    await waitUntil(
+      () => device.status.rejectedChangeCount + device.status.pendingChangeCount === 0,
+    );
+    expect(server.shop.getRows('sales')).toHaveLength(1);
+  },
+);
 
 it('learns of an upgrade while an edit of the shop is rejected', async () => {
   const { server, device } = await startShop({ shops: [buildShop({ plan: 'expired' })] });
@@ -116,6 +138,14 @@ it('refuses to discard a sale', async () => {
   const { server, device } = await startShop({ items: [item] });
   rejectAll(server, 'plan_expired');
   await device.mutate(sellItem, item.id);
+  await device.sync();
+  await expect(discardOldestRejection(device)).rejects.toThrow('cannot be discarded');
+});
+
+it('refuses to discard a new consignor, to whom payments may refer', async () => {
+  const { server, device } = await startShop();
+  rejectAll(server, 'plan_limit');
+  await device.mutate(createConsignor, { name: 'Greta' });
   await device.sync();
   await expect(discardOldestRejection(device)).rejects.toThrow('cannot be discarded');
 });

@@ -1,5 +1,6 @@
 import type { MutationContext } from '@/db/mutations/context';
 import { TABLE_KEYS } from '@/db/syncedTables';
+import { beginFullPull } from '@/sync/fullPull';
 
 import { buildProblem } from '../../dev/memory-server/MemoryServer';
 import * as builders from '../helpers/builders';
@@ -150,6 +151,28 @@ describe('after a restore', () => {
     await device.sync();
     expect(server.shop.getRows('sales')).toMatchObject([{ id: saleId }]);
     expect(await device.listRows('sales')).toMatchObject([{ id: saleId }]);
+  });
+
+  it('resends a sale when the restore interrupts a pull from the start', async () => {
+    const { server, device } = await startShop({ items: [item] });
+    await device.mutate(sellItem, item.id);
+    await device.sync();
+    await device.session.database.runTransaction(beginFullPull);
+    server.shop.restoreBackup(buildShopRows({ items: [item] }));
+    await device.sync();
+    expect(server.shop.getRows('sales')).toHaveLength(1);
+  });
+
+  it('resends a sale when a second restore interrupts the recovery', async () => {
+    const { server, device } = await startShop({ items: [item] });
+    await device.mutate(sellItem, item.id);
+    await device.sync();
+    server.shop.restoreBackup(buildShopRows({ items: [item] }));
+    device.adapters.network.dropNextResponse(/pull$/);
+    await device.session.syncNow();
+    server.shop.restoreBackup(buildShopRows({ items: [item] }));
+    await device.sync();
+    expect(server.shop.getRows('sales')).toHaveLength(1);
   });
 
   it('registers again with its register code', async () => {

@@ -11,11 +11,15 @@ import type { MutationContext } from './context';
 
 const PAYMENT_ENTITIES: readonly Entity[] = ['sale', 'refund', 'payout'];
 
-/** A change that records money changing hands cannot be discarded. */
-export function canDiscardChange({ status, entity, op, relatedRows }: PendingChange): boolean {
-  const isPayment =
-    op === 'create' && (PAYMENT_ENTITIES.includes(entity) || !!relatedRows.cashMovements?.length);
-  return status === 'rejected' && !isPayment;
+/**
+ * A change that records money changing hands cannot be discarded. Nor can a valid new consignor,
+ * to whom such changes may refer.
+ */
+export function canDiscardChange(change: PendingChange): boolean {
+  const { status, code, entity, op, relatedRows } = change;
+  const isPayment = PAYMENT_ENTITIES.includes(entity) || !!relatedRows.cashMovements?.length;
+  const isValidConsignor = entity === 'consignor' && code !== 'invalid_change';
+  return status === 'rejected' && !(op === 'create' && (isPayment || isValidConsignor));
 }
 
 /** Drops a rejected change. Its rows return to the server's copy with the next sync. */
