@@ -211,6 +211,8 @@ CREATE TABLE "photos" (
 	"version" bigint NOT NULL,
 	"item_id" uuid NOT NULL,
 	"storage_path" text NOT NULL,
+	"removed_at" timestamp (3) with time zone,
+	"has_files" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "photos_shop_id_id_pk" PRIMARY KEY("shop_id","id")
 );
 --> statement-breakpoint
@@ -449,6 +451,7 @@ CREATE TABLE "shops" (
 	"plan" text NOT NULL,
 	"trial_ends_at" timestamp (3) with time zone NOT NULL,
 	"plan_changed_at" timestamp (3) with time zone,
+	"network_ended_at" timestamp (3) with time zone,
 	"primary_location_id" uuid,
 	"deletion_scheduled_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,

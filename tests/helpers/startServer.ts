@@ -9,9 +9,19 @@ import { Client } from 'pg';
 
 import { spawnServer } from '../../dev/scripts/spawnServer';
 
-export interface TestServer {
+export interface ServerProcess {
   apiUrl: string;
+  processId: number;
+  /** Resolves once the process has exited. */
+  kill: (signal?: NodeJS.Signals) => Promise<void>;
+}
+
+export interface ServerStorage {
   databaseUrl: string;
+  dataDirectory: string;
+}
+
+export interface TestServer extends ServerProcess, ServerStorage {
   /** Holds one text file for each sent message. */
   mailDirectory: string;
   /** Ends the process and deletes its database and files. */
@@ -31,25 +41,42 @@ async function dropDatabase(databaseName: string): Promise<void> {
   await client.end();
 }
 
-/** Starts the real server as a process, on a free port and with a database of its own. */
-export async function startServer(): Promise<TestServer> {
-  const databaseName = `relot_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = buildDatabaseUrl(databaseName);
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'relot-test-'));
-  const { apiUrl, childProcess } = await spawnServer(await getPort(), {
+/** Starts a server process on existing storage, by default on a free port. */
+export async function startServerProcess(
+  { databaseUrl, dataDirectory }: ServerStorage,
+  port?: number,
+): Promise<ServerProcess> {
+  const { apiUrl, childProcess } = await spawnServer(port ?? (await getPort()), {
     DATABASE_URL: databaseUrl,
     DATA_DIRECTORY: dataDirectory,
   });
   const exit = once(childProcess, 'exit');
   return {
     apiUrl,
-    databaseUrl,
-    mailDirectory: path.join(dataDirectory, 'mail'),
-    async stop() {
-      childProcess.kill();
+    processId: childProcess.pid!,
+    async kill(signal) {
+      childProcess.kill(signal);
       await exit;
+    },
+  };
+}
+
+/** Starts the real server as a process, on a free port and with a database of its own. */
+export async function startServer(): Promise<TestServer> {
+  const databaseName = `relot_test_${randomUUID().replaceAll('-', '')}`;
+  const storage = {
+    databaseUrl: buildDatabaseUrl(databaseName),
+    dataDirectory: await mkdtemp(path.join(tmpdir(), 'relot-test-')),
+  };
+  const serverProcess = await startServerProcess(storage);
+  return {
+    ...serverProcess,
+    ...storage,
+    mailDirectory: path.join(storage.dataDirectory, 'mail'),
+    async stop() {
+      await serverProcess.kill();
       await dropDatabase(databaseName);
-      await rm(dataDirectory, { recursive: true });
+      await rm(storage.dataDirectory, { recursive: true });
     },
   };
 }

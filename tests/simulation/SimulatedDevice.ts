@@ -5,7 +5,7 @@ import { ApiError } from '@/api/ApiError';
 import { createFakeCoreAdapters, type FakeCoreAdapters } from '../fakes/createFakeCoreAdapters';
 import { TestDevice, type Credentials } from '../helpers/TestDevice';
 import { KillSwitch } from './KillSwitch';
-import { createFaultyFetch } from './network';
+import { createFaultyAdapter } from './network';
 import type { Simulation } from './Simulation';
 
 function createAdapters(
@@ -23,7 +23,7 @@ function createAdapters(
     ]);
   killSwitch.guardMethods(adapters.keyValueStorage, ['setItem', 'removeItem']);
   killSwitch.guardMethods(adapters.secureStorage, ['setItem', 'removeItem']);
-  adapters.transport.axiosDefaults.env = { fetch: createFaultyFetch(simulation, name, killSwitch) };
+  adapters.transport.axiosDefaults = { adapter: createFaultyAdapter(simulation, name, killSwitch) };
   adapters.random.createUuid = () => simulation.random.nextUuid();
   return adapters;
 }

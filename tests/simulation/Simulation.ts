@@ -1,11 +1,14 @@
-import axios from 'axios';
+import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { Client } from 'pg';
 
 import { SeededRandom } from '../../dev/demo/generator/SeededRandom';
+import type { Backup } from './backup';
 import { createJournal } from './journal';
 import type { SimulatedDevice } from './SimulatedDevice';
 
 const START_TIME_MS = Date.parse('2027-03-20T09:00:00Z');
+const HTTP_OPTIONS = { proxy: false, maxRedirects: 0 } as const;
+const sendRequest = axios.getAdapter('http');
 
 /** The state of one seed: a shop, its devices, and the virtual time that all clocks follow. */
 export class Simulation {
@@ -13,8 +16,9 @@ export class Simulation {
   readonly devices: SimulatedDevice[] = [];
   readonly journal = createJournal();
   /** Requests that the network delivers later, perhaps after their retry. */
-  readonly delayedRequests: Request[] = [];
+  readonly delayedRequests: InternalAxiosRequestConfig[] = [];
   shopId = '';
+  backup: Backup | undefined;
   areFaultsEnabled = false;
   /** Runs while a request is in flight. */
   runConcurrentStep: (() => Promise<void>) | undefined;
@@ -39,15 +43,17 @@ export class Simulation {
     for (const device of this.devices) device.updateClock();
   }
 
-  /** Delivers `request` at the virtual time, and reads the whole response. */
-  async deliverRequest(request: Request): Promise<Response> {
+  /** Delivers `request` at the virtual time, and resolves to its response whatever the status. */
+  async deliverRequest(request: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     if (this.serverTimeMs !== this.timeMs) {
-      await axios.post(`${this.apiUrl}/dev/clock`, { time: this.now }, { proxy: false });
+      await axios.post(`${this.apiUrl}/dev/clock`, { time: this.now }, HTTP_OPTIONS);
       this.serverTimeMs = this.timeMs;
     }
-    const response = await fetch(request);
-    const body = await response.text();
-    if (response.status >= 500) this.journal.serverErrors.push(`${request.url}: ${body}`);
-    return new Response(body || null, response);
+    request.headers.set('Accept-Encoding', 'identity');
+    // Without the device's signal, since a delayed request outlives the process that sent it.
+    const options = { ...HTTP_OPTIONS, signal: undefined, validateStatus: null };
+    const response = await sendRequest({ ...request, ...options });
+    if (response.status >= 500) this.journal.serverErrors.push(`${request.url}: ${response.data}`);
+    return response;
   }
 }

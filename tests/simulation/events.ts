@@ -5,6 +5,7 @@ import { changeRole } from '@/api/endpoints/team';
 import { MILLISECONDS_PER_DAY } from '@/domain/period';
 import type { Role } from '@/domain/plan';
 
+import { backUpShop, restoreShop } from './backup';
 import { PARTNER_NAME } from './setUpShop';
 import type { SimulatedDevice } from './SimulatedDevice';
 import type { Simulation } from './Simulation';
@@ -56,10 +57,15 @@ export const EVENTS: Record<string, SimulationEvent> = {
     simulation.advanceTime(dayCount * MILLISECONDS_PER_DAY);
   },
   'plan change': (simulation) =>
-    changePlan(simulation, simulation.random.pickElement(['single', 'network', 'expired'] as const)),
+    changePlan(
+      simulation,
+      simulation.random.pickElement(['single', 'network', 'expired'] as const),
+    ),
   'role change': (simulation) =>
     changePartnerRole(simulation, simulation.random.pickElement(['owner', 'staff'] as const)),
   reservation: reserveItem,
+  backup: backUpShop,
+  restore: restoreShop,
   async 'late delivery'(simulation) {
     for (const request of simulation.delayedRequests.splice(0)) {
       await simulation.deliverRequest(request);

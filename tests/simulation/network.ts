@@ -1,3 +1,5 @@
+import { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
+
 import type { KillSwitch } from './KillSwitch';
 import type { Simulation } from './Simulation';
 
@@ -12,36 +14,38 @@ const NETWORK_FAULTS = [
 ] as const;
 
 function failRequest(): never {
-  throw new TypeError('Failed to fetch');
+  throw new AxiosError('the simulated network failed', AxiosError.ERR_NETWORK);
 }
 
-/** A `fetch` that loses, repeats and delays requests while the simulation's faults are enabled. */
-export function createFaultyFetch(
+function assertSuccess(response: AxiosResponse): AxiosResponse {
+  if (response.status < 300) return response;
+  throw new AxiosError(`status ${response.status}`, undefined, response.config, null, response);
+}
+
+/** Loses, repeats and delays requests while the simulation's faults are enabled. */
+export function createFaultyAdapter(
   simulation: Simulation,
   deviceName: string,
   killSwitch: KillSwitch,
-): typeof fetch {
+): AxiosAdapter {
   const { random, delayedRequests } = simulation;
 
-  async function interleaveStep(): Promise<void> {
-    if (random.nextBoolean(CONCURRENT_STEP_PROBABILITY)) await simulation.runConcurrentStep?.();
-  }
-
-  return async (input, init) => {
+  return async (request) => {
     if (killSwitch.isKilled) failRequest();
-    // Without the device's signal, since a delayed request outlives the process that sent it.
-    const request = new Request(input, { ...init, signal: null });
-    if (!simulation.areFaultsEnabled) return simulation.deliverRequest(request);
+    if (!simulation.areFaultsEnabled)
+      return assertSuccess(await simulation.deliverRequest(request));
 
     const fault = random.nextBoolean(FAULT_PROBABILITY) && random.pickElement(NETWORK_FAULTS);
     if (fault) simulation.logEvent(fault, deviceName);
-    if (fault === 'delayed duplicate' || fault === 'delayed request') {
-      delayedRequests.push(request.clone());
-    }
+    if (fault === 'delayed duplicate' || fault === 'delayed request') delayedRequests.push(request);
     if (fault === 'lost request' || fault === 'delayed request') failRequest();
-    if (fault === 'duplicate request') await simulation.deliverRequest(request.clone());
+    if (fault === 'duplicate request') await simulation.deliverRequest(request);
     const response = await simulation.deliverRequest(request);
-    await interleaveStep();
-    return fault === 'lost response' || killSwitch.isKilled ? failRequest() : response;
+    // A step that needs the tokens would wait for the refresh that is waiting for the step.
+    if (request.url !== '/auth/refresh' && random.nextBoolean(CONCURRENT_STEP_PROBABILITY)) {
+      await simulation.runConcurrentStep?.();
+    }
+    if (fault === 'lost response' || killSwitch.isKilled) failRequest();
+    return assertSuccess(response);
   };
 }

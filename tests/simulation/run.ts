@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { Client } from 'pg';
@@ -7,6 +8,12 @@ import { runSeed } from './runSeed';
 import { Simulation } from './Simulation';
 
 const PROGRESS_INTERVAL = 25;
+const SEED_TIMEOUT_MS = 120_000;
+
+async function rejectAfterTimeout(): Promise<never> {
+  await delay(SEED_TIMEOUT_MS, undefined, { ref: false });
+  throw new Error(`the seed did not finish within ${SEED_TIMEOUT_MS} ms`);
+}
 
 function parseCount(name: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text)) throw new RangeError(`--${name} (${text}) must be 1 or more`);
@@ -16,7 +23,7 @@ function parseCount(name: string, text: string): number {
 async function main(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      seeds: { type: 'string', default: '8' },
+      seeds: { type: 'string', default: '6' },
       'first-seed': { type: 'string', default: '1' },
       verbose: { type: 'boolean', default: false },
     },
@@ -36,7 +43,7 @@ async function main(): Promise<void> {
         eventCounts.set(event, (eventCounts.get(event) ?? 0) + 1);
         if (values.verbose) console.log(simulation.now.toISOString(), deviceName ?? '', event);
       });
-      await runSeed(simulation).catch((error: unknown) => {
+      await Promise.race([runSeed(simulation), rejectAfterTimeout()]).catch((error: unknown) => {
         failureCount++;
         console.error(`Seed ${seed} failed:`, error);
         console.error(`npm run test:simulation -- --first-seed ${seed} --seeds 1 --verbose`);

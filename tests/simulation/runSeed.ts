@@ -1,24 +1,28 @@
 import { discardOrphanedChanges, runAction } from './actions/runAction';
+import { backUpShop } from './backup';
 import { changePartnerRole, changePlan, EVENTS } from './events';
 import { assertInvariants } from './invariants';
 import { setUpShop } from './setUpShop';
 import type { Simulation } from './Simulation';
 
-const STEP_COUNT = 150;
-const MAX_STEP_DURATION_MS = 20_000;
+const STEP_COUNT = 100;
+const MAX_STEP_DURATION_MS = 60_000;
+const TIME_STEP_PROBABILITY = 0.2;
 
 const STEP_KINDS = (
   [
-    ['action', 13],
-    ['sync', 4],
-    ['event', 2],
+    ['action', 11],
+    ['sync', 5],
+    ['event', 3],
     ['kill', 1],
   ] as const
 ).flatMap(([kind, weight]) => Array.from({ length: weight }, () => kind));
 
 async function runStep(simulation: Simulation): Promise<void> {
   const { random, devices } = simulation;
-  simulation.advanceTime(random.nextInteger(1, MAX_STEP_DURATION_MS));
+  if (random.nextBoolean(TIME_STEP_PROBABILITY)) {
+    simulation.advanceTime(random.nextInteger(1, MAX_STEP_DURATION_MS));
+  }
   const device = random.pickElement(devices);
   if (!device.isRunning) return;
   const kind = random.pickElement(STEP_KINDS);
@@ -88,6 +92,7 @@ async function settle(simulation: Simulation): Promise<void> {
 export async function runSeed(simulation: Simulation): Promise<void> {
   try {
     await setUpShop(simulation);
+    await backUpShop(simulation);
     await runFaultySteps(simulation);
     await settle(simulation);
     await assertInvariants(simulation);

@@ -10,6 +10,8 @@ import type { Journal } from '../journal';
 
 /** Text as people paste it: a NUL, half of an emoji, quotes, a line break. */
 const UNUSUAL_TEXTS = ['a\u0000b', 'coat \ud83e', `O'Neil "\\u0000"`, 'Größe\n38', '🧥'];
+/** How often a device takes the first row that matches, as the other devices do too. */
+const CONTENTION_PROBABILITY = 0.5;
 
 /** The device has no row that the action needs. */
 export class NoRowError extends Error {
@@ -42,7 +44,7 @@ export async function pickRow<Key extends TableKey>(
     // The first location's id comes from the server and differs between runs.
     .orderBy(tableKey === 'locations' ? locations.name : table.id);
   if (rows.length === 0) throw new NoRowError(`${tableKey} has no matching row`);
-  return random.pickElement(rows);
+  return random.pickElement(random.nextBoolean(CONTENTION_PROBABILITY) ? rows.slice(0, 1) : rows);
 }
 
 export async function pickId(

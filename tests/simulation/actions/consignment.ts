@@ -61,13 +61,17 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
   },
   editContract: {
     async run(context) {
-      const { id, itemIds, durationDays, unsoldRule } = await pickRow(context, 'contracts', isDraft);
+      const { id, itemIds, durationDays, unsoldRule } = await pickRow(
+        context,
+        'contracts',
+        isDraft,
+      );
       const commissionPct = createPercentage(context);
       await updateContract(context, { id, itemIds, durationDays, unsoldRule, commissionPct });
     },
   },
   signContract: {
-    weight: 3,
+    weight: 6,
     async run(context) {
       const id = await pickId(context, 'contracts', isDraft);
       await signContract(context, { id, defaultTerms: 'Terms' });
@@ -105,7 +109,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
     },
   },
   voidPayout: {
-    weight: 2,
+    weight: 4,
     async run(context) {
       const payoutId = await pickId(context, 'payouts');
       await voidPayout(context, { payoutId, reason: createText(context) });
@@ -113,6 +117,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
     },
   },
   keepDuplicatePayout: {
+    weight: 4,
     async run(context) {
       const id = await pickId(context, 'payouts', isNotNull(payouts.duplicateOfPayoutId));
       await keepDuplicatePayout(context, id);

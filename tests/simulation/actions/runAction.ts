@@ -12,7 +12,7 @@ import { SALE_ACTIONS } from './sales';
 
 const QUEUE_ACTIONS: Record<string, Action> = {
   discardChange: {
-    weight: 3,
+    weight: 5,
     async run(context) {
       const changes = (await listChanges(context.db, 'rejected')).rows.filter(canDiscardChange);
       if (changes.length === 0) throw new NoRowError('no change can be discarded');
@@ -32,7 +32,9 @@ const WEIGHTED_ACTIONS = Object.entries({
   ...SALE_ACTIONS,
   ...CONSIGNMENT_ACTIONS,
   ...QUEUE_ACTIONS,
-}).flatMap(([name, action]) => Array.from({ length: action.weight ?? 1 }, () => ({ name, action })));
+}).flatMap(([name, action]) =>
+  Array.from({ length: action.weight ?? 1 }, () => ({ name, action })),
+);
 
 /** The errors with which a mutation refuses an action, as it would for a user. */
 const REFUSAL_NAMES = [
@@ -51,34 +53,42 @@ const REFUSAL_NAMES = [
   'RowNotFoundError',
 ];
 
-/** Runs a random action in one transaction, and enters what it confirmed in the journal. */
-export async function runAction(simulation: Simulation, device: SimulatedDevice): Promise<void> {
+const MAX_ATTEMPT_COUNT = 4;
+
+/** Runs a random action in one transaction. Resolves to false when the mutation refuses it. */
+async function attemptAction(simulation: Simulation, device: SimulatedDevice): Promise<boolean> {
   const { random, journal } = simulation;
   const { name, action } = random.pickElement(WEIGHTED_ACTIONS);
   const records: ((journal: Journal) => void)[] = [];
-  const runInContext = (run: Action['run']): Promise<unknown> =>
-    device.session.mutate((context) =>
-      run({ ...context, random, confirm: (record) => records.push(record) }),
-    );
+  const confirm: ActionContext['confirm'] = (record) => records.push(record);
+  try {
+    await device.session.mutate(async (mutationContext) => {
+      const context = { ...mutationContext, random, confirm };
+      if (await chooseMissingLocation(context)) return;
+      await action.run(context);
+      confirm(() => simulation.logEvent(name, device.name));
+    });
+  } catch (error) {
+    if (error instanceof Error && REFUSAL_NAMES.includes(error.name)) return false;
+    throw error;
+  }
+  for (const record of records) record(journal);
+  return true;
+}
 
-  await device.tolerateFaults(async () => {
-    try {
-      await runInContext(chooseMissingLocation);
-      await runInContext((context) => action.run(context));
-    } catch (error) {
-      if (error instanceof Error && REFUSAL_NAMES.includes(error.name)) return;
-      throw error;
+export function runAction(simulation: Simulation, device: SimulatedDevice): Promise<void> {
+  return device.tolerateFaults(async () => {
+    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+      if (await attemptAction(simulation, device)) return;
     }
-    simulation.logEvent(name, device.name);
-    for (const record of records) record(journal);
   });
 }
 
-/** The app asks for a location when another device has deleted this one's. */
-async function chooseMissingLocation(context: ActionContext): Promise<void> {
-  await context
-    .getLocationId()
-    .catch(async () => setDeviceLocation(context, await pickId(context, 'locations')));
+/** The app asks for a location when this device's was deleted. Resolves to whether it did. */
+async function chooseMissingLocation(context: ActionContext): Promise<boolean> {
+  if (await context.getLocationId().catch(() => null)) return false;
+  await setDeviceLocation(context, await pickId(context, 'locations'));
+  return true;
 }
 
 /** Discards the changes that refer to a row whose own creation was discarded. */

@@ -72,7 +72,7 @@ async function checkOut(context: ActionContext): Promise<void> {
 }
 
 export const SALE_ACTIONS: Record<string, Action> = {
-  sell: { weight: 16, run: (context) => fillCart(context).then(() => checkOut(context)) },
+  sell: { weight: 20, run: (context) => fillCart(context).then(() => checkOut(context)) },
   holdCart: {
     weight: 2,
     run: (context) => fillCart(context).then(() => holdCart(context, createText(context))),
@@ -88,7 +88,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
     run: async (context) => discardHeldCart(context, await pickId(context, 'heldCarts')),
   },
   refund: {
-    weight: 10,
+    weight: 12,
     async run(context) {
       const line = await pickRow(context, 'saleLines', eq(saleLines.refunded, false));
       const id = await createRefund(context, {
@@ -102,7 +102,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
     },
   },
   keepSaleLine: {
-    weight: 2,
+    weight: 8,
     async run(context) {
       const lineId = await pickId(context, 'saleLines', isOpenConflict);
       await keepSaleLine(context, lineId);
@@ -110,7 +110,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
     },
   },
   reassignSaleLine: {
-    weight: 3,
+    weight: 5,
     async run(context) {
       const isCustom = and(isNull(saleLines.itemId), isNull(saleLines.conflictStatus));
       const lineId = await pickId(context, 'saleLines', or(isOpenConflict, isCustom));
@@ -120,7 +120,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
     },
   },
   resolveDuplicateRefund: {
-    weight: 2,
+    weight: 8,
     run: async (context) =>
       resolveDuplicateRefund(context, {
         lineId: await pickId(context, 'refundLines', eq(refundLines.conflictStatus, 'open')),
