@@ -29,8 +29,9 @@ export function usePreviousScreenName(): string | undefined {
   const messageKey = useNavigationState(({ routes }) => {
     const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
     if (previousRoute?.name !== '(tabs)') return SCREEN_NAME_KEYS[previousRoute?.name ?? ''];
+    // The tabs have no state until the first change of tab.
     const tabs = previousRoute.state;
-    return TAB_NAME_KEYS[tabs?.routes[tabs.index ?? 0]?.name ?? ''];
+    return TAB_NAME_KEYS[tabs?.routes[tabs.index ?? 0]?.name ?? 'index'];
   });
   return messageKey && t(messageKey);
 }

@@ -1,50 +1,37 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import { usePhotoUri } from '@/hooks/usePhotos';
 
-const BACKDROP_BLUR_RADIUS = 40;
-
 interface FullPhotoProps {
   photoId: string;
+  /** Never crops the photo, and decodes it at its full size. */
   isZoomable?: boolean;
-  /** Fills the space beside the photo with a blurred copy. */
-  hasBackdrop?: boolean;
 }
 
-/** Shows the whole photo, uncropped, and its thumbnail until the full-size file is on the device. */
-export function FullPhoto({ photoId, isZoomable, hasBackdrop }: FullPhotoProps): ReactElement {
+/** Fills its parent. Shows the thumbnail until the full-size file is on the device. */
+export function FullPhoto({ photoId, isZoomable }: FullPhotoProps): ReactElement {
   const { t } = useTranslation();
   const thumbnailUri = usePhotoUri(photoId, 'thumbnail');
   const fullUri = usePhotoUri(photoId, 'full');
+  const [isPortrait, setIsPortrait] = useState(false);
   const uri = fullUri ?? thumbnailUri;
   if (uri) {
     return (
-      <>
-        {hasBackdrop ? (
-          <Image
-            aria-hidden
-            accessibilityLabel=""
-            source={{ uri: thumbnailUri ?? uri }}
-            blurRadius={BACKDROP_BLUR_RADIUS}
-            cachePolicy="memory"
-            style={styles.backdrop}
-          />
-        ) : null}
-        <Image
-          aria-hidden
-          accessibilityLabel=""
-          source={{ uri }}
-          contentFit="contain"
-          cachePolicy="memory"
-          // Zooming magnifies the decoded bitmap.
-          allowDownscaling={!isZoomable}
-          style={StyleSheet.absoluteFill}
-        />
-      </>
+      <Image
+        aria-hidden
+        accessibilityLabel=""
+        source={{ uri }}
+        // Covering a wide frame would crop half of a portrait photo.
+        contentFit={isZoomable || isPortrait ? 'contain' : 'cover'}
+        onLoad={({ source }) => setIsPortrait(source.height > source.width)}
+        cachePolicy="memory"
+        allowDownscaling={!isZoomable}
+        style={StyleSheet.absoluteFill}
+      />
     );
   }
   return (
@@ -58,8 +45,3 @@ export function FullPhoto({ photoId, isZoomable, hasBackdrop }: FullPhotoProps):
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The blur fades at the edges, so they lie outside the parent, which clips them.
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
-});

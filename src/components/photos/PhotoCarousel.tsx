@@ -40,9 +40,9 @@ export function PhotoCarousel({ item }: { item: Pick<Item, 'title' | 'photoIds'>
             aria-label={t('photos.photoLabel', { position: index + 1, total: photoIds.length })}
             accessibilityHint={t('photos.zoomHint')}
             onPress={() => setViewerIndex(index)}
-            className="flex-1 overflow-hidden active:opacity-80"
+            className="flex-1 active:opacity-80"
           >
-            <FullPhoto hasBackdrop photoId={photoId} />
+            <FullPhoto photoId={photoId} />
           </Pressable>
         )}
       />
