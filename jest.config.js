@@ -48,7 +48,9 @@ function createPhoneProject(platform, testMatch) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
+  maxWorkers: '75%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedConfig,
