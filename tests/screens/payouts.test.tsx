@@ -150,6 +150,14 @@ describe('Statement', () => {
     expect(screen.queryByText('Pay with your banking app')).toBeNull();
   });
 
+  it('tells a read-only owner about the plan instead of asking to void', async () => {
+    const members = [buildMember({ isReadOnly: true })];
+    const { press } = await openScreen(STATEMENT_URL, { members, payouts: [coatPayout] });
+    await press('More actions');
+    await press(/For a payout that was recorded but not paid/);
+    expect(await screen.findByRole('button', { name: 'See plans' })).toBeVisible();
+  });
+
   it('shows the QR code of a transfer, with details to copy', async () => {
     const { adapters, press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
     await press(/Pay with your banking app/);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
 import { StatementEntryList } from '@/components/payouts/StatementEntryList';
 import { StatementSummary } from '@/components/payouts/StatementSummary';
@@ -27,11 +28,13 @@ interface StatementScreenProps {
 
 function StatementScreen({ query, statement }: StatementScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const { payout } = statement;
   const formatter = useDocumentFormatter(payout.localization);
   const menuSheet = useDisclosure();
   const voidSheet = useDisclosure();
+  const openVoidSheet = guardAction('recordPayout', voidSheet.open);
 
   const menuButton = (
     <IconButton
@@ -57,7 +60,7 @@ function StatementScreen({ query, statement }: StatementScreenProps): ReactEleme
       <StatementEntryList
         query={query}
         entries={statement.entries}
-        header={<StatementSummary statement={statement} onVoid={voidSheet.open} />}
+        header={<StatementSummary statement={statement} onVoid={openVoidSheet} />}
       />
       <ActionSheet
         {...menuSheet.sheetProps}
@@ -73,7 +76,7 @@ function StatementScreen({ query, statement }: StatementScreenProps): ReactEleme
             label: t('payouts.void.action'),
             caption: t('payouts.void.actionCaption'),
             isDestructive: true,
-            onPress: voidSheet.open,
+            onPress: openVoidSheet,
           },
         ]}
       />

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { ContractList } from '@/components/contracts/ContractList';
 import { ItemRow } from '@/components/inventory/ItemRow';
 import { AdjustmentSheet } from '@/components/payouts/AdjustmentSheet';
@@ -60,6 +61,7 @@ export function ConsignorTabs({ detail }: { detail: ConsignorDetail }): ReactEle
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('balance');
   const adjustmentSheet = useDisclosure();
+  const { guardAction } = useUpgradePrompt();
   const consignorId = detail.consignor.id;
   const TabList = TAB_LISTS[tab];
   const header = (
@@ -76,7 +78,10 @@ export function ConsignorTabs({ detail }: { detail: ConsignorDetail }): ReactEle
       {tab === 'balance' ? (
         <SectionHeader
           title={t('consignors.detail.openEntries')}
-          action={{ label: t('consignors.detail.adjust'), onPress: adjustmentSheet.open }}
+          action={{
+            label: t('consignors.detail.adjust'),
+            onPress: guardAction('recordPayout', adjustmentSheet.open),
+          }}
         />
       ) : null}
     </>

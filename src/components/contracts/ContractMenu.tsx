@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import {
   ActionSheet,
   ConfirmSheet,
@@ -17,6 +18,7 @@ import { useContractErrorMessage } from './useContractErrorMessage';
 
 export function ContractMenu({ contract }: { contract: Contract }): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const goBack = useGoBack();
   const showToast = useToast();
@@ -59,7 +61,7 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactElement
             icon: 'trash-2',
             label: t('contracts.detail.deleteDraft'),
             isDestructive: true,
-            onPress: deleteSheet.open,
+            onPress: guardAction('manageContracts', deleteSheet.open),
           },
         ]}
       />

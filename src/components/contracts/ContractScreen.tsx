@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { useOpenLabels } from '@/components/labels/useOpenLabels';
 import { Button, IconButton, Screen, StackHeader, Text, useDisclosure } from '@/components/ui';
 import type { ContractDetail } from '@/db/queries/contractDetail';
@@ -20,6 +21,7 @@ import { SignContractSheet } from './SignContractSheet';
 
 export function ContractScreen({ detail }: { detail: ContractDetail }): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const today = useToday();
   const formatter = useDocumentFormatter(detail.contract.localization);
@@ -41,7 +43,7 @@ export function ContractScreen({ detail }: { detail: ContractDetail }): ReactEle
       <Button
         label={t('contracts.detail.markSigned')}
         isDisabled={!hasItems}
-        onPress={signSheet.open}
+        onPress={guardAction('manageContracts', signSheet.open)}
       />
     ),
     signed: (
@@ -53,7 +55,9 @@ export function ContractScreen({ detail }: { detail: ContractDetail }): ReactEle
     expired: (
       <Button
         label={t('contracts.detail.decide')}
-        onPress={() => router.push(`/contracts/${contract.id}/unsold`)}
+        onPress={guardAction('manageContracts', () =>
+          router.push(`/contracts/${contract.id}/unsold`),
+        )}
       />
     ),
     closed: null,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessGuard } from '@/components/access/AccessGuard';
 import { ConsignorForm } from '@/components/consignors/ConsignorForm';
 import { ConsignorRoute } from '@/components/consignors/ConsignorRoute';
 import { DeleteConsignorButton } from '@/components/consignors/DeleteConsignorButton';
@@ -43,5 +44,9 @@ function EditConsignorScreen({ detail }: { detail: ConsignorDetail }): ReactElem
 }
 
 export default function EditConsignorRoute(): ReactElement {
-  return <ConsignorRoute>{(detail) => <EditConsignorScreen detail={detail} />}</ConsignorRoute>;
+  return (
+    <AccessGuard action="manageConsignors">
+      <ConsignorRoute>{(detail) => <EditConsignorScreen detail={detail} />}</ConsignorRoute>
+    </AccessGuard>
+  );
 }

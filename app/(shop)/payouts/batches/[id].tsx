@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
 import { BatchSummary } from '@/components/payouts/BatchSummary';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
 import { VoidBatchSheet } from '@/components/payouts/VoidBatchSheet';
@@ -20,6 +21,7 @@ import { useBatchPayouts, useShareSepaFile } from '@/hooks/useBankPayouts';
 
 function TransferFileScreen(): ReactElement {
   const { t } = useTranslation();
+  const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const { id: batchId } = useLocalSearchParams<{ id: string }>();
   const query = useBatchPayouts(batchId);
@@ -28,7 +30,13 @@ function TransferFileScreen(): ReactElement {
   const payouts = query.data ?? [];
   const isFullyVoided = payouts.every((payout) => payout.isVoided);
 
-  const voidChip = <Chip icon="slash" label={t('payouts.bank.voidAll')} onPress={voidSheet.open} />;
+  const voidChip = (
+    <Chip
+      icon="slash"
+      label={t('payouts.bank.voidAll')}
+      onPress={guardAction('recordPayout', voidSheet.open)}
+    />
+  );
   const mainButton = isFullyVoided ? (
     <Button
       icon="file-text"
