@@ -117,7 +117,7 @@ test('first intake', async ({ openDevice }) => {
   await press('Mark signed');
   await capture('contract-sign', /It runs from today/);
   await press('Yes, it’s signed');
-  await capture('contract-offline', /unsynced change/);
+  await capture('contract-signed-offline', 'Signed on');
   await press('Print labels');
   await expect(device.page.getByRole('heading', { name: /label/i }).first()).toBeVisible();
 

@@ -9,11 +9,13 @@ import {
   Button,
   HeroCard,
   Notice,
+  QueryScreen,
   Screen,
   Section,
   SegmentedControl,
   StackHeader,
 } from '@/components/ui';
+import type { PayoutsDue } from '@/db/queries/balances';
 import { joinFacts } from '@/domain/joinFacts';
 import { SEPA_CURRENCY } from '@/domain/sepa';
 import { usePayoutsDue } from '@/hooks/useBalances';
@@ -23,16 +25,15 @@ import { useShop } from '@/hooks/useShop';
 
 const TABS = ['due', 'paid'] as const;
 
-function PayoutsScreen(): ReactElement {
+function PayoutsScreen({ due }: { due: PayoutsDue }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const { currency } = useShop();
-  const { data: due, isError } = usePayoutsDue();
   const duplicate = useDuplicatePayouts().data?.[0];
   const [tab, setTab] = useState<(typeof TABS)[number]>('due');
 
-  const dueCaption = due?.consignorCount
+  const dueCaption = due.consignorCount
     ? t('payouts.list.consignorCount', { count: due.consignorCount })
     : t('payouts.list.nobodyWaiting');
   const header = (
@@ -47,8 +48,8 @@ function PayoutsScreen(): ReactElement {
       ) : null}
       <HeroCard
         label={t('payouts.list.totalDue')}
-        value={due ? formatMoney(due.dueCents) : '–'}
-        caption={due ? dueCaption : t(isError ? 'common.loadFailed.title' : 'common.loading')}
+        value={formatMoney(due.dueCents)}
+        caption={dueCaption}
       />
       <SegmentedControl
         label={t('payouts.list.tabs.label')}
@@ -64,7 +65,7 @@ function PayoutsScreen(): ReactElement {
       layout="fixed"
       header={<StackHeader title={t('payouts.title')} />}
       actions={
-        currency === SEPA_CURRENCY && due?.consignorCount ? (
+        currency === SEPA_CURRENCY && due.consignorCount ? (
           <Button
             icon="file-text"
             label={t('payouts.bank.open')}
@@ -79,9 +80,13 @@ function PayoutsScreen(): ReactElement {
 }
 
 export default function PayoutsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const query = usePayoutsDue();
   return (
     <AccessGuard action="viewConsignors">
-      <PayoutsScreen />
+      <QueryScreen query={query} header={<StackHeader title={t('payouts.title')} />}>
+        {(due) => <PayoutsScreen due={due} />}
+      </QueryScreen>
     </AccessGuard>
   );
 }
