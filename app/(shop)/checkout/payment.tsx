@@ -2,7 +2,7 @@ import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsShortWindow } from '@/components/checkout/useIsShortWindow';
+import { useIsShortWindow } from '@/components/checkout/windowSize';
 import { PaymentEntry } from '@/components/payment/PaymentEntry';
 import { usePaymentDraft } from '@/components/payment/usePaymentDraft';
 import { usePlatform } from '@/components/providers/PlatformProvider';
@@ -58,7 +58,7 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
   const total = formatMoney(totalCents);
   const header = (
     <StackHeader
-      backLabel={t('checkout.cart.title', { count: lines.length })}
+      backLabel={isShortWindow ? undefined : t('checkout.cart.title', { count: lines.length })}
       actions={isShortWindow ? <Text variant="heading">{total}</Text> : null}
     />
   );

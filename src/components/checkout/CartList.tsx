@@ -2,13 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, PagedList, Section, SectionHeader } from '@/components/ui';
+import { EmptyState, PagedList, Section, SectionHeader, Text } from '@/components/ui';
 import type { Cart } from '@/db/queries/cart';
 import { useCart, useRemoveCartLine, useShowCartError } from '@/hooks/useCart';
 
 import { CartLineRow } from './CartLineRow';
 import { CartSummary } from './CartSummary';
 import { UnavailableItemNotice } from './UnavailableItemNotice';
+import { useIsShortWindow } from './windowSize';
+
+function EmptyCart(): ReactElement {
+  const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  const title = t('checkout.cart.emptyTitle');
+  const message = t('checkout.cart.emptyMessage');
+  if (!isShortWindow) return <EmptyState icon="shopping-bag" title={title} message={message} />;
+  return (
+    <View className="gap-2 px-gutter py-6">
+      <Text role="heading" variant="heading" className="text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 interface CartListProps {
   /** `lineId` is null for the cart's own discount. */
@@ -67,13 +86,7 @@ export function CartList({ onEditDiscount, onTakeOver, onClear }: CartListProps)
         ListFooterComponent={
           cart && <CartSummary cart={cart} onEditDiscount={() => onEditDiscount(null)} />
         }
-        empty={
-          <EmptyState
-            icon="shopping-bag"
-            title={t('checkout.cart.emptyTitle')}
-            message={t('checkout.cart.emptyMessage')}
-          />
-        }
+        empty={<EmptyCart />}
       />
     </View>
   );

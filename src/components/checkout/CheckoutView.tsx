@@ -26,7 +26,7 @@ import { HoldCartSheet } from './HoldCartSheet';
 import { RefusalNotice } from './RefusalNotice';
 import { SearchResults } from './SearchResults';
 import { useCartEntry } from './useCartEntry';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from './windowSize';
 
 /** Scanner, search and cart: stacked on a phone, side by side on a tablet. */
 export function CheckoutView(): ReactElement {

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useIsShortWindow } from '@/components/checkout/useIsShortWindow';
+import { useIsNarrowWindow, useIsShortWindow } from '@/components/checkout/windowSize';
 import { Notice, SegmentedControl, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -19,9 +19,6 @@ const METHODS = [
   { value: 'split', icon: 'pie-chart' },
 ] as const;
 
-// Below this window width the four methods fit on one row only without icons.
-const MIN_ICON_WINDOW_WIDTH = 375;
-
 interface PaymentEntryProps {
   form: PaymentForm;
   totalCents: number;
@@ -33,7 +30,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
   const { t } = useTranslation();
   const amount = useFormatters().formatMoney(totalCents);
   const { draft, updateDraft } = form;
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcons = !useIsNarrowWindow();
   const isDense = useIsShortWindow() || draft.method === 'split';
   return (
     <View className={clsx('-mb-8 grow', isDense ? 'gap-2' : 'gap-4')}>

@@ -31,6 +31,7 @@ export function SplitPanel({ form, totalCents, isOnline }: SplitPanelProps): Rea
 
   const getTileProps = (field: SplitField): Partial<ComponentProps<typeof AmountTile>> => ({
     tone: isPartInvalid && field === draft.typedPart ? 'danger' : 'neutral',
+    isCompact: true,
     isSelected: field === activeField,
     onSelect: () => {
       setActiveField(field);
@@ -78,7 +79,7 @@ export function SplitPanel({ form, totalCents, isOnline }: SplitPanelProps): Rea
           label={t('checkout.payment.cashReceived')}
           amountCents={receivedCents}
         />
-        <ChangeTile changeCents={receivedCents - Math.max(0, cashCents)} />
+        <ChangeTile isCompact changeCents={receivedCents - Math.max(0, cashCents)} />
       </StatTileRow>
       <Keypad value={keypadText} fractionDigits={fractionDigits} onChange={typeAmount} />
       <Text variant="caption" tone={isPartInvalid ? 'danger' : undefined}>
