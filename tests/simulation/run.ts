@@ -34,11 +34,15 @@ async function main(): Promise<void> {
   const server = await startServer();
   const postgres = new Client(server.databaseUrl);
   const eventCounts = new Map<string, number>();
+  let runCount = 0;
   let failureCount = 0;
+  // An interrupt ends the run after the current seed, so that its database is still dropped.
+  const interrupt = new AbortController();
+  process.on('SIGINT', () => interrupt.abort());
   try {
     await postgres.connect();
-    for (let index = 0; index < seedCount; index++) {
-      const seed = firstSeed + index;
+    while (runCount < seedCount && !interrupt.signal.aborted) {
+      const seed = firstSeed + runCount++;
       const simulation = new Simulation(seed, server.apiUrl, postgres, (event, deviceName) => {
         eventCounts.set(event, (eventCounts.get(event) ?? 0) + 1);
         if (values.verbose) console.log(simulation.now.toISOString(), deviceName ?? '', event);
@@ -48,8 +52,8 @@ async function main(): Promise<void> {
         console.error(`Seed ${seed} failed:`, error);
         console.error(`npm run test:simulation -- --first-seed ${seed} --seeds 1 --verbose`);
       });
-      if ((index + 1) % PROGRESS_INTERVAL === 0) {
-        console.log(`${index + 1} seeds run, ${failureCount} failed`);
+      if (runCount % PROGRESS_INTERVAL === 0) {
+        console.log(`${runCount} seeds run, ${failureCount} failed`);
       }
     }
   } finally {
@@ -59,8 +63,8 @@ async function main(): Promise<void> {
 
   const counts = [...eventCounts].map(([event, count]) => `${event}: ${count}`);
   console.log(counts.sort().join(', '));
-  console.log(`${seedCount - failureCount} of ${seedCount} seeds passed`);
-  process.exitCode = failureCount === 0 ? 0 : 1;
+  console.log(`${runCount - failureCount} of ${runCount} seeds passed`);
+  process.exitCode = failureCount === 0 && runCount === seedCount ? 0 : 1;
 }
 
 void main();

@@ -1,4 +1,5 @@
 import { acceptInvite, changeRole, createInvite } from '@/api/endpoints/team';
+import { setBankAccount } from '@/db/mutations/bankPayouts';
 import { createConsignor } from '@/db/mutations/consignors';
 import { createItems } from '@/db/mutations/items';
 
@@ -40,6 +41,7 @@ export async function setUpShop(simulation: Simulation): Promise<void> {
   await owner.restart();
   await owner.sync();
   await owner.session.mutate(async (context) => {
+    await setBankAccount(context, { iban: 'FR1420041010050500013M02606', bic: null });
     const consignorIds = [
       await createConsignor(context, { name: 'Greta', iban: 'DE89370400440532013000' }),
       await createConsignor(context, { name: 'Ida', iban: 'DE02120300000000202051' }),

@@ -22,6 +22,7 @@ import {
   createAmountCents,
   createPercentage,
   createText,
+  NoRowError,
   pickId,
   pickRow,
   type Action,
@@ -100,6 +101,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
   payByTransfer: {
     weight: 3,
     async run(context) {
+      if (!context.shop.iban) throw new NoRowError('the device has no bank account');
       const consignorId = await pickId(context, 'consignors', isNotNull(consignors.iban));
       const input = await preparePayout(context, { consignorId });
       const batchId = context.createId();
