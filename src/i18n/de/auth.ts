@@ -56,7 +56,7 @@ export const authMessages: Translation<'auth'> = {
   signIn: {
     submit: 'Anmelden',
     createShop: 'Laden anlegen',
-    join: 'Mit Code beitreten',
+    join: 'Beitreten',
     forgotPassword: 'Passwort vergessen?',
   },
   forgotPassword: {

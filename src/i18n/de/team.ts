@@ -18,7 +18,7 @@ export const teamMessages: Translation<'team'> = {
     copy: 'Kopieren',
     share: 'Teilen',
     shareText:
-      'Kommen Sie ins Team von {{shopName}} bei Relot: App öffnen, auf „Mit Code beitreten“ tippen und {{code}} eingeben. Der Code gilt einmal, bis {{date}}.',
+      'Kommen Sie ins Team von {{shopName}} bei Relot: App öffnen, auf „Beitreten“ tippen und {{code}} eingeben. Der Code gilt einmal, bis {{date}}.',
     shareFailed: 'Der Code ließ sich nicht teilen. Kopieren Sie ihn stattdessen.',
     revokeCode: '{{code}} widerrufen',
     revokeTitle: '{{code}} widerrufen?',

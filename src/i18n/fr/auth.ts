@@ -53,7 +53,7 @@ export const authMessages: Translation<'auth'> = {
   signIn: {
     submit: 'Se connecter',
     createShop: 'Créer une boutique',
-    join: 'Rejoindre avec un code',
+    join: 'Rejoindre',
     forgotPassword: 'Mot de passe oublié ?',
   },
   forgotPassword: {

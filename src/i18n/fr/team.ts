@@ -18,7 +18,7 @@ export const teamMessages: Translation<'team'> = {
     copy: 'Copier',
     share: 'Partager',
     shareText:
-      'Rejoignez {{shopName}} sur Relot : ouvrez l’appli, touchez « Rejoindre avec un code » et saisissez {{code}}. Le code est valable une fois, jusqu’au {{date}}.',
+      'Rejoignez {{shopName}} sur Relot : ouvrez l’appli, touchez « Rejoindre » et saisissez {{code}}. Le code est valable une fois, jusqu’au {{date}}.',
     shareFailed: 'Le code n’a pas pu être partagé. Copiez-le plutôt.',
     revokeCode: 'Révoquer {{code}}',
     revokeTitle: 'Révoquer {{code}} ?',
