@@ -104,7 +104,10 @@ export function ScanArea({ className, ...cameraProps }: ScanAreaProps): ReactEle
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   return (
-    <ThemeScope colorScheme="dark" className={className}>
+    <ThemeScope
+      colorScheme="dark"
+      className={clsx(className, permission === 'denied' && 'min-h-48')}
+    >
       <View className="flex-1 overflow-hidden bg-surface">
         {permission === 'granted' && isFocused ? <Camera {...cameraProps} /> : null}
         {permission === 'denied' ? <CameraDenied /> : null}
