@@ -56,6 +56,8 @@ export function ListRow({
   onLongPress,
 }: ListRowProps): ReactElement {
   const isSelectable = isSelected !== undefined;
+  // Between an icon and a chevron, `detail` wraps so that a long word in `title` does not break.
+  const isMenuDetail = Boolean(icon && hasChevron && detail && !amount && !badge);
   return (
     <View className="flex-row items-center border-b border-border">
       <PressableArea
@@ -82,7 +84,8 @@ export function ListRow({
         </View>
         <View
           className={clsx(
-            'max-w-[50%] gap-y-0.5',
+            'gap-y-0.5',
+            isMenuDetail ? 'max-w-[30%]' : 'max-w-[50%]',
             isBadgeInline ? 'flex-row-reverse flex-wrap items-center gap-x-2' : 'items-end',
           )}
         >

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const planMessages: Translation<'plan'> = {
   title: 'Formule',
-  seePlans: 'Voir les formules',
+  seePlans: 'Formules',
   notNow: 'Plus tard',
   acknowledge: 'Compris',
   names: { trial: 'Essai gratuit', single: 'Solo', network: 'Réseau', expired: 'Sans formule' },
