@@ -90,7 +90,9 @@ export function ChangeRow(props: ChangeRowProps): ReactElement {
         <Text tone={isRejected ? 'danger' : 'foreground'}>{t(`sync.reasons.${code}`)}</Text>
       ) : null}
       {isRejected && !canDiscardChange(change) ? (
-        <Text variant="caption">{t('sync.paymentKept')}</Text>
+        <Text variant="caption">
+          {t(change.entity === 'consignor' ? 'sync.consignorKept' : 'sync.paymentKept')}
+        </Text>
       ) : null}
       {status === 'pending' ? null : <NextSteps {...props} />}
     </View>

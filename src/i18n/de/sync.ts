@@ -57,6 +57,8 @@ export const syncMessages: Translation<'sync'> = {
     updateMessage: '„{{name}}“ wird auf den Stand des Servers zurückgesetzt.',
     done: 'Änderung verworfen',
   },
+  consignorKept:
+    'Zu diesem Einlieferer können Verkäufe und Auszahlungen gehören, daher bleibt dies auf dem Gerät, bis es angenommen wird.',
   paymentKept: 'Es ist Geld geflossen, daher bleibt dies auf dem Gerät, bis es angenommen wird.',
   operations: {
     create: 'Angelegt',

@@ -51,6 +51,8 @@ export const syncMessages = {
     updateMessage: '“{{name}}” will go back to how it is on the server.',
     done: 'Change discarded',
   },
+  consignorKept:
+    'Sales and payouts may belong to this consignor, so this stays on the device until it is accepted.',
   paymentKept: 'Money changed hands, so this stays on the device until it is accepted.',
   operations: { create: 'Added', update: 'Edited', delete: 'Deleted', refresh: 'Change discarded' },
   entities: {

@@ -61,6 +61,8 @@ export const syncMessages: Translation<'sync'> = {
     updateMessage: '« {{name}} » reviendra à sa version du serveur.',
     done: 'Modification abandonnée',
   },
+  consignorKept:
+    'Des ventes et des reversements peuvent concerner ce déposant : cette opération reste sur l’appareil jusqu’à son acceptation.',
   paymentKept:
     'De l’argent a été échangé : cette opération reste sur l’appareil jusqu’à son acceptation.',
   operations: {
