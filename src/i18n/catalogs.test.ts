@@ -70,7 +70,7 @@ it.each([
 
 it.each([
   ['fr', 'Régime particulier - Biens d’occasion'],
-  ['de', 'Gebrauchtgegenstände / Sonderregelung'],
+  ['de', 'Gebrauchtgegenstände/Sonderregelung'],
 ] as const)('has the statutory margin scheme note in %s', (language, expectedNote) => {
   setLanguage(language);
 

@@ -164,6 +164,6 @@ export const checkoutMessages: Translation<'checkout'> = {
     amount: 'Betrag',
     change: 'Rückgeld',
     vat: 'Enthält {{rate}} MwSt.',
-    marginSchemeNote: 'Gebrauchtgegenstände / Sonderregelung',
+    marginSchemeNote: 'Gebrauchtgegenstände/Sonderregelung',
   },
 };
