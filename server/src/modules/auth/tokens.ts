@@ -1,3 +1,4 @@
+import { subtle, type webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { AppContext } from '../../context.js';
@@ -23,6 +24,17 @@ const claimsSchema = z.object({
 });
 export type TokenClaims = z.infer<typeof claimsSchema>;
 
+/** Given the secret's bytes, jose would import the key again for every request. */
+const verificationKeys = new WeakMap<Uint8Array, Promise<webcrypto.CryptoKey>>();
+
+function getVerificationKey(secret: Uint8Array): Promise<webcrypto.CryptoKey> {
+  const key =
+    verificationKeys.get(secret) ??
+    subtle.importKey('raw', secret, { name: 'HMAC', hash: 'SHA-256' }, false, ['verify']);
+  verificationKeys.set(secret, key);
+  return key;
+}
+
 export function signToken(
   { clock, tokenSecret }: AppContext,
   kind: TokenKind,
@@ -46,7 +58,7 @@ export async function verifyToken(
   token: string,
 ): Promise<TokenClaims> {
   try {
-    const { payload } = await jwtVerify(token, tokenSecret, {
+    const { payload } = await jwtVerify(token, await getVerificationKey(tokenSecret), {
       algorithms: ['HS256'],
       audience: kind,
       currentDate: clock.now(),

@@ -97,16 +97,29 @@ export async function pushChanges(
   caller: Caller,
   { deviceId, cursor, changes: inputs }: PushRequest,
 ): Promise<ChangeResult[]> {
-  const results = await runClientTransaction(db, 'READ WRITE', async (client) => {
-    const store = new ShopStore(client, caller.shopId);
-    const shop = await store.lockShop();
-    const cursorVersion = parseCursorVersion(cursor, shop);
-    const push = { store, caller, deviceId, cursorVersion, serverTime: clock.now() };
+  const applyInTransaction = (mode: 'optimistic' | 'savepoints'): Promise<ChangeResult[]> =>
+    runClientTransaction(db, 'READ WRITE', async (client) => {
+      const store = new ShopStore(client, caller.shopId);
+      const shop = await store.lockShop();
+      const cursorVersion = parseCursorVersion(cursor, shop);
+      const push = { store, caller, deviceId, cursorVersion, serverTime: clock.now() };
 
-    const entries = inputs.map((input, index) => parseChange(input, shop.lastVersion + index + 1));
-    const changes = entries.filter((entry) => 'header' in entry);
-    const changeResults = await applyBatch(client, push, changes);
-    return entries.flatMap((entry) => ('header' in entry ? (changeResults.shift() ?? []) : entry));
+      const entries = inputs.map((input, index) =>
+        parseChange(input, shop.lastVersion + index + 1),
+      );
+      const changes = entries.filter((entry) => 'header' in entry);
+      const changeResults = await (mode === 'optimistic'
+        ? applyAndFlush(push, changes)
+        : applyBatch(client, push, changes));
+      return entries.flatMap((entry) =>
+        'header' in entry ? (changeResults.shift() ?? []) : entry,
+      );
+    });
+
+  // Few pushes need a savepoint, which costs a round trip and a subtransaction.
+  const results = await applyInTransaction('optimistic').catch((error: unknown) => {
+    if (!toRejection(error)) throw error;
+    return applyInTransaction('savepoints');
   });
 
   // A rejection is not announced: its retry follows a pull, so announcing it would loop.

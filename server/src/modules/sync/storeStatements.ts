@@ -16,6 +16,22 @@ export interface RowWrite {
   rows: StoredRow[];
 }
 
+function getStatementName(text: string): string {
+  return createHash('sha256').update(text).digest('base64');
+}
+
+function isIdFilter(filter: object): filter is { id: string[] } {
+  return 'id' in filter && Array.isArray(filter.id) && Object.keys(filter).length === 1;
+}
+
+function buildSelect({ table, filter }: RowQuery, values: unknown[]): string {
+  const { select } = getTableSql(table);
+  if (!isIdFilter(filter)) return select + buildConditions(filter, values);
+  // One lookup per id. A generic plan for `id = ANY(…)` may scan all rows of the shop instead.
+  return `SELECT match.* FROM unnest($${values.push(filter.id)}::uuid[]) AS input_id,
+    LATERAL (${select} AND id = input_id LIMIT 1) AS match`;
+}
+
 /** Runs all `queries` as one statement: a round trip costs more than an indexed lookup. */
 export async function readRows(
   client: pg.ClientBase,
@@ -23,12 +39,14 @@ export async function readRows(
   queries: RowQuery[],
 ): Promise<{ table: PgTable; rows: StoredRow[] }[]> {
   const values: unknown[] = [shopId];
-  const subqueries = queries.map(({ table, filter }) => {
-    const select = getTableSql(table).select + buildConditions(filter, values);
-    return `(SELECT json_agg(result) FROM (${select}) AS result)`;
-  });
+  const subqueries = queries.map(
+    (query) => `(SELECT json_agg(result) FROM (${buildSelect(query, values)}) AS result)`,
+  );
+  const text = `SELECT ${subqueries.join()}`;
   const result = await client.query<(StoredRow[] | null)[]>({
-    text: `SELECT ${subqueries.join()}`,
+    // The best plan for any other filter depends on the shop, so that one is not prepared.
+    name: queries.every(({ filter }) => isIdFilter(filter)) ? getStatementName(text) : undefined,
+    text,
     values,
     rowMode: 'array',
   });
@@ -65,5 +83,5 @@ export async function writeRows(
   }
 
   const text = `WITH ${statements.map((sql, index) => `write_${index} AS (${sql})`).join()} SELECT`;
-  await client.query({ name: createHash('sha256').update(text).digest('base64'), text, values });
+  await client.query({ name: getStatementName(text), text, values });
 }
