@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { AppleSignInButton } from '@/components/auth/AppleSignInButton';
 import { signInSchema } from '@/components/auth/authSchemas';
 import { getEmailFieldProps } from '@/components/auth/fieldProps';
-import { BrandMark } from '@/components/auth/BrandMark';
+import { BrandHeader } from '@/components/auth/BrandHeader';
 import { useShopIntent, type ShopIntent } from '@/components/auth/ShopIntentContext';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
@@ -17,7 +17,6 @@ import {
   FormTextField,
   Notice,
   Screen,
-  Text,
   TextLink,
 } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';
@@ -62,15 +61,7 @@ export default function SignInScreen(): ReactElement {
         </>
       }
     >
-      <View className="pb-4 pt-11">
-        <BrandMark />
-        <Text role="heading" variant="hero" className="mt-5 uppercase">
-          {t('common.appName')}
-        </Text>
-        <Text tone="muted" className="mt-2 max-w-80">
-          {t('auth.tagline')}
-        </Text>
-      </View>
+      <BrandHeader />
       {signOutReason ? (
         <Notice
           tone={signOutReason === 'account_deleted' ? 'neutral' : 'warning'}

@@ -28,8 +28,11 @@ test('shared states', async ({ openDevice }) => {
 
 test('failed start', async ({ openDevice, apiUrl }) => {
   const { email, password } = await createShopAccount(apiUrl);
-  const device = await openDevice();
+  const device = await openDevice({ email, password });
   const { page } = device;
+  await device.navigate('/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await device.failQueries(/user_version/);

@@ -37,6 +37,7 @@ function DevicesScreen(): ReactElement {
         key={device.sessionId}
         icon="smartphone"
         title={name}
+        maxCaptionLineCount={5}
         caption={isCurrent ? usage : `${usage}\n${getLastSyncText(device.lastSyncedAt)}`}
         badge={isCurrent ? <Badge tone="success" label={t('team.devices.current')} /> : null}
         trailing={isCurrent ? null : signOutButton}

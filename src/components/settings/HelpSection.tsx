@@ -17,7 +17,7 @@ export function HelpSection(): ReactElement {
       <MenuRow
         icon="shield"
         title={t('settings.backups.title')}
-        detail={lastSucceededAt && !lastFailedAt ? formatDateTime(lastSucceededAt) : undefined}
+        caption={lastSucceededAt && !lastFailedAt ? formatDateTime(lastSucceededAt) : undefined}
         badge={
           lastFailedAt ? <Badge tone="danger" label={t('settings.backups.failedBadge')} /> : null
         }

@@ -24,6 +24,7 @@ export function MemberList({ members }: { members: TeamMember[] }): ReactElement
         key={member.id}
         icon="user"
         title={isSelf ? t('team.you', { name: member.displayName }) : member.displayName}
+        maxCaptionLineCount={5}
         caption={[!isSelf && getLastSyncText(member.lastSyncedAt), member.email]
           .filter(Boolean)
           .join('\n')}

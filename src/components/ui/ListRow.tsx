@@ -12,6 +12,7 @@ import type { TextTone } from './tones';
 interface ListRowProps {
   title: string;
   caption?: string;
+  maxCaptionLineCount?: number;
   /** A 56-point photo or tile. */
   leading?: ReactNode;
   /** A small icon tile, used instead of `leading`. */
@@ -39,6 +40,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   caption,
+  maxCaptionLineCount = 2,
   leading,
   icon,
   amount,
@@ -77,7 +79,7 @@ export function ListRow({
             {title}
           </Text>
           {caption ? (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={maxCaptionLineCount}>
               {caption}
             </Text>
           ) : null}

@@ -88,7 +88,7 @@ function SheetModal({
           >
             <View
               onAccessibilityEscape={onClose}
-              className="shrink grow rounded-t-control bg-background"
+              className="shrink grow rounded-t-control border-t border-border bg-background"
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-start gap-2 pb-1 pl-gutter pr-2 pt-3">
