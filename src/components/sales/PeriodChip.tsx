@@ -2,15 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import {
-  Button,
-  Chip,
-  DateField,
-  FieldRow,
-  OptionSheet,
-  Sheet,
-  useDisclosure,
-} from '@/components/ui';
+import { Button, Chip, DateField, OptionSheet, Sheet, useDisclosure } from '@/components/ui';
 import {
   addPlainDays,
   addPlainMonths,
@@ -109,18 +101,16 @@ export function PeriodChip({ today, value, onChange }: PeriodChipProps): ReactEl
           />
         }
       >
-        <FieldRow>
-          <DateField
-            label={t('sales.period.from')}
-            value={dates.from}
-            onChange={(from) => setDates({ from, to: from > dates.to ? from : dates.to })}
-          />
-          <DateField
-            label={t('sales.period.to')}
-            value={dates.to}
-            onChange={(to) => setDates({ from: to < dates.from ? to : dates.from, to })}
-          />
-        </FieldRow>
+        <DateField
+          label={t('sales.period.from')}
+          value={dates.from}
+          onChange={(from) => setDates({ from, to: from > dates.to ? from : dates.to })}
+        />
+        <DateField
+          label={t('sales.period.to')}
+          value={dates.to}
+          onChange={(to) => setDates({ from: to < dates.from ? to : dates.from, to })}
+        />
       </Sheet>
     </>
   );

@@ -133,7 +133,7 @@ export const salesMessages: Translation<'sales'> = {
     refundAction: 'Dem Kunden erstatten',
     refundHint: 'Er hat {{amount}} bezahlt und ist ohne den Artikel gegangen.',
     reassignAction: 'Anderen Artikel zuordnen',
-    reassignHint: 'Er nahm einen anderen Artikel. Dessen Einlieferer erhält den Anteil.',
+    reassignHint: 'Der Kunde hat einen anderen Artikel mitgenommen.',
     keepAction: 'Verkauf behalten',
     keepHint: 'Das Geld bleibt, ohne Artikel und ohne Einlieferer.',
     keepTitle: 'Diesen Verkauf behalten?',
