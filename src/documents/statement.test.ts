@@ -76,3 +76,11 @@ it('marks a voided payout', () => {
   expect(html).toContain('Voided on 5 Apr 2027');
   expect(html).not.toContain('Amount paid');
 });
+
+it('is written in its own language while the app is in another', () => {
+  const german = createDocumentFormatter(buildShop(), { language: 'de', locale: 'de-DE' });
+  const parties = { ...payout.parties, shopTaxNumber: 'FR123' };
+  const { html } = renderStatement({ ...statement, payout: { ...payout, parties } }, german);
+  expect(html).toMatch(/248,20\s€/);
+  expect(html).not.toMatch(/Payout statement|Amount paid|Tax number/);
+});
