@@ -33,7 +33,7 @@ async function buildReport(db: Db, bytes: Uint8Array, answers: Answers): Promise
   if (!hasNameColumn(settings)) {
     return reportFailure('missingColumn', t(`import.columns.missingName.${settings.kind}`));
   }
-  const table = new Table(sheets[0]!, settings);
+  const table = new Table(sheets[settings.sheetIndex]!, settings);
   const preview = await previewImport(db, table, Infinity);
   return {
     items: preview.items.map(({ item, categoryPath, consignorName }) => ({

@@ -8,6 +8,8 @@ describe('normalizeBarcode', () => {
     ['a UPC-A reported as EAN-13', '0884912129741', '884912129741'],
     ['a UPC-A padded to GTIN-14', '00884912129741', '884912129741'],
     ['a UPC-A that starts with zero', '0042100005264', '042100005264'],
+    ['a UPC-A without its leading zero', '42100005264', '042100005264'],
+    ['eleven digits that are no UPC-A', '42100005265', '42100005265'],
     ['an EAN-13', '4006381333931', '4006381333931'],
     ['an EAN-8', '96385074', '96385074'],
     ['a UPC-E in mode 1', '04252614', '042100005264'],

@@ -34,6 +34,8 @@ export function normalizeBarcode(text: string): string {
   if (isGtin) return digits.replace(/^0{1,2}(?=\d{12})/, '');
 
   if (/^0\d{12}$/.test(code)) return code.slice(1);
+  // A spreadsheet that stores a UPC-A as a number drops its leading zero.
+  if (/^\d{11}$/.test(code) && hasValidCheckDigit(code)) return `0${code}`;
   if (/^0\d{7}$/.test(code) && hasValidCheckDigit(expandUpcE(code))) return expandUpcE(code);
   return code;
 }

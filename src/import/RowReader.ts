@@ -62,6 +62,7 @@ export interface ReadContext {
 
 const EMPTY_VALUE_PATTERN = /^(|[-–—?]|n\/?a|#n\/a|null|none|variable|variabel)$/i;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|totaux|sum|summe|gesamt(summe)?) ?:?$/i;
+const SPLIT_AMOUNT_PATTERN = /^ ?[$€£]?\d+,\d{2}( ?€)?$/;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
 /** Reads one row's cells as typed values. A cell that fails gives null and adds a problem. */
@@ -96,10 +97,18 @@ export class RowReader {
     const { cells } = this.row;
     const firstValue = cells.find((cell) => cell.trim() !== '') ?? '';
     if (TOTAL_PATTERN.test(firstValue.trim())) this.report(null, 'totalRow');
-    else if (!isBlankRow(cells.slice(this.context.table.headers.length))) {
-      this.report(null, 'extraCells');
-    }
+    else if (this.hasShiftedCells()) this.report(null, 'extraCells');
     return !this.isLeftOut;
+  }
+
+  /** An unquoted `12,50` takes two cells, even when the cell pushed past the headers is blank. */
+  private hasShiftedCells(): boolean {
+    const { cells } = this.row;
+    const { headers, settings } = this.context.table;
+    if (cells.length <= headers.length) return false;
+    const priceIndex = settings.columns.findIndex(({ field }) => field === 'price');
+    const priceCells = cells.slice(priceIndex, priceIndex + 2).join(',');
+    return !isBlankRow(cells.slice(headers.length)) || SPLIT_AMOUNT_PATTERN.test(priceCells);
   }
 
   validateCurrency(): void {
@@ -166,7 +175,8 @@ export class RowReader {
 
 /** Also reads `60/40` as its first part. */
 export function parsePercentageCell(text: string, { percentScale }: Answers): number | null {
-  if (percentScale !== 'fraction') return parsePercentage(text.replace(/ ?[/:] ?\d+ ?%?$/, ''));
+  const isFraction = percentScale === 'fraction' && !text.endsWith('%');
+  if (!isFraction) return parsePercentage(text.replace(/ ?[/:] ?\d+ ?%?$/, ''));
   const basisPoints = parseNumberCell(text.replace(',', '.'), 4, '.');
   return basisPoints === null ? null : basisPoints / 100;
 }

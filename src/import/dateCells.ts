@@ -24,7 +24,8 @@ function removeTime(text: string): string {
 }
 
 function buildDate(yearText = '', monthText = '', dayText = ''): PlainDate | null {
-  const year = Number(yearText.padStart(4, '20'));
+  const century = Number(yearText) < MIN_YEAR % 100 ? '20' : '19';
+  const year = Number(yearText.padStart(4, century));
   const isValid =
     year >= MIN_YEAR && year < MAX_YEAR && isExists(year, Number(monthText) - 1, Number(dayText));
   return isValid ? `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}` : null;

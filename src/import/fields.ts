@@ -8,8 +8,8 @@ const ITEM_HEADERS = {
   title:
     'title|item name|entry name|product name|item title|titre|titel|designation|bezeichnung|artikelname|artikelbezeichnung|nom de l article|nom du produit|libelle|name|nom|item|product|article|produit|artikel|produkt|item description',
   price:
-    'price|variant price|selling price|sale price|sales price|retail price|tag price|unit price|default price|prix|prix de vente|prix ttc|prix unitaire|preis|verkaufspreis|vk|vk preis|einzelpreis|retail',
-  cost: 'cost|default unit cost|cost per item|unit cost|cost price|purchase price|cout|prix d achat|cout d achat|einkaufspreis|ek|ek preis|kosten',
+    'price|variant price|selling price|sale price|sales price|retail price|tag price|unit price|default price|asking price|price incl vat|price inc vat|price incl tax|prix|prix de vente|prix ttc|prix unitaire|preis|verkaufspreis|vk|vk preis|einzelpreis|retail',
+  cost: 'cost|default unit cost|cost per item|unit cost|cost price|purchase price|price paid|cout|prix d achat|cout d achat|einkaufspreis|ek|ek preis|kosten',
   sku: 'sku|variant sku|sid|item #|item number|item no|item id|item code|ugs|reference|ref|code article|artikelnummer|artikelnr|art nr',
   barcode:
     'barcode|variant barcode|barcode/qr1-data|gtin|ean|ean13|upc|isbn|code-barres|code barre|strichcode',
@@ -39,7 +39,8 @@ const ITEM_HEADERS = {
   consignorShare: 'consignor share|consignor split|part deposant|anbieteranteil',
   split: 'split|share|percentage|pourcentage|repartition|anteil',
   status: 'status|statut',
-  soldDate: 'sold date|date sold|sold on|date de vente|vendu le|verkaufsdatum|verkauft am',
+  soldDate:
+    'sold date|date sold|sold on|date de vente|vendu le|verkaufsdatum|verkauft am|sold|vendu|verkauft|sold for|sold price|price sold',
   removedDate: 'removed date',
   removalReason: 'removal reason',
   currency: 'currency|devise|wahrung',

@@ -26,6 +26,7 @@ export const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** Square's `Current Quantity Soho` and `Price Soho`, and Loyverse's `In stock [Soho]`. */
 const STORE_HEADER_PATTERNS = [/^(.+?) ?\[(.+)\]$/, /^(current quantity|price) (.+)$/i];
+const NUMBER_CELL_PATTERN = /^[\s$€£]*\d[\d.,\s$€£]*$/;
 const UNIT_PATTERN = new RegExp(
   `\\(.*\\)|\\[.*\\]|\\b(in |en )?(${CURRENCY_CODES.join('|')}|euros?)\\b|\\b(in|en) [€%]`,
   'gi',
@@ -53,13 +54,26 @@ function matchHeader(header: string, kind: ImportKind): HeaderMatch | undefined 
   if (match?.field === 'consignor' && header.includes('%')) {
     return { field: 'consignorShare', rank: 0 };
   }
+  if (match && !header.includes('[')) {
+    // `Price (new)` ranks below `Price`.
+    return header.includes('(') ? { ...match, rank: match.rank + 0.5 } : match;
+  }
   for (const pattern of STORE_HEADER_PATTERNS) {
     const [, name = '', store = ''] = pattern.exec(header.trim()) ?? [];
     const field = matches.get(normalizeHeader(name))?.field;
     const isStoreField = field === 'price' || field === 'quantity';
-    if (isStoreField && normalizeHeader(store) !== '') return { field, store, rank: 0 };
+    if (isStoreField && normalizeHeader(store) !== '') return { field, store, rank: Infinity };
   }
   return match;
+}
+
+/** A price's suffix names a store only if that store has a quantity: `Price retail` names none. */
+function matchHeaders(headers: readonly string[], kind: ImportKind): (HeaderMatch | undefined)[] {
+  const matches = headers.map((header) => matchHeader(header, kind));
+  const stores = matches.map((match) => match?.field === 'quantity' && match.store);
+  return matches.map((match) =>
+    match?.store && !stores.includes(match.store) ? { ...match, store: undefined } : match,
+  );
 }
 
 /** Orders the columns of one field, such as the parts of an address. */
@@ -84,7 +98,9 @@ export function findHeaderIndex(rows: readonly string[][]): number {
       countKnownHeaders(row, 'items'),
       countKnownHeaders(row, 'consignors'),
     );
-    return 2 * knownCount + Math.min(valueCount, 2) / 2;
+    // In the data row `Shelf,20`, the title only coincides with a header.
+    const isDataRow = knownCount === 1 && row.some((cell) => NUMBER_CELL_PATTERN.test(cell));
+    return (isDataRow ? 0 : 2 * knownCount) + Math.min(valueCount, 2) / 2;
   });
   return scores.indexOf(Math.max(...scores));
 }
@@ -97,7 +113,7 @@ export function detectKind(headers: readonly string[]): ImportKind {
 }
 
 export function matchColumns(headers: readonly string[], kind: ImportKind): Column[] {
-  const matches = headers.map((header) => matchHeader(header, kind));
+  const matches = matchHeaders(headers, kind);
   const columns = matches.map((match, index): Column => {
     if (!match?.field) return { field: null };
     const isOutranked = matches.some(

@@ -53,6 +53,8 @@ function classifyNumber(text: string): string | undefined {
 }
 
 function classifyPercentage(text: string): string | undefined {
+  // `40%` says nothing about the scale of a bare `0.4` in another row.
+  if (text.endsWith('%')) return undefined;
   if (!FRACTION_PATTERN.test(text)) return 'percent';
   return /[1-9]/.test(text) ? 'ambiguous' : undefined;
 }

@@ -38,11 +38,15 @@ export interface ItemRecord {
 
 /** What Excel makes of a long number, after which its last digits are lost. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+/** A Sold column can hold a date, an amount or a yes or no. */
+const UNSOLD_PATTERN = /^(|n|no|non|nein|false|faux|falsch|\D?0([.,]0+)? ?\D?)$/i;
+/** A barcode in a column that is formatted as numbers with decimals. */
+const DECIMAL_BARCODE_PATTERN = /^\d{11,14}[.,]0+$/;
 const INHERITED_FIELDS = ['title', 'vendor', 'brand', 'category', 'status', 'variantName'];
 
 /**
  * Returns a function that completes each variant row from its product's first row. That function
- * returns null for a row that is no item: a further image, or a folder.
+ * returns null for a row that is no item: a further image, or a Sortly `Folder` entry.
  */
 export function createVariantResolver(table: Table): (row: TableRow) => TableRow | null {
   const productRows = new Map<string, TableRow>();
@@ -86,6 +90,7 @@ function readCode(reader: RowReader, field: 'sku' | 'barcode', limit: number): s
   // An apostrophe keeps a number as text in a spreadsheet, as does ="…".
   const code = reader.readValue(field, limit)?.replace(/^'(?=\d)|^="(.*)"$/, '$1');
   if (!code) return null;
+  if (DECIMAL_BARCODE_PATTERN.test(code)) return code.replace(/[.,]0+$/, '');
   return SCIENTIFIC_NOTATION_PATTERN.test(code) ? reader.report(field, 'damagedCode') : code;
 }
 
@@ -131,7 +136,7 @@ function readStatusFields(
   priceCents: number | null,
 ): Pick<ItemRecord['fields'], 'status' | 'removalReason' | 'removedDate'> {
   const text = reader.readValue('status');
-  const hasSoldDate = text === null && reader.readValue('soldDate') !== null;
+  const hasSoldDate = text === null && !UNSOLD_PATTERN.test(reader.readValue('soldDate') ?? '');
   const status = text === null ? 'in_stock' : matchStatus(text);
   if (!status) reader.report('status', 'unknownStatus');
   if (status === 'sold' || hasSoldDate) reader.report(hasSoldDate ? 'soldDate' : 'status', 'sold');

@@ -1,5 +1,6 @@
 import { buildWorkbook, readTable } from '../../tests/helpers/importFiles';
 import { readSheets } from './readSheets';
+import { proposeSettings } from './settings';
 
 // Hermes has no Worker, which fflate would start through this module.
 jest.mock('worker_threads', () => ({}));
@@ -18,6 +19,26 @@ it('finds the header below a title that contains another delimiter', async () =>
   expect(await listTitles('Stock, March, 2024\n\nTitle;Price\nCoat, wool;1,50\n')).toEqual([
     'Coat, wool',
   ]);
+});
+
+it('does not take a data row for the header because its title is a known header', async () => {
+  const [sheet] = await readSheets(Buffer.from('Coat,40\nHat,5\nShelf,20\nLamp,3'));
+  expect(sheet?.headerIndex).toBe(0);
+});
+
+it('reads the date cells of a workbook', async () => {
+  const rows = [
+    ['Title', 'Date'],
+    ['Coat', new Date('2024-02-01T18:30:00Z')],
+  ];
+  const table = await readTable(buildWorkbook(rows));
+  expect([...table.iterateValues('intakeDate')]).toEqual(['2024-02-01']);
+});
+
+it('proposes the first sheet with known headers', () => {
+  const notes = { name: 'Notes', rows: [['Read this first'], ['Prices in euros']], headerIndex: 0 };
+  const stock = { name: 'Stock', rows: [['Title', 'Price']], headerIndex: 0 };
+  expect(proposeSettings([notes, stock]).sheetIndex).toBe(1);
 });
 
 it('reads mixed line endings', async () => {

@@ -36,9 +36,21 @@ export function hasKnownHeaders(sheet: Sheet, kind: ImportKind): boolean {
   return countKnownHeaders(getHeaders(sheet), kind) > 0;
 }
 
+/** Skips a leading sheet of instructions or totals. */
+function findDefaultSheetIndex(sheets: readonly Sheet[]): number {
+  const index = sheets.findIndex((sheet) => {
+    const headers = getHeaders(sheet);
+    return countKnownHeaders(headers, detectKind(headers)) > 1;
+  });
+  return Math.max(index, 0);
+}
+
 export function proposeSettings(
   sheets: readonly Sheet[],
-  { sheetIndex = 0, kind }: { sheetIndex?: number; kind?: ImportKind } = {},
+  {
+    sheetIndex = findDefaultSheetIndex(sheets),
+    kind,
+  }: { sheetIndex?: number; kind?: ImportKind } = {},
 ): ImportSettings {
   const headers = getHeaders(sheets[sheetIndex]!);
   const proposedKind = kind ?? detectKind(headers);

@@ -171,12 +171,37 @@ it('joins the parts of an address in postal order', async () => {
   expect(consignors).toMatchObject([{ address: 'Lindenweg 4, 10115, Berlin' }]);
 });
 
+describe('columns', () => {
+  it.each([
+    'Title,Price,Price paid\nCoat,40,10',
+    'Title,Price (new),Price\nCoat,200,40',
+    'Title,Variant Price,Price / International\nCoat,40,55',
+    'Title,Price excl. VAT,Price incl. VAT\nCoat,33.33,40',
+    'Title,Price [net],Price\nCoat,33.33,40',
+    'Title,Price each\nCoat,40',
+    'Title,Price,Price Soho,Current Quantity Soho\nCoat,35,40,1',
+  ])('takes the selling price from %j', async (content) => {
+    expect((await preview(content)).items).toMatchObject([{ priceCents: 4000 }]);
+  });
+
+  it('leaves out the rows that a Sold column marks', async () => {
+    const { items } = await preview('Title,Sold\nCoat,yes\nHat,no\nMug,\nBelt,x\nLamp,0');
+    expect(items.map(({ title }) => title)).toEqual(['Hat', 'Mug', 'Lamp']);
+  });
+
+  it('removes the decimals that a number format adds to a barcode', async () => {
+    const { items } = await preview('Title,EAN\nCoat,4006381333931.00');
+    expect(items).toMatchObject([{ barcode: '4006381333931' }]);
+  });
+});
+
 describe('questions', () => {
   it.each([
     ['decimalSeparator', 'Title;Price\nCoat;1.234'],
     ['dateOrder', 'Title,Date\nCoat,01/02/2024'],
     ['split', 'Title,Consignor,Split\nCoat,Anna,60%'],
     ['percentScale', 'Title,Consignor,Commission\nCoat,Anna,0.4'],
+    ['percentScale', 'Title,Consignor,Commission\nCoat,Anna,40%\nHat,Anna,0.4'],
     ['vendor', 'Title,Vendor\nCoat,Anna'],
     ['store', 'Name,In stock [North],In stock [South]\nCoat,1,2'],
     ['unknownLocations', 'Title,Location\nCoat,Attic'],
@@ -214,6 +239,7 @@ describe('problems', () => {
     ['Coat,12,4006381333931,', 'Qty', 'tooManyItems'],
     ['Coat,12,1,sold', 'Status', 'sold'],
     ['Coat,12,50,1,active', '', 'extraCells'],
+    ['Coat,12,50,,', '', 'extraCells'],
     ['Total,120,,', '', 'totalRow'],
   ])('leaves out %s', async (row, column, cause) => {
     const result = await preview(`Title,Price,Qty,Status\n\n${row}`);
