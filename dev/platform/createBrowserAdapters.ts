@@ -21,7 +21,7 @@ interface BrowserAdapters extends PlatformAdapters {
 
 declare global {
   interface Window {
-    /** Lets the browser console and Playwright control the stand-ins. */
+    /** Lets the browser console and Playwright control the fakes. */
     relot: BrowserAdapters;
   }
 }

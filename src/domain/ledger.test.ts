@@ -120,14 +120,14 @@ describe('listOpenEntries', () => {
 });
 
 describe('draftPayout', () => {
-  it('includes the cut-off date and nothing later', () => {
+  it('includes periodTo and nothing later', () => {
     expect(draftPayout(createLedger(coat, dress), '2027-03-05')).toMatchObject({
       amountCents: 6000,
       lineIds: [coat.id],
     });
   });
 
-  it('deducts a refunded line that was sold after the cut-off date but is paid already', () => {
+  it('deducts a refunded line that was sold after periodTo but is paid already', () => {
     const ledger = {
       ...addPayout(createLedger(dress)),
       lines: [coat, { ...dress, refunded: true }],

@@ -69,7 +69,7 @@ describe('Payouts', () => {
 });
 
 describe('Record payout', () => {
-  it('pays up to the cut-off date and opens the statement', async () => {
+  it('pays up to periodTo and opens the statement', async () => {
     const { press } = await openScreen(RECORD_URL);
     await press(/Sales up to and including/);
     fireEvent.changeText(screen.getByTestId('date-picker'), '2027-02-28');

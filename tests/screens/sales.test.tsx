@@ -112,7 +112,7 @@ describe('Sale', () => {
     );
   });
 
-  it('links an untagged line to an item', async () => {
+  it('links a custom line to an item', async () => {
     const { press } = await renderOffline('/sales/sale', SALE);
     await press(/Untagged item/);
     await press(/Mantel clock/);
@@ -199,7 +199,7 @@ describe('Conflicts', () => {
   });
 });
 
-describe('Day close', () => {
+describe('Register closing', () => {
   it('adds cash in to the expected cash', async () => {
     const { press, user } = await renderOffline('/register', OPEN_DAY);
     await press('Cash in');

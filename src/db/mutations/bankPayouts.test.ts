@@ -46,13 +46,13 @@ describe('listBankCandidates', () => {
     ]);
   });
 
-  it('leaves out sales after the cut-off date', async () => {
+  it('leaves out sales after periodTo', async () => {
     const { db } = await createShop();
     const candidates = await listBankCandidates(db, '2027-02-28');
     expect(candidates.map((candidate) => candidate.amountCents)).toEqual([300, 299, 298]);
   });
 
-  it('leaves out adjustments after the cut-off date', async () => {
+  it('leaves out adjustments after periodTo', async () => {
     const { db } = await createShop();
     expect(await listBankCandidates(db, '2027-01-31')).toEqual([]);
   });

@@ -248,7 +248,7 @@ describe('a split refund', () => {
     expect((await getRevenueTotals(db, { ...TODAY, method })).revenueCents).toBe(0);
   });
 
-  it('counts by its parts in the day close', async () => {
+  it('counts by its parts in the register closing', async () => {
     const { db } = await refundSplitSale();
     expect((await findOpenDay(db, LOCATION_ID))?.totals).toMatchObject({
       cashRefundsCents: 2000,

@@ -20,7 +20,7 @@ export interface BankCandidate {
   consignorId: string;
   name: string;
   iban: string | null;
-  /** What is due up to the cut-off date. */
+  /** What is due up to `periodTo`. */
   amountCents: number;
   ibanProblem: IbanProblem | null;
 }
