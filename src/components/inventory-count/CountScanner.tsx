@@ -108,18 +108,19 @@ export function CountScanner({ count, entryCounts }: CountProgress): ReactElemen
         </>
       }
     >
-      <ScanArea
-        className="h-[28%] min-h-32"
-        isPaused={menu.sheetProps.isOpen}
-        onScan={handleScan}
-      />
-      <RunningCount entryCounts={entryCounts} />
+      {/* Above the camera, where the keyboard cannot cover it on a small phone. */}
       <CodeSearchField
         placeholder={t('inventoryCount.codePlaceholder')}
         value={text}
         onChangeText={setText}
         onSubmitCode={(code) => handleScan(code).then(() => true)}
       />
+      <ScanArea
+        className="mt-2 h-[28%] min-h-32"
+        isPaused={menu.sheetProps.isOpen}
+        onScan={handleScan}
+      />
+      <RunningCount entryCounts={entryCounts} />
       <PagedList
         query={scans}
         rows={scans.data}

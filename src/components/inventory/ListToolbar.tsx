@@ -14,7 +14,7 @@ export function ListToolbar({ action }: { action: ReactNode }): ReactElement {
   const sortSheet = useDisclosure();
   const { sort = 'newest' } = params;
   return (
-    <View className="flex-row items-center gap-x-3 border-b border-border px-gutter">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-b border-border px-gutter">
       <TextLink
         icon="sliders"
         tone="muted"

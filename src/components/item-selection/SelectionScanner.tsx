@@ -27,11 +27,7 @@ export function SelectionScanner({
 
   return (
     <>
-      <ScanArea
-        className="mb-3 h-44"
-        isPaused={isPaused}
-        onScan={async (code) => ((await selectCode(code)) ? 'success' : 'error')}
-      />
+      {/* Above the camera, where the keyboard cannot cover it on a small phone. */}
       <CodeSearchField
         value={text}
         onChangeText={setText}
@@ -40,6 +36,11 @@ export function SelectionScanner({
           await selectCode(code);
           return true;
         }}
+      />
+      <ScanArea
+        className="mt-2 h-44"
+        isPaused={isPaused}
+        onScan={async (code) => ((await selectCode(code)) ? 'success' : 'error')}
       />
       <PagedList
         query={entries}
