@@ -148,7 +148,7 @@ test('empty shop and scanner', async ({ openDevice, apiUrl }) => {
   await staffDevice.restoreQueries();
   await pressButton(staffDevice.page, 'Try again');
   await pressButton(staffDevice.page, 'Add to cart');
-  const reservationNotice = page.getByText(/^In the cart at till/).last();
+  const reservationNotice = page.getByText(/^In the cart at register/).last();
   await reservationNotice.scrollIntoViewIfNeeded();
   await device.capture('detail-reserved-elsewhere');
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, PagedList } from '@/components/ui';
+import { Button, EmptyState, PagedList, SkeletonRows } from '@/components/ui';
 import type { ItemEntry } from '@/db/queries/itemEntries';
 import { useItemSearch } from '@/hooks/useItemSearch';
 
@@ -55,6 +55,7 @@ export function ItemBrowser({
         rows={search.data}
         keyExtractor={({ id }) => id}
         renderRow={renderRow}
+        skeleton={<SkeletonRows hasPhoto />}
         header={search.data?.length ? <ListToolbar action={toolbarAction} /> : undefined}
         empty={
           <EmptyState

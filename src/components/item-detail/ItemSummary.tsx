@@ -13,6 +13,9 @@ import { useToday } from '@/hooks/useToday';
 
 import { useIsInCart } from './useIsInCart';
 
+/** A longer title is set smaller, so that the price stays in view. */
+const MAX_HEADING_LENGTH = 60;
+
 function ReservationNotice({ detail }: { detail: ItemDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -54,7 +57,11 @@ export function ItemSummary({ detail }: { detail: ItemDetail }): ReactElement {
         <ItemStatusBadge item={item} />
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-4 gap-y-1">
-        <Text role="heading" variant="heading" className="max-w-full">
+        <Text
+          role="heading"
+          variant={item.title.length > MAX_HEADING_LENGTH ? 'amount' : 'heading'}
+          className="max-w-full"
+        >
           {item.title}
         </Text>
         {item.priceCents === null ? (
