@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError } from '@/api/ApiError';
+import { hasCode } from '@/api/ApiError';
 
 import { createFakeCoreAdapters, type FakeCoreAdapters } from '../fakes/createFakeCoreAdapters';
 import { TestDevice, type Credentials } from '../helpers/TestDevice';
 import { KillSwitch } from './KillSwitch';
 import { createFaultyAdapter } from './network';
 import type { Simulation } from './Simulation';
+
+/** A sync recovers from one restore. When a second one interrupts that, the next sync recovers. */
+const TRANSIENT_CODES = ['network_error', 'cursor_expired'];
 
 function createAdapters(
   simulation: Simulation,
@@ -59,8 +62,7 @@ export class SimulatedDevice extends TestDevice {
     try {
       await work();
     } catch (error) {
-      const isNetworkError = error instanceof ApiError && error.code === 'network_error';
-      if (this.isRunning && !isNetworkError) throw error;
+      if (this.isRunning && !TRANSIENT_CODES.some((code) => hasCode(error, code))) throw error;
     }
   }
 
