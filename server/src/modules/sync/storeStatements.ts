@@ -27,9 +27,11 @@ function isIdFilter(filter: object): filter is { id: string[] } {
 function buildSelect({ table, filter }: RowQuery, values: unknown[]): string {
   const { select } = getTableSql(table);
   if (!isIdFilter(filter)) return select + buildConditions(filter, values);
-  // One lookup per id. A generic plan for `id = ANY(…)` may scan all rows of the shop instead.
-  return `SELECT match.* FROM unnest($${values.push(filter.id)}::uuid[]) AS input_id,
-    LATERAL (${select} AND id = input_id LIMIT 1) AS match`;
+  // One lookup per id: a generic plan for `id = ANY(…)` may scan all rows of the shop. The ids are
+  // JSON because PostgreSQL plans each call anew when it can see the length of an array.
+  const placeholder = `$${values.push(JSON.stringify(filter.id))}`;
+  return `SELECT match.* FROM json_array_elements_text(${placeholder}) AS input_id,
+    LATERAL (${select} AND id = input_id::uuid LIMIT 1) AS match`;
 }
 
 /** Runs all `queries` as one statement: a round trip costs more than an indexed lookup. */
