@@ -1,7 +1,9 @@
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
-import { inList } from '../bulk';
+import { inJsonList } from '../bulk';
+import { decodeRows } from '../decodeRows';
 import type { Db } from '../localDatabase';
+import { cachePreparedQuery } from '../prepared';
 import { containers, items, type Item } from '../schema';
 import { sumColumn } from './revenue';
 import { stockCounts } from './stockCounts';
@@ -11,14 +13,22 @@ export interface ItemEntry extends Item {
   containerName: string | null;
 }
 
+const ENTRY_COLUMNS = { ...getTableColumns(items), containerName: containers.name };
+
+const getEntriesQuery = cachePreparedQuery((db) =>
+  db
+    .select(ENTRY_COLUMNS)
+    .from(items)
+    .leftJoin(containers, eq(containers.id, items.containerId))
+    .where(and(inJsonList(items.id, sql.placeholder('itemIds')), isNull(items.deletedAt)))
+    .prepare(),
+);
+
 /** Resolves to the items that are not deleted, in the order of `itemIds`. */
 export async function listItemEntries(db: Db, itemIds: readonly string[]): Promise<ItemEntry[]> {
   if (itemIds.length === 0) return [];
-  const entries = await db
-    .select({ ...getTableColumns(items), containerName: containers.name })
-    .from(items)
-    .leftJoin(containers, eq(containers.id, items.containerId))
-    .where(and(inList(items.id, itemIds), isNull(items.deletedAt)));
+  const valueRows = await getEntriesQuery(db).values({ itemIds: JSON.stringify(itemIds) });
+  const entries = decodeRows(ENTRY_COLUMNS, valueRows);
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   return itemIds.flatMap((itemId) => entriesById.get(itemId) ?? []);
 }

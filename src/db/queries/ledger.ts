@@ -5,6 +5,7 @@ import { draftPayout, sumAmounts, type PayoutDraft } from '@/domain/payout';
 import type { PlainDate } from '@/domain/period';
 
 import { inList } from '../bulk';
+import { decodeRows } from '../decodeRows';
 import type { Db } from '../localDatabase';
 import {
   consignorAdjustments,
@@ -35,24 +36,28 @@ export interface PayoutPreview extends PayoutDraft {
   balanceCents: number;
 }
 
+const LINE_COLUMNS = {
+  id: saleLines.id,
+  consignorId: saleLines.consignorId,
+  businessDate: saleLines.businessDate,
+  titleSnapshot: saleLines.titleSnapshot,
+  skuSnapshot: saleLines.skuSnapshot,
+  priceCents: saleLines.priceCents,
+  discountCents: saleLines.discountCents,
+  commissionPct: saleLines.commissionPct,
+  consignorShareCents: saleLines.consignorShareCents,
+  refunded: saleLines.refunded,
+  conflictStatus: saleLines.conflictStatus,
+};
+
 /** Reads the ledgers of all `consignorIds` with three statements. */
 export async function getLedgers(db: Db, consignorIds: string[]): Promise<Map<string, Ledger>> {
-  const lineRows = await db
-    .select({
-      id: saleLines.id,
-      consignorId: saleLines.consignorId,
-      businessDate: saleLines.businessDate,
-      titleSnapshot: saleLines.titleSnapshot,
-      skuSnapshot: saleLines.skuSnapshot,
-      priceCents: saleLines.priceCents,
-      discountCents: saleLines.discountCents,
-      commissionPct: saleLines.commissionPct,
-      consignorShareCents: saleLines.consignorShareCents,
-      refunded: saleLines.refunded,
-      conflictStatus: saleLines.conflictStatus,
-    })
+  const lineValues = await db
+    .select(LINE_COLUMNS)
     .from(saleLines)
-    .where(inList(saleLines.consignorId, consignorIds));
+    .where(inList(saleLines.consignorId, consignorIds))
+    .values();
+  const lineRows = decodeRows(LINE_COLUMNS, lineValues);
   const adjustmentRows = await db
     .select()
     .from(consignorAdjustments)
