@@ -56,6 +56,16 @@ describe('signing in', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
+  it('points to the storage when the first sync fails on the device', async () => {
+    const app = await renderApp({ isSignedIn: false });
+    await screen.findByLabelText('Email');
+    app.adapters.keyValueStorage.getItem = () => Promise.reject(new Error('disk I/O error'));
+
+    await signIn(app);
+
+    expect(await screen.findByText(/Check that there is free storage/)).toBeOnTheScreen();
+  });
+
   it('asks for the location before opening a shop that has several', async () => {
     const app = await renderApp({
       isSignedIn: false,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState, ErrorState, ProgressBar, Screen } from '@/components/ui';
-import { useSyncNow, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasSyncFailedLocally, useSyncNow, useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { SignOutLink } from './SignOutLink';
 
@@ -12,6 +12,7 @@ function FirstSyncState(): ReactElement {
   const syncNow = useSyncNow();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const hasFailed = useSyncStatus((status) => status.hasSyncFailed && !status.isSyncing);
+  const hasFailedLocally = useHasSyncFailedLocally();
   const progressRatio = useSyncStatus((status) => status.firstSyncProgressRatio);
 
   if (!isOnline) {
@@ -30,7 +31,9 @@ function FirstSyncState(): ReactElement {
     return (
       <ErrorState
         title={t('auth.firstSync.failedTitle')}
-        message={t('auth.firstSync.failedMessage')}
+        message={t(
+          hasFailedLocally ? 'auth.sessionFailed.message' : 'auth.firstSync.failedMessage',
+        )}
         onRetry={() => void syncNow()}
       >
         <SignOutLink />
