@@ -19,6 +19,7 @@ function BalanceRow({ consignorId, name, iban, balanceCents }: ConsignorBalance)
     <ListRow
       title={name}
       caption={isNegative ? t('payouts.list.owesShop') : account}
+      maxCaptionLineCount={4}
       amount={formatMoney(balanceCents)}
       amountTone={isNegative ? 'danger' : undefined}
       hasChevron

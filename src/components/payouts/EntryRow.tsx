@@ -37,6 +37,7 @@ export function EntryRow({ entry }: { entry: LinkedEntry }): ReactElement {
       }
       title={entry.title || t('payouts.entry.untitled')}
       caption={getCaption()}
+      maxCaptionLineCount={5}
       amount={formatSignedMoney(entry.amountCents)}
       amountTone={entry.amountCents < 0 ? 'danger' : undefined}
       onPress={saleId ? () => router.push(`/sales/${saleId}`) : undefined}
