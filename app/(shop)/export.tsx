@@ -39,8 +39,10 @@ function ExportForm(): ReactElement {
     dataSetName,
     period: dataSetName === 'items' && includesAllItems ? null : period,
   };
+  const fileName = getExportFileName(request);
   const rowCountQuery = useExportRowCount(request);
-  const { startExport, cancelExport, writtenRowCount, isExporting, hasFailed } = useCsvExport();
+  const { startExport, cancelExport, writtenRowCount, isExporting, failedFileName } =
+    useCsvExport();
   const vatGroups = useVatGroups(period).data ?? [];
   const usesVat = useShop().vatScheme !== 'none' || vatGroups.length > 0;
   const dataSetOptions = DATA_SET_NAMES.filter(
@@ -56,7 +58,7 @@ function ExportForm(): ReactElement {
     <Screen
       layout="form"
       header={<StackHeader title={t('export.title')} />}
-      error={hasFailed ? t('export.failed') : undefined}
+      error={failedFileName === fileName ? t('export.failed') : undefined}
       actions={
         writtenRowCount === null ? (
           <Button
@@ -87,7 +89,7 @@ function ExportForm(): ReactElement {
         ) : null}
         {request.period ? <PeriodPicker value={period} onChange={setPeriod} /> : null}
         <RowCountCard
-          fileName={getExportFileName(request)}
+          fileName={fileName}
           rowCountQuery={rowCountQuery}
           writtenRowCount={writtenRowCount}
         />

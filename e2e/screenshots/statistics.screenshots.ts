@@ -112,6 +112,7 @@ test('statistics', async ({ openDevice }) => {
   await device.restoreQueries();
 
   await chooseDataSet(page, 'Items');
+  await expect(page.getByText(/couldn’t be exported/)).toBeHidden();
   await device.capture('export-items');
 });
 

@@ -39,7 +39,8 @@ interface CsvExport {
   /** Null unless a file is being written. */
   writtenRowCount: number | null;
   isExporting: boolean;
-  hasFailed: boolean;
+  /** The file of the last export, when that failed. */
+  failedFileName: string | null;
 }
 
 /** Unmounting cancels a running export. */
@@ -71,6 +72,6 @@ export function useCsvExport(): CsvExport {
     cancelExport: () => abortController.current?.abort(),
     writtenRowCount,
     isExporting: mutation.isPending,
-    hasFailed: mutation.isError,
+    failedFileName: mutation.isError ? getExportFileName(mutation.variables) : null,
   };
 }
