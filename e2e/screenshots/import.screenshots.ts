@@ -1,3 +1,4 @@
+import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
 
 const ITEM_INSERT_PATTERN = /^insert into "items"/;
@@ -10,9 +11,14 @@ const ROWS = [
   'Leather belt,9.00,A-1,,Accessories,,,,,1,Brown',
   'Enamel mug,6.50,A-5,,Home,Box 12,,,,297,Blue',
 ];
+const CONSIGNOR_ROWS = [
+  'Name;Email;IBAN;Balance',
+  'Anna Weber;anna@example.com;DE89370400440532013000;142,50',
+  'Jonas Richter;;DE00;-12,00',
+  'Maya Okafor;maya@example.com;;',
+];
 
-test('import', async ({ openDevice }) => {
-  const device = await openDevice('emptyShop');
+function createSteps(device: Device) {
   const { page } = device;
   const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
   const choose = (name: RegExp) => page.getByRole('radio', { name }).click();
@@ -26,6 +32,12 @@ test('import', async ({ openDevice }) => {
     const file = { name: 'stock-2027.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
     await (await fileChooser).setFiles(file);
   };
+  return { page, press, choose, captureWith, chooseFile };
+}
+
+test('items', async ({ openDevice }) => {
+  const device = await openDevice('emptyShop');
+  const { page, press, choose, captureWith, chooseFile } = createSteps(device);
 
   await device.navigate('/inventory');
   await captureWith('Import a spreadsheet', 'entry');
@@ -57,4 +69,31 @@ test('import', async ({ openDevice }) => {
   await captureWith('keep selling', 'progress');
   await device.restoreQueries();
   await captureWith('300 items imported', 'complete');
+});
+
+test('consignors', async ({ openDevice }) => {
+  const device = await openDevice('emptyShop');
+  const { page, press, captureWith, chooseFile } = createSteps(device);
+
+  await device.navigate('/import');
+  await chooseFile(CONSIGNOR_ROWS.join('\n'));
+  await page.getByRole('button', { name: /^Balance/ }).click();
+  await captureWith('Don’t import', 'column-field');
+  await press('Close');
+  await press('Continue');
+  await captureWith('Consignors to import', 'preview-consignors');
+
+  await device.failQueries(/^insert into "consignors"/);
+  await press('Import 3 consignors');
+  await captureWith('The import stopped', 'failed');
+  await press('Stop here');
+  await captureWith('Stop this import?', 'stop');
+  await press('Cancel');
+  await device.restoreQueries();
+  await press('Continue');
+  await press('Import more');
+
+  await chooseFile(CONSIGNOR_ROWS.join('\n'));
+  await press('Continue');
+  await captureWith('already in your shop', 'preview-nothing-new');
 });

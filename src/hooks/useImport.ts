@@ -3,6 +3,7 @@ import {
   useMutation,
   useMutationState,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -45,6 +46,8 @@ const MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 const RUN_KEY = ['runImport'];
+/** A failed run stays cached until its job is deleted, since the screen that started it is gone. */
+const RUN_OPTIONS = { mutationKey: RUN_KEY, gcTime: Infinity };
 
 /** A copy of the job's file, since the system may delete the picked one. */
 function useJobFilePath(): string {
@@ -107,7 +110,7 @@ export function useStartImport(): UseMutationResult<void, Error, NewImport> {
   const session = useSession();
   const path = useJobFilePath();
   return useMutation({
-    mutationKey: RUN_KEY,
+    ...RUN_OPTIONS,
     async mutationFn({ file, table, preview: { recordCount, leftOutRowCount } }: NewImport) {
       await files.importFile(file.uri, path);
       await session.mutate(async (context) => {
@@ -124,7 +127,7 @@ export function useResumeImport(): UseMutationResult<void, Error, ImportJob> {
   const session = useSession();
   const loadTable = useLoadJobTable();
   return useMutation({
-    mutationKey: RUN_KEY,
+    ...RUN_OPTIONS,
     mutationFn: async (job: ImportJob) => runImport(session, await loadTable(job)),
   });
 }
@@ -133,11 +136,13 @@ export function useResumeImport(): UseMutationResult<void, Error, ImportJob> {
 export function useDeleteImportJob(): UseMutationResult<void, Error, void> {
   const { files } = usePlatform();
   const { database } = useSession();
+  const mutationCache = useQueryClient().getMutationCache();
   const path = useJobFilePath();
   return useMutation({
     async mutationFn() {
       await files.deleteFile(path);
       await database.runTransaction((db) => db.delete(importJobs));
+      for (const run of mutationCache.findAll({ mutationKey: RUN_KEY })) mutationCache.remove(run);
     },
   });
 }
