@@ -131,7 +131,7 @@ test('empty shop and scanner', async ({ openDevice, apiUrl }) => {
 
   const staffDevice = await openDevice(await joinShop(apiUrl, owner));
   await staffDevice.stallQueries(/from "items" left join "containers"/);
-  await staffDevice.navigate('/inventory');
+  await staffDevice.navigate('/inventory?status=in_stock&sort=priceDescending');
   await expect(staffDevice.page.getByRole('searchbox')).toBeVisible();
   await staffDevice.capture('list-loading');
   await staffDevice.restoreQueries();

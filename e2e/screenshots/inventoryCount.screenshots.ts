@@ -62,6 +62,9 @@ test('inventory count by staff', async ({ openDevice, apiUrl }) => {
   await device.navigate('/inventory-count');
   await pressButton(page, 'New stocktake');
   await page.getByRole('radio', { name: /^Main store/ }).click();
+  await device.scanCode('9783257230475');
+  await expect(page.getByText('No item has this code')).toBeVisible();
+  await device.capture('scanner-unknown-code');
   await pressButton(page, 'See result');
   await expect(page.getByRole('radio', { name: 'Missing' })).toBeChecked();
   await device.capture('result-long-title');
