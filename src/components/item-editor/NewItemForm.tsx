@@ -66,16 +66,11 @@ function SingleItemForm({
           title={title}
 
           actions={
-            <>
-              {addedCount > 0 ? (
-                <Badge tone="success" label={t('itemEditor.addedCount', { count: addedCount })} />
-              ) : null}
-              <TextLink
-                variant="label"
-                label={t('itemEditor.saveDraft')}
-                onPress={() => controller.submit('draft')}
-              />
-            </>
+            <TextLink
+              variant="label"
+              label={t('itemEditor.saveDraft')}
+              onPress={() => controller.submit('draft')}
+            />
           }
         />
       }
@@ -94,6 +89,13 @@ function SingleItemForm({
         )
       }
     >
+      {addedCount > 0 ? (
+        <Badge
+          tone="success"
+          label={t('itemEditor.addedCount', { count: addedCount })}
+          className="self-start"
+        />
+      ) : null}
       <ItemFormFields
         controller={controller}
         focusesTitle={addedCount > 0}

@@ -32,7 +32,7 @@ export const commonMessages: Translation<'common'> = {
   closeScreen: '{{screen}} schließen',
   fields: {
     all: 'Alle',
-    none: 'Keine Angabe',
+    none: 'Ohne',
     optional: 'Optional',
     choose: 'Auswählen',
     labelWithValue: '{{label}}: {{value}}',
