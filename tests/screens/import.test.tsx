@@ -55,6 +55,21 @@ it('shares the rows left out after the import', async () => {
   await waitFor(() => expect(app.adapters.sharing.sharedFiles[0]?.text).toContain('Coat,ask'));
 });
 
+it('points to a value that is left out of an imported row', async () => {
+  const app = await chooseFile('Title,EAN\nMug,4.00638E+12');
+  await press(app, 'Continue');
+  await app.user.press(await screen.findByText('1 value is left out'));
+  expect(await screen.findByText(/shortened this code/)).toBeOnTheScreen();
+});
+
+it('reports a failed write', async () => {
+  const app = await chooseFile('Title,Price\nMug,3');
+  await press(app, 'Continue');
+  app.adapters.databases.failNextWrite(/^insert into "items"/);
+  await press(app, 'Import 1 item');
+  expect(await screen.findByText(/^The import stopped/)).toBeOnTheScreen();
+});
+
 it('names the limit of a file with too many rows', async () => {
   await chooseFile(`Title\n${'Mug\n'.repeat(50_001)}`);
   expect(await screen.findByText(/more than 50,000 rows/)).toBeOnTheScreen();

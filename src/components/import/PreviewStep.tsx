@@ -83,6 +83,7 @@ export function PreviewStep({ file, table, onBack, onDiscard }: PreviewStepProps
                 kind={kind}
                 preview={preview}
                 onShareLeftOut={() => shareRows.mutate(table)}
+                onShowProblems={() => setTab('problems')}
               />
               <SegmentedControl
                 label={t('import.preview.show')}

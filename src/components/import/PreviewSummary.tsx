@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeroFigure, Notice } from '@/components/ui';
+import { HeroFigure, Notice, TextLink } from '@/components/ui';
 import type { ImportPreview } from '@/db/imports/previewImport';
 import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -11,16 +11,19 @@ interface PreviewSummaryProps {
   kind: ImportKind;
   preview: ImportPreview;
   onShareLeftOut: () => void;
+  onShowProblems: () => void;
 }
 
 export function PreviewSummary({
   kind,
   preview,
   onShareLeftOut,
+  onShowProblems,
 }: PreviewSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatMoney } = useFormatters();
   const { recordCount, totalCents, draftCount, existingCount, leftOutRowCount } = preview;
+  const leftOutValueCount = preview.problems.filter(({ isLeftOut }) => !isLeftOut).length;
   return (
     <>
       <HeroFigure
@@ -44,6 +47,13 @@ export function PreviewSummary({
           tone="warning"
           title={t('import.preview.leftOut', { count: leftOutRowCount })}
           action={{ label: t('import.preview.share'), onPress: onShareLeftOut }}
+        />
+      ) : null}
+      {leftOutValueCount > 0 ? (
+        <TextLink
+          icon="alert-circle"
+          label={t('import.preview.leftOutValues', { count: leftOutValueCount })}
+          onPress={onShowProblems}
         />
       ) : null}
     </>

@@ -26,7 +26,8 @@ interface StoredItems {
 }
 
 /** Returns a function that gives a row its ids and checks it against the file's earlier rows. */
-function createCandidateReader({ shop, answers }: ReadContext): (reader: RowReader) => Candidate[] {
+function createCandidateReader(context: ReadContext): (reader: RowReader) => Candidate[] {
+  const { table, shop, answers } = context;
   const rowNumbersBySku = new Map<string, number>();
   const rowNumbersByBarcode = new Map<string, number>();
   const copyCountsByRowId = new Map<string, number>();
@@ -53,7 +54,9 @@ function createCandidateReader({ shop, answers }: ReadContext): (reader: RowRead
     // A row without a SKU is identified by its values, and identical rows count as copies.
     const { title, size, priceCents, costCents, notes, intakeDate } = fields;
     const values = [barcode, size, priceCents, costCents, notes, intakeDate, categoryPath];
-    const identity = sku ?? [...values, location, container, consignor?.name, consignor?.account];
+    // The cell, so that another answer to the vendor question gives the same ids.
+    const supplier = table.getText(reader.row, 'consignor') || table.getText(reader.row, 'vendor');
+    const identity = sku ?? [...values, location, container, supplier, consignor?.account];
     const rowId = deriveId(shop.id, 'item', answers.store, title, identity);
     const firstCopyIndex = copyCountsByRowId.get(rowId) ?? 0;
     if (!sku) copyCountsByRowId.set(rowId, firstCopyIndex + quantity);

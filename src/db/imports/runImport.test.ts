@@ -49,6 +49,13 @@ it.each(['english.csv', 'french.csv', 'consignors.csv'])(
   },
 );
 
+it('creates nothing when a file is imported again with another meaning of its vendor', async () => {
+  const device = await createTestDatabase();
+  await importFile(device, 'Title,Vendor\nMug,Anna', { vendor: 'brand' });
+  await importFile(device, 'Title,Vendor\nMug,Anna', { vendor: 'consignor' });
+  expect(await device.db.$count(items)).toBe(1);
+});
+
 it('creates an item for each of two identical rows', async () => {
   const device = await createTestDatabase();
   await importFile(device, 'Title,Price\nMug,3\nMug,3');

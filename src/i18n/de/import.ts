@@ -134,6 +134,8 @@ export const importMessages: Translation<'import'> = {
     existing_one: '{{count, number}} ist schon in Ihrem Laden',
     existing_other: '{{count, number}} sind schon in Ihrem Laden',
     existingHint: 'Nichts wird doppelt angelegt.',
+    leftOutValues_one: '{{count, number}} Wert wird ausgelassen',
+    leftOutValues_other: '{{count, number}} Werte werden ausgelassen',
     leftOut_one: '{{count, number}} Zeile wird ausgelassen',
     leftOut_other: '{{count, number}} Zeilen werden ausgelassen',
     share: 'Als Datei teilen',

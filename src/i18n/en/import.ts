@@ -118,6 +118,8 @@ export const importMessages = {
     existing_one: '{{count, number}} is already in your shop',
     existing_other: '{{count, number}} are already in your shop',
     existingHint: 'Nothing is added twice.',
+    leftOutValues_one: '{{count, number}} value is left out',
+    leftOutValues_other: '{{count, number}} values are left out',
     leftOut_one: '{{count, number}} row is left out',
     leftOut_other: '{{count, number}} rows are left out',
     share: 'Share as a file',

@@ -130,6 +130,8 @@ export const importMessages: Translation<'import'> = {
     existing_one: '{{count, number}} est déjà dans votre boutique',
     existing_other: '{{count, number}} sont déjà dans votre boutique',
     existingHint: 'Rien n’est ajouté deux fois.',
+    leftOutValues_one: '{{count, number}} valeur est écartée',
+    leftOutValues_other: '{{count, number}} valeurs sont écartées',
     leftOut_one: '{{count, number}} ligne est écartée',
     leftOut_other: '{{count, number}} lignes sont écartées',
     share: 'Partager le fichier',
