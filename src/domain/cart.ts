@@ -27,7 +27,7 @@ export interface CartTotals<Line extends PricedLine = PricedLine> {
 }
 
 /** Returns the amount that `discount` takes off `baseCents`, capped at `baseCents`. */
-export function calculateDiscountCents(baseCents: number, discount?: Discount | null): number {
+function calculateDiscountCents(baseCents: number, discount?: Discount | null): number {
   if (!discount) return 0;
   const discountCents =
     discount.kind === 'amount'

@@ -1,11 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  BALANCE_TABLES,
-  getBalanceCents,
-  getPayoutsDue,
-  type PayoutsDue,
-} from '@/db/queries/balances';
+import { BALANCE_TABLES, getPayoutsDue, type PayoutsDue } from '@/db/queries/balances';
 
 import { useAccess } from './useAccess';
 import { useLocalQuery } from './useLocalQuery';
@@ -17,13 +12,5 @@ export function usePayoutsDue(): UseQueryResult<PayoutsDue> {
     tables: BALANCE_TABLES,
     query: getPayoutsDue,
     isEnabled: useAccess().isAllowedForRole('viewConsignors'),
-  });
-}
-
-export function useBalanceCents(consignorId: string): UseQueryResult<number> {
-  return useLocalQuery({
-    key: ['balanceCents', consignorId],
-    tables: BALANCE_TABLES,
-    query: (db) => getBalanceCents(db, consignorId),
   });
 }
