@@ -38,7 +38,7 @@ export function AmountTile({
       onPress={onSelect}
       className={clsx(
         'min-w-[48%] max-w-full grow border-2',
-        isSmall ? 'px-2 py-1.5' : 'gap-1 px-3 py-2.5',
+        isSmall ? 'basis-[48%] px-2 py-1.5' : 'gap-1 px-3 py-2.5',
         isSelected ? 'border-primary' : 'border-transparent',
         fillClass,
       )}
