@@ -6,7 +6,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { Text, ThemeScope } from '@/components/ui';
 import type { Label } from '@/documents/labels';
 
-const QR_SIZE = 112;
+const QR_SIZE = 96;
 
 /** Black on white in both colour schemes, so that the code can be scanned from the screen. */
 export function LabelPreview({ label }: { label: Label }): ReactElement {

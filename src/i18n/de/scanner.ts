@@ -12,7 +12,7 @@ export const scannerMessages: Translation<'scanner'> = {
   codeTooLong: 'Dieser Code ist zu lang. Ein Barcode hat höchstens {{limit, number}} Zeichen.',
   denied: {
     title: 'Relot darf die Kamera nicht verwenden',
-    message: 'Erlauben Sie die Kamera in den Einstellungen oder geben Sie den Code unten ein.',
+    message: 'Erlauben Sie die Kamera in den Einstellungen oder geben Sie den Code ein.',
     action: 'Einstellungen öffnen',
   },
 };

@@ -10,7 +10,7 @@ export const scannerMessages = {
   codeTooLong: 'That code is too long. A barcode has at most {{limit, number}} characters.',
   denied: {
     title: 'Relot can’t use the camera',
-    message: 'Allow the camera in Settings to scan, or type the code below.',
+    message: 'Allow the camera in Settings to scan, or type the code.',
     action: 'Open Settings',
   },
 } as const;

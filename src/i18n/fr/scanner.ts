@@ -12,7 +12,7 @@ export const scannerMessages: Translation<'scanner'> = {
   codeTooLong: 'Ce code est trop long. Un code-barres compte au plus {{limit, number}} caractères.',
   denied: {
     title: 'Relot n’a pas accès à l’appareil photo',
-    message: 'Autorisez-le dans les réglages pour scanner, ou saisissez le code ci-dessous.',
+    message: 'Autorisez-le dans les réglages pour scanner, ou saisissez le code.',
     action: 'Ouvrir les réglages',
   },
 };
