@@ -27,11 +27,13 @@ export function calculateExpectedBalances(
       : soldLine;
     if (consignorId) addAmount(consignorId, calculateShareCents({ ...soldLine, commissionPct }));
   }
-  for (const { consignorId, amountCents } of journal.adjustments) {
+  const isKept = ({ id }: { id: string }): boolean => !journal.discardedIds.has(id);
+  for (const { consignorId, amountCents } of journal.adjustments.filter(isKept)) {
     addAmount(consignorId, amountCents);
   }
+  const voidedPayoutIds = new Set(journal.voids.filter(isKept).map(({ payoutId }) => payoutId));
   for (const { id, consignorId, amountCents } of journal.payouts) {
-    if (!journal.voidedPayoutIds.has(id)) addAmount(consignorId, -amountCents);
+    if (!voidedPayoutIds.has(id)) addAmount(consignorId, -amountCents);
   }
   return balances;
 }

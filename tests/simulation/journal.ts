@@ -11,7 +11,10 @@ export interface Journal {
   refunds: (Amount & { saleLineIds: string[] })[];
   payouts: (Amount & { consignorId: string })[];
   adjustments: (Amount & { consignorId: string })[];
-  voidedPayoutIds: Set<string>;
+  /** Each void is an adjustment of its own; `id` is the adjustment's. */
+  voids: { id: string; payoutId: string }[];
+  /** Rows whose rejected creation a member discarded. */
+  discardedIds: Set<string>;
   /** Lines that an owner kept or reassigned. The server decides between competing resolutions. */
   resolvedLineIds: Set<string>;
   serverErrors: string[];
@@ -23,7 +26,8 @@ export function createJournal(): Journal {
     refunds: [],
     payouts: [],
     adjustments: [],
-    voidedPayoutIds: new Set(),
+    voids: [],
+    discardedIds: new Set(),
     resolvedLineIds: new Set(),
     serverErrors: [],
   };

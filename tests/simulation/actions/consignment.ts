@@ -15,6 +15,7 @@ import {
   recordPayout,
   voidPayout,
 } from '@/db/mutations/payouts';
+import { findVoidAdjustment } from '@/db/queries/statement';
 import { consignors, contracts, items, payouts } from '@/db/schema';
 
 import { preparePayout } from '../../helpers/payOut';
@@ -115,7 +116,8 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
     async run(context) {
       const payoutId = await pickId(context, 'payouts');
       await voidPayout(context, { payoutId, reason: createText(context) });
-      context.confirm(({ voidedPayoutIds }) => voidedPayoutIds.add(payoutId));
+      const { id } = (await findVoidAdjustment(context.db, payoutId))!;
+      context.confirm(({ voids }) => voids.push({ id, payoutId }));
     },
   },
   keepDuplicatePayout: {

@@ -16,7 +16,9 @@ const QUEUE_ACTIONS: Record<string, Action> = {
     async run(context) {
       const changes = (await listChanges(context.db, 'rejected')).rows.filter(canDiscardChange);
       if (changes.length === 0) throw new NoRowError('no change can be discarded');
-      await discardChange(context, context.random.pickElement(changes).id);
+      const { id, op, entityId } = context.random.pickElement(changes);
+      await discardChange(context, id);
+      if (op === 'create') context.confirm(({ discardedIds }) => discardedIds.add(entityId));
     },
   },
   dismissConflicts: {
