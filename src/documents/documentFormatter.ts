@@ -1,6 +1,6 @@
 import { createFormatter, type FormatOptions, type Formatter } from '@/domain/format';
 import type { Localization } from '@/domain/localization';
-import { createTranslator, type t } from '@/i18n';
+import { getTranslator, type t } from '@/i18n';
 import { getDateLocale } from '@/i18n/languages';
 
 /** Formats and translates in one localization, whatever the device is set to. */
@@ -15,6 +15,6 @@ export function createDocumentFormatter(
   const dateLocale = getDateLocale(language, locale);
   return {
     ...createFormatter({ locale, dateLocale, currency, fractionDigits, timeZone }),
-    t: createTranslator(language),
+    t: getTranslator(language, locale),
   };
 }

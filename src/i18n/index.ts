@@ -4,8 +4,10 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/fr.js';
 import '@formatjs/intl-pluralrules/locale-data/de.js';
 
-import { createInstance } from 'i18next';
+import { createInstance, type i18n as I18n, type InitOptions } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+
+import { memoize } from '@/domain/memoize';
 
 import { de } from './de';
 import { en } from './en';
@@ -25,24 +27,34 @@ export const RESOURCES: Record<Language, { translation: MessageTree }> = {
   de: { translation: de },
 };
 
-const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-  lng: 'en',
+const OPTIONS: InitOptions = {
   fallbackLng: 'en',
   resources: RESOURCES,
   initAsync: false,
   // React and the document templates escape their own output.
   interpolation: { escapeValue: false },
-});
+};
+
+const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({ ...OPTIONS, lng: 'en' });
 
 /** Translates outside components. Call it inside a function: the language changes at run time. */
 export const t = i18n.t;
 
-/** Translates into `language`, whatever the app's current language is. */
-export function createTranslator(language: string): typeof t {
-  return i18n.getFixedT(language);
+function setNumberFormat(instance: I18n, locale: string): void {
+  const numberFormat = new Intl.NumberFormat(locale);
+  instance.services.formatter?.add('number', (value: number) => numberFormat.format(value));
 }
+
+/** Translates into `language` and formats counts in `locale`, whatever the app is set to. */
+export const getTranslator = memoize((language: string, locale: string): typeof t => {
+  // The number format is registered per instance, so `getFixedT` would share the device's.
+  const instance = createInstance();
+  void instance.init({ ...OPTIONS, lng: language });
+  setNumberFormat(instance, locale);
+  return instance.t;
+});
 
 export function getLanguage(): string {
   return i18n.language;
@@ -55,6 +67,5 @@ export function setLanguage(language: Language): void {
 
 /** Formats `{{count, number}}` in `locale`, which can differ from the catalogue's language. */
 export function setNumberLocale(locale: string): void {
-  const numberFormat = new Intl.NumberFormat(locale);
-  i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
+  setNumberFormat(i18n, locale);
 }
