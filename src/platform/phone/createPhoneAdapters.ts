@@ -12,6 +12,7 @@ import { printer } from './printer';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { temporaryDocumentPicker } from './temporaryDocumentPicker';
 
 export function createPhoneAdapters({ apiUrl }: { apiUrl: string }): PlatformAdapters {
   return {
@@ -19,6 +20,7 @@ export function createPhoneAdapters({ apiUrl }: { apiUrl: string }): PlatformAda
     databases,
     secureStorage,
     files,
+    documentPicker: temporaryDocumentPicker,
     network: createNetwork(),
     scanner,
     printer,

@@ -1,10 +1,9 @@
-import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import type { Printer, PrintJob } from '../printer';
 import { hasErrorCode } from './hasErrorCode';
-import { prepareTemporaryFile } from './temporaryFiles';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 async function createPdf({ html, page }: PrintJob): Promise<string> {
   const { widthPt, heightPt, marginPt } = page;
@@ -18,9 +17,7 @@ async function createPdf({ html, page }: PrintJob): Promise<string> {
     // Android would otherwise scale the text by the system font size.
     textZoom: 100,
   });
-  const pdfFile = prepareTemporaryFile('document.pdf');
-  await new File(uri).move(pdfFile);
-  return pdfFile.uri;
+  return moveToTemporaryDirectory(uri, 'document.pdf');
 }
 
 export const printer: Printer = {

@@ -11,3 +11,10 @@ export function prepareTemporaryFile(fileName: string): File {
   file.parentDirectory.create({ intermediates: true });
   return file;
 }
+
+/** Takes over a file that a library wrote to its own cache directory. Resolves to the new URI. */
+export async function moveToTemporaryDirectory(uri: string, fileName: string): Promise<string> {
+  const destination = prepareTemporaryFile(fileName);
+  await new File(uri).move(destination);
+  return destination.uri;
+}
