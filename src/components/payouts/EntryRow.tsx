@@ -40,6 +40,7 @@ export function EntryRow({ entry }: { entry: LinkedEntry }): ReactElement {
       maxCaptionLineCount={5}
       amount={formatSignedMoney(entry.amountCents)}
       amountTone={entry.amountCents < 0 ? 'danger' : undefined}
+      canWrapAmount
       onPress={saleId ? () => router.push(`/sales/${saleId}`) : undefined}
     />
   );

@@ -19,6 +19,8 @@ interface ListRowProps {
   icon?: IconName;
   amount?: string;
   amountTone?: TextTone;
+  /** Moves a long `amount` to a line of its own, so that `title` and `caption` stay readable. */
+  canWrapAmount?: boolean;
   /** Struck through below `amount`. */
   previousAmount?: string;
   /** Muted text at the end of the row, such as a count. */
@@ -45,6 +47,7 @@ export function ListRow({
   icon,
   amount,
   amountTone,
+  canWrapAmount,
   previousAmount,
   detail,
   badge,
@@ -68,13 +71,14 @@ export function ListRow({
         onPress={onPress}
         onLongPress={onLongPress}
         className={clsx(
-          'min-h-14 flex-1 flex-row items-center gap-3 py-2.5 pl-gutter',
+          'min-h-14 flex-1 flex-row items-center gap-x-3 py-2.5 pl-gutter',
+          canWrapAmount && 'flex-wrap',
           !trailing && 'pr-gutter',
         )}
       >
         {leading}
         {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} /> : null}
-        <View className="flex-1">
+        <View className={clsx('flex-1', canWrapAmount && 'min-w-[104px]')}>
           <Text variant="strong" tone={isDestructive ? 'danger' : undefined} numberOfLines={2}>
             {title}
           </Text>
@@ -87,6 +91,7 @@ export function ListRow({
         <View
           className={clsx(
             'gap-y-0.5',
+            canWrapAmount && 'ml-auto',
             isMenuDetail ? 'max-w-[30%]' : 'max-w-[50%]',
             isBadgeInline ? 'flex-row-reverse flex-wrap items-center gap-x-2' : 'items-end',
           )}
