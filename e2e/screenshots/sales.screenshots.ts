@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { changeRole } from '@/api/endpoints/team';
+
+import { joinShop } from '../../tests/helpers/teamAccounts';
 import { TestDevice } from '../../tests/helpers/TestDevice';
 import { expect, test } from '../support/fixtures';
 import {
@@ -210,4 +213,26 @@ test('refused changes', async ({ openDevice, apiUrl }) => {
   await device.navigate('/checkout');
   await expect(page.getByText('Not accepted')).toBeHidden();
   await device.capture('checkout-expired');
+});
+
+test('refused consignor', async ({ openDevice, apiUrl }) => {
+  const owner = new TestDevice(apiUrl);
+  const login = await joinShop(apiUrl, await owner.createShop());
+  await owner.sync();
+  const { id } = (await owner.listRows('members')).find(({ role }) => role === 'staff')!;
+  await changeRole(owner.session.api, { id, role: 'owner' });
+
+  const device = await openDevice(login);
+  const { page } = device;
+  await device.setOffline(true);
+  await changeRole(owner.session.api, { id, role: 'staff' });
+  await owner.dispose();
+  await device.navigate('/consignors/new');
+  await fillField(page, 'Name', 'Anna Weber');
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Anna Weber');
+  await device.navigate('/sync');
+  await device.setOffline(false);
+  await waitForText(page, /^Sales and payouts may belong to this consignor/);
+  await device.capture('sync-consignor-kept');
 });
