@@ -15,7 +15,8 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
   const formatters = useFormatters();
   const { formatMoney, formatDateTime } = formatters;
   const { sale, lines, locationName, sellerName } = receipt;
-  const marginSchemeNote = getMarginSchemeNote(lines);
+  // The German note has no space, so a zero-width one lets it wrap after its slash.
+  const marginSchemeNote = getMarginSchemeNote(lines)?.replace('/', '/\u200b');
   const footerRows = [
     ...listVatRows(lines, formatters),
     ...(sale.method === 'split' ? listPaymentRows(sale, formatters) : []),
