@@ -7,7 +7,7 @@ import { MOTION_DURATION_MS } from '@/constants/theme';
 
 import { findPhotoIndex, getPhotoOffset, type PhotoGrid, type Point } from './photoGrid';
 
-export const LONG_PRESS_MS = 250;
+const LONG_PRESS_MS = 250;
 const LIFTED_SCALE = 1.08;
 const TIMING = { duration: MOTION_DURATION_MS };
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { moveElement } from '@/domain/moveElement';
 import type { EditorPhoto } from '@/hooks/useSaveItem';
 
 import { AddPhotoTile } from './AddPhotoTile';
-import { DraggableTile, LONG_PRESS_MS } from './DraggableTile';
+import { DraggableTile } from './DraggableTile';
 import { PhotoTile } from './ItemThumbnail';
 import { calculatePhotoGrid, getPhotoOffset } from './photoGrid';
 import type { PhotoSource } from './useAddPhotos';
@@ -30,6 +30,8 @@ export function PhotoEditor({ photos, source, onChange }: PhotoEditorProps): Rea
   const menu = useTargetSheet<number>();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const [drag, setDrag] = useState<{ fromIndex: number; toIndex: number } | null>(null);
+  // The release that ends a drag must not count as a press.
+  const hasDraggedRef = useRef(false);
   const grid = calculatePhotoGrid(width);
   const total = photos.length;
   const shownPhotos = drag ? moveElement(photos, drag.fromIndex, drag.toIndex) : photos;
@@ -53,6 +55,7 @@ export function PhotoEditor({ photos, source, onChange }: PhotoEditorProps): Rea
             index={shownPhotos.indexOf(photo)}
             photoCount={total}
             onDragOver={(toIndex) => {
+              hasDraggedRef.current = true;
               haptics.playFeedback('selection');
               setDrag({ fromIndex: index, toIndex });
             }}
@@ -65,10 +68,12 @@ export function PhotoEditor({ photos, source, onChange }: PhotoEditorProps): Rea
               role="button"
               aria-label={t('photos.photoLabel', { position: index + 1, total })}
               accessibilityHint={t('photos.optionsHint')}
-              onPress={() => menu.open(index)}
-              // Keeps the release that ends a drag from counting as a press.
-              onLongPress={() => undefined}
-              delayLongPress={LONG_PRESS_MS}
+              onPressIn={() => {
+                hasDraggedRef.current = false;
+              }}
+              onPress={() => {
+                if (!hasDraggedRef.current) menu.open(index);
+              }}
               className="active:opacity-80"
             >
               <PhotoTile
