@@ -33,7 +33,7 @@ test('a new shop sells an item offline, and a second device shows the sale', asy
   await register.scanCode('VIN-A0001');
   await pressButton('Charge €32.50');
   await pressButton('Confirm cash payment');
-  await expect(page.getByText('A-000001')).toBeVisible();
+  await expect(page.getByText('A-000001', { exact: true })).toBeVisible();
   await pressButton('New sale');
   await pressButton('Close Checkout');
   await expect(page.getByText('Offline · 1 unsynced change').last()).toBeVisible();

@@ -20,10 +20,11 @@ export async function setQueryFault(page: Page, queryFault: QueryFault | null): 
     if (!fault) return;
 
     const originalMethod = Object.getOwnPropertyDescriptor(Worker.prototype, 'postMessage') ?? {};
+    const postMessage = originalMethod.value as (...parameters: unknown[]) => void;
     const stalledCalls: (() => void)[] = [];
     Object.defineProperty(Worker.prototype, 'postMessage', {
       value(this: Worker, command: DatabaseCommand, ports: MessagePort[]) {
-        const send = (): void => void Reflect.apply(originalMethod.value, this, [command, ports]);
+        const send = (): void => postMessage.call(this, command, ports);
         const reply: DatabaseReply = { errorMessage: 'disk I/O error' };
         if (command.type !== 'query' || !fault.pattern.test(command.sql)) send();
         else if (fault.kind === 'stall') stalledCalls.push(send);

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { SyncedRows } from '@/db/syncedTables';
-import { getDatabaseKeyName, getDatabaseName } from '@/session/memberDatabase';
+import { getDatabaseKeyName } from '@/session/memberDatabase';
 
 import {
   buildCashMovement,

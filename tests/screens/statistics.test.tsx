@@ -33,6 +33,10 @@ async function findChart() {
   return chart;
 }
 
+function fireGesture(testId: string, events: { x: number }[]) {
+  return act(() => Promise.resolve(fireGestureHandler(getByGestureTestId(testId), events)));
+}
+
 describe('statistics', () => {
   it('compares a running month with the same part of the month before', async () => {
     await renderApp({ url: '/statistics', rows: ROWS });
@@ -48,16 +52,14 @@ describe('statistics', () => {
   it('shows the figures of a tapped point', async () => {
     await renderApp({ url: '/statistics', rows: ROWS });
     await findChart();
-    await act(async () => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 0 }]));
+    await fireGesture('chart-tap', [{ x: 0 }]);
     expect(await screen.findByText(/1 Mar · 1 sale/)).toBeOnTheScreen();
   });
 
   it('stops a drag at today', async () => {
     await renderApp({ url: '/statistics', rows: ROWS });
     await findChart();
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('chart-drag'), [{ x: 50 }, { x: 60 }, { x: 349 }]),
-    );
+    await fireGesture('chart-drag', [{ x: 50 }, { x: 60 }, { x: 349 }]);
     expect(await screen.findByText(/15 Mar · 1 sale/)).toBeOnTheScreen();
   });
 
