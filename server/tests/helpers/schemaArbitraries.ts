@@ -105,6 +105,7 @@ export function createValidArbitrary(
       );
     case 'boolean':
       return fc.boolean();
+    case undefined:
     default:
       return fc.constant(null);
   }

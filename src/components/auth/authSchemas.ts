@@ -18,11 +18,9 @@ const MAX_EMAIL_LENGTH = 254;
 const emailSchema = createTextSchema(MAX_EMAIL_LENGTH).pipe(
   z.email({ error: () => t('auth.validation.email') }),
 );
-const passwordSchema = z
-  .string()
-  .max(MAX_PASSWORD_LENGTH, {
-    error: () => t('common.validation.tooLong', { limit: MAX_PASSWORD_LENGTH }),
-  });
+const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, {
+  error: () => t('common.validation.tooLong', { limit: MAX_PASSWORD_LENGTH }),
+});
 
 const currentPasswordSchema = passwordSchema.min(1, { error: () => t('auth.validation.password') });
 const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, {
