@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Href } from 'expo-router';
 
 import type { Login } from '../../tests/helpers/createShopAccount';
-import { captureVariants } from './capture';
+import { captureVariants, type CaptureOptions } from './capture';
 import { setQueryFault } from './queryFaults';
 
 const FIRST_SYNC_TIMEOUT_MS = 120_000;
@@ -58,7 +58,7 @@ export class Device {
     await this.page.evaluate((data) => window.relot.scanner.scanCode(data), code);
   }
 
-  async capture(name: string): Promise<void> {
-    await captureVariants(this.page, `${this.screenshotDirectory}/${name}`);
+  async capture(name: string, options?: CaptureOptions): Promise<void> {
+    await captureVariants(this.page, `${this.screenshotDirectory}/${name}`, options);
   }
 }

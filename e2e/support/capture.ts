@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type ElementHandle, type Locator, type Page } from '@playwright/test';
 
 import type { Language } from '@/i18n/languages';
 
@@ -12,6 +12,14 @@ interface Variant {
   viewport: { width: number; height: number };
   language: Language;
   textScale: number;
+}
+
+export interface CaptureOptions {
+  /**
+   * The control that produces a toast or a form error. It is clicked again in each variant, because
+   * such a message keeps the language that it was created in, and a toast expires.
+   */
+  trigger?: Locator;
 }
 
 const NARROW_VIEWPORT = { width: 320, height: 568 };
@@ -88,15 +96,28 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
   );
 }
 
+async function clickTrigger(page: Page, triggerHandle: ElementHandle): Promise<void> {
+  await triggerHandle.dispatchEvent('click');
+  await expect(page.locator('[role="button"][aria-busy="true"]')).toHaveCount(0);
+  await expect(page.getByRole('alert').or(page.getByRole('status')).first()).toBeVisible();
+}
+
 /**
  * Saves each variant as `<pathPrefix>.<variant>.png` and checks it for clipped text. Runs axe once
  * per color scheme.
  */
-export async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
+export async function captureVariants(
+  page: Page,
+  pathPrefix: string,
+  { trigger }: CaptureOptions = {},
+): Promise<void> {
+  // Resolved once, since the locator's accessible name matches only in English.
+  const triggerHandle = await trigger?.elementHandle();
   const auditedColorSchemes = new Set<string>();
   for (const variant of selectVariants()) {
     const path = `${pathPrefix}.${variant.name}.png`;
     await applyVariant(page, variant);
+    if (triggerHandle) await clickTrigger(page, triggerHandle);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path, animations: 'disabled' });
     expect

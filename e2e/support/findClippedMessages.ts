@@ -17,8 +17,18 @@ interface ClippedText {
 
 /** Runs in the page, so it cannot reference this module. */
 function findClippedTexts(): ClippedText[] {
-  const controlSelector =
-    '[role="button"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"], [role="link"], [role="heading"]';
+  const roles = [
+    'alert',
+    'button',
+    'checkbox',
+    'heading',
+    'link',
+    'radio',
+    'status',
+    'switch',
+    'tab',
+  ];
+  const controlSelector = roles.map((role) => `[role="${role}"]`).join();
   const tolerancePx = 1;
 
   const hasBrokenWord = (node: Text): boolean =>
@@ -54,8 +64,8 @@ function findClippedTexts(): ClippedText[] {
 }
 
 /**
- * Reports the catalogue messages that do not fit their control or heading. Text that contains the
- * user's own data, such as an item title, may be truncated and is not reported.
+ * Reports the catalogue messages that do not fit their control, heading, error or toast. Text that
+ * contains the user's own data, such as an item title, may be truncated and is not reported.
  */
 export async function findClippedMessages(page: Page, language: Language): Promise<string[]> {
   const maskNumbers = (text: string): string => text.replace(NUMBER_PATTERN, '0');

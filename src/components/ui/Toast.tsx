@@ -28,10 +28,11 @@ export function Toast({
   const tone = isError ? 'danger' : 'primary-foreground';
   return (
     <View
+      role="status"
       className={`min-h-12 flex-row items-center gap-3 rounded-control px-4 ${isError ? 'bg-danger-fill' : 'bg-primary'}`}
     >
       <Icon name={isError ? 'alert-triangle' : 'check'} size={18} tone={tone} />
-      <Text variant="strong" tone={tone} numberOfLines={4} className="my-3 flex-1">
+      <Text variant="strong" tone={tone} numberOfLines={6} className="my-3 flex-1">
         {message}
       </Text>
       {action ? <TextLink {...action} tone={tone} isUnderlined /> : null}
