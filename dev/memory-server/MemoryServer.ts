@@ -135,7 +135,7 @@ export class MemoryServer {
       case '/sync/pull':
         return {
           status: 200,
-          body: { ...this.shop.pull(cursor), serverTime: this.getServerTime() },
+          body: { ...this.shop.pull(cursor, memberId), serverTime: this.getServerTime() },
         };
       default:
         return buildProblem(404, 'not_found');

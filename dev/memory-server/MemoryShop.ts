@@ -62,7 +62,7 @@ export class MemoryShop {
     return results;
   }
 
-  pull(cursor: string | undefined): object {
+  pull(cursor: string | undefined, memberId: string): object {
     const sinceVersion = Number(cursor?.split(':')[1] ?? 0);
     const changedEntries = [...this.entries.values()]
       .filter(({ version }) => version > sinceVersion)
@@ -75,6 +75,7 @@ export class MemoryShop {
       cursor: `${this.epoch}:${lastVersion}`,
       hasMore: changedEntries.length > entries.length,
       progressRatio: lastVersion / this.version,
+      role: this.entries.get(`members:${memberId}`)?.row.role,
       rows,
     };
   }

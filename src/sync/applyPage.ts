@@ -85,9 +85,8 @@ async function storeLocation(db: Db, settings: DeviceSettings): Promise<void> {
 /** Must run in one transaction. `receivedAt` is the device's uncorrected time. */
 export async function applyPage(db: Db, page: PullPage, receivedAt: Date): Promise<AppliedPage> {
   const settings = await getDeviceSettings(db);
-  const ownMember = page.rows.members?.find(({ id }) => id === settings.memberId);
-  if (ownMember && ownMember.role !== settings.syncedRole) {
-    await db.update(deviceSettings).set({ syncedRole: ownMember.role });
+  if (page.role !== settings.syncedRole) {
+    await db.update(deviceSettings).set({ syncedRole: page.role });
     await beginFullPull(db);
     return { rowCount: 0, isRestarted: true, hasRequeuedChanges: false };
   }
@@ -95,8 +94,9 @@ export async function applyPage(db: Db, page: PullPage, receivedAt: Date): Promi
   const previousAccess = describeAccess(await findDeviceContext(db));
   const rowCount = await writeRows(db, page);
   // A role that changed and changed back between two pulls shows only as a resent member row.
+  const hasOwnMemberRow = !!page.rows.members?.some(({ id }) => id === settings.memberId);
   const mayHaveGainedAccess =
-    !!ownMember || previousAccess !== describeAccess(await findDeviceContext(db));
+    hasOwnMemberRow || previousAccess !== describeAccess(await findDeviceContext(db));
   const hasRequeuedChanges = mayHaveGainedAccess && (await hasRejectedChanges(db, ACCESS_CODES));
   if (hasRequeuedChanges) await requeueRejectedChanges(db, ACCESS_CODES);
 

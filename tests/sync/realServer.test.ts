@@ -138,6 +138,30 @@ it('follows a promotion and a demotion with the fields of the role', async () =>
   expect(phones).toEqual(['0612345678', null]);
 });
 
+it("keeps no owner's field from a page that was pulled during a brief promotion", async () => {
+  const { first } = await startTwoDevices();
+  const { staff, memberUrl } = await addStaffDevice(first);
+  const setRole = (role: string) =>
+    first.session.api.request({ method: 'PATCH', url: memberUrl, data: { role } });
+  await first.session.mutate((context) =>
+    context.createRow('consignor', buildConsignor({ phone: '0612345678' })),
+  );
+  await first.mutate(importItems, 2100);
+  await first.sync();
+
+  await setRole('owner');
+  const { api } = staff.session;
+  const sendRequest = api.request.bind(api);
+  jest.spyOn(api, 'request').mockImplementationOnce(async (request) => {
+    const firstPage = await sendRequest(request);
+    await setRole('staff');
+    return firstPage;
+  });
+  await staff.sync();
+
+  expect(await staff.listRows('consignors')).toMatchObject([{ phone: null }]);
+});
+
 it('keeps the last sale of a removed member', async () => {
   const { first, itemId } = await startTwoDevices();
   const { staff, memberUrl } = await addStaffDevice(first);

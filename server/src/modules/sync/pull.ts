@@ -103,6 +103,7 @@ async function readPage(
     cursor: formatCursor(shop.syncEpoch, endVersion),
     hasMore: endVersion < shop.lastVersion,
     progressRatio: endVersion / shop.lastVersion,
+    role,
     rows,
   };
 }

@@ -5,6 +5,7 @@ import { ENTITIES } from '../handlers/index.js';
 import { changeResultSchema } from '../outcomes.js';
 import { PULLED_TABLES } from '../pulledTables.js';
 import { field, LIMITS } from './fields.js';
+import { memberSchema } from './shops.js';
 
 const DEFAULT_PAGE_ROW_COUNT = 2000;
 const MAX_PAGE_ROW_COUNT = 5000;
@@ -86,6 +87,7 @@ export const pullResponseSchema = z
     cursor: cursorSchema,
     hasMore: z.boolean(),
     progressRatio: z.number().min(0).max(1),
+    role: memberSchema.shape.role.meta({ description: 'The role for which `rows` was filtered.' }),
     serverTime: field.isoInstant,
     rows: pulledRowsSchema,
   })
