@@ -15,7 +15,7 @@ export interface Files {
   createUploadPart(path: string, mimeType: string): Promise<UploadPart>;
   /** Writes the chunks as UTF-8, one at a time, to a temporary file. Resolves to its URI. */
   writeTemporaryText(chunks: Iterable<string> | AsyncIterable<string>): Promise<string>;
-  /** Deletes the temporary files, which include printed, shared and picked documents. */
+  /** Deletes the temporary files, which include documents and unsaved photos. */
   deleteTemporaryFiles(): Promise<void>;
   readBytes(uri: string): Promise<Uint8Array>;
   /** A missing file is not an error. */

@@ -13,6 +13,7 @@ import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { temporaryDocumentPicker } from './temporaryDocumentPicker';
+import { temporaryPhotos } from './temporaryPhotos';
 
 export function createPhoneAdapters({ apiUrl }: { apiUrl: string }): PlatformAdapters {
   return {
@@ -21,6 +22,7 @@ export function createPhoneAdapters({ apiUrl }: { apiUrl: string }): PlatformAda
     secureStorage,
     files,
     documentPicker: temporaryDocumentPicker,
+    photos: temporaryPhotos,
     network: createNetwork(),
     scanner,
     printer,
