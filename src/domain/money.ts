@@ -1,4 +1,4 @@
-import { CURRENCY_CODES } from './currency';
+import { CURRENCY_SIGN_SOURCE } from './currencySigns';
 import {
   type DecimalOptions,
   formatScaledDecimal,
@@ -10,19 +10,10 @@ import {
 /** 100%, in basis points. */
 export const FULL_BASIS_POINTS = 10_000;
 
-const CURRENCY_SIGN = [
-  ...CURRENCY_CODES,
-  '[a-z]{0,2}[$¥]',
-  '[£฿\\u20a0-\\u20c0]',
-  'euros?',
-  's?fr\\.?',
-  'kr\\.?',
-  'zł',
-  'kč',
-  'ft',
-  'lei',
-].join('|');
-const CURRENCY_AFFIX_PATTERN = new RegExp(`^(?:${CURRENCY_SIGN}) ?| ?(?:${CURRENCY_SIGN})$`, 'i');
+const CURRENCY_AFFIX_PATTERN = new RegExp(
+  `^(?:${CURRENCY_SIGN_SOURCE}) ?| ?(?:${CURRENCY_SIGN_SOURCE})$`,
+  'i',
+);
 /** `12,-` and `12.–` are whole amounts in German, Swiss and Nordic usage. */
 const WHOLE_AMOUNT_SUFFIX_PATTERN = /[.,][-–—]{1,2}$/;
 /** `12€50` is 12.50 in French usage. */

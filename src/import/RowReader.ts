@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { hasOtherCurrencySign } from '@/domain/currencySigns';
 import { parsePercentage } from '@/domain/money';
 import type { PlainDate } from '@/domain/period';
 
@@ -145,7 +146,12 @@ export class RowReader {
   }
 
   readSignedAmount(field: ImportField): number | null {
-    const cents = this.readNumber(field, this.context.shop.fractionDigits, 'invalidAmount');
+    const { table, shop, answers } = this.context;
+    const isOtherCurrency =
+      answers.currencySign === 'otherCurrency' &&
+      hasOtherCurrencySign(table.getText(this.row, field), shop.currency);
+    if (isOtherCurrency) return this.report(field, 'invalidAmount');
+    const cents = this.readNumber(field, shop.fractionDigits, 'invalidAmount');
     const isTooHigh = Math.abs(cents ?? 0) > LIMITS.maxAmountCents;
     return isTooHigh ? this.report(field, 'amountTooHigh') : cents;
   }

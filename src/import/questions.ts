@@ -1,3 +1,4 @@
+import { hasOtherCurrencySign } from '@/domain/currencySigns';
 import { normalizeSearchText } from '@/domain/text';
 
 import { findDateOrder } from './dateCells';
@@ -59,6 +60,13 @@ function classifyPercentage(text: string): string | undefined {
   return /[1-9]/.test(text) ? 'ambiguous' : undefined;
 }
 
+function findAmountInOtherCurrency(table: Table, { currency }: ImportShop): string | undefined {
+  for (const text of table.iterateValues('price', 'cost', 'balance')) {
+    if (/\d/.test(text) && hasOtherCurrencySign(text, currency)) return text;
+  }
+  return undefined;
+}
+
 export function listUnknownLocations(table: Table, shop: ImportShop): string[] {
   const knownKeys = new Set(shop.locations.map(({ name }) => normalizeSearchText(name)));
   return [...new Set(table.iterateValues('location'))].filter((name) => {
@@ -89,6 +97,9 @@ export function interpretTable(table: Table, shop: ImportShop): Interpretation {
     { id: 'decimalSeparator', choices: [',', '.'] },
     collectEvidence(table.iterateValues('price', 'cost', 'balance', 'quantity'), classifyNumber),
   );
+  const amount = findAmountInOtherCurrency(table, shop);
+  if (amount)
+    ask({ id: 'currencySign', choices: ['shopCurrency', 'otherCurrency'], example: amount });
   askUnlessProven(
     { id: 'dateOrder', choices: ['dayFirst', 'monthFirst'] },
     collectEvidence(table.iterateValues('intakeDate', 'removedDate'), findDateOrder),

@@ -5,6 +5,7 @@ import type { Sheet } from './readSheets';
 export type QuestionId =
   | 'store'
   | 'decimalSeparator'
+  | 'currencySign'
   | 'dateOrder'
   | 'percentScale'
   | 'split'

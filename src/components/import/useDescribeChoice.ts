@@ -13,7 +13,15 @@ interface ChoiceText {
   caption?: string;
 }
 
-const WORD_CHOICES = ['consignor', 'brand', 'create', 'container', 'ignore'] as const;
+const WORD_CHOICES = [
+  'consignor',
+  'brand',
+  'create',
+  'container',
+  'ignore',
+  'shopCurrency',
+  'otherCurrency',
+] as const;
 const EXAMPLE_PRICE = 100;
 const AMBIGUOUS_DIGIT_COUNT = 3;
 
@@ -66,6 +74,7 @@ export function useDescribeChoice(
         };
       case 'split':
         return describeSplit(example, choice === 'shop' ? 'shop' : 'consignor');
+      case 'currencySign':
       case 'vendor':
       case 'unknownLocations': {
         const key =

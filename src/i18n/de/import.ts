@@ -100,6 +100,7 @@ export const importMessages: Translation<'import'> = {
     prompts: {
       store: 'Die Datei enthält Bestand mehrerer Standorte. Welchen möchten Sie jetzt importieren?',
       decimalSeparator: 'Wie viel ist „{{example}}“?',
+      currencySign: '„{{example}}“ trägt das Zeichen einer anderen Währung. Welche Währung gilt?',
       dateOrder: 'Welcher Tag ist „{{example}}“?',
       percentScale: 'Welcher Anteil ist „{{example}}“?',
       split: 'In „{{column}}“ steht {{example}}. Wessen Anteil ist das?',
@@ -122,6 +123,8 @@ export const importMessages: Translation<'import'> = {
       brand: { title: 'Marken', caption: 'Als Marke des Artikels gespeichert' },
       create: { title: 'Läden oder Lager', caption: 'Als neue Standorte angelegt' },
       container: { title: 'Regale, Ständer oder Kisten', caption: 'Als Lagerplätze angelegt' },
+      shopCurrency: { title: 'Die meines Ladens', caption: 'Das Zeichen wird ignoriert' },
+      otherCurrency: { title: 'Eine andere', caption: 'Diese Zeilen werden ausgelassen' },
       ignore: { title: 'Etwas anderes', caption: 'Die Namen werden nicht importiert' },
     },
   },

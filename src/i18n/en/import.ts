@@ -88,6 +88,7 @@ export const importMessages = {
     prompts: {
       store: 'The file has stock for several locations. Which do you want to import now?',
       decimalSeparator: 'How much is “{{example}}”?',
+      currencySign: '“{{example}}” has another currency’s sign. What are these amounts?',
       dateOrder: 'Which day is “{{example}}”?',
       percentScale: 'Which share is “{{example}}”?',
       split: '“{{column}}” says {{example}}. Whose share is that?',
@@ -106,6 +107,8 @@ export const importMessages = {
       brand: { title: 'Brands', caption: 'Saved as each item’s brand' },
       create: { title: 'Shops or storerooms', caption: 'Added as new locations' },
       container: { title: 'Shelves, rails or boxes', caption: 'Added as containers' },
+      shopCurrency: { title: 'My shop’s currency', caption: 'The sign is ignored' },
+      otherCurrency: { title: 'Another currency', caption: 'These rows are left out' },
       ignore: { title: 'Something else', caption: 'The names are not imported' },
     },
   },

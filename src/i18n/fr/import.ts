@@ -96,6 +96,7 @@ export const importMessages: Translation<'import'> = {
     prompts: {
       store: 'Le fichier couvre plusieurs points de vente. Lequel importer maintenant ?',
       decimalSeparator: 'Combien vaut « {{example}} » ?',
+      currencySign: '« {{example}} » porte le signe d’une autre devise. Que sont ces montants ?',
       dateOrder: 'À quel jour correspond « {{example}} » ?',
       percentScale: 'À quelle part correspond « {{example}} » ?',
       split: '« {{column}} » indique {{example}}. À qui revient cette part ?',
@@ -118,6 +119,8 @@ export const importMessages: Translation<'import'> = {
       brand: { title: 'Des marques', caption: 'Enregistrées comme marque de l’article' },
       create: { title: 'Des boutiques ou réserves', caption: 'Ajoutées comme points de vente' },
       container: { title: 'Des étagères, portants ou bacs', caption: 'Ajoutés comme rangements' },
+      shopCurrency: { title: 'La devise de ma boutique', caption: 'Le signe est ignoré' },
+      otherCurrency: { title: 'Une autre devise', caption: 'Ces lignes sont écartées' },
       ignore: { title: 'Autre chose', caption: 'Ces noms ne sont pas importés' },
     },
   },
