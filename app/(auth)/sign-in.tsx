@@ -9,6 +9,7 @@ import { AppleSignInButton } from '@/components/auth/AppleSignInButton';
 import { signInSchema } from '@/components/auth/authSchemas';
 import { getEmailFieldProps } from '@/components/auth/fieldProps';
 import { BrandHeader } from '@/components/auth/BrandHeader';
+import { PaymentListNotice } from '@/components/auth/PaymentListNotice';
 import { useShopIntent, type ShopIntent } from '@/components/auth/ShopIntentContext';
 import { useAuthSubmit } from '@/components/auth/useAuthSubmit';
 import {
@@ -20,12 +21,14 @@ import {
   TextLink,
 } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';
+import { usePaymentLists } from '@/hooks/usePaymentLists';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const logIn = useAuth((state) => state.logIn);
   const signOutReason = useAuth((state) => state.signOutReason);
+  const paymentLists = usePaymentLists();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -68,6 +71,9 @@ export default function SignInScreen(): ReactElement {
           title={t(`auth.signOutReasons.${signOutReason}`)}
         />
       ) : null}
+      {paymentLists.map((list) => (
+        <PaymentListNotice key={list.deviceId} list={list} />
+      ))}
       <FormTextField control={form.control} name="email" {...getEmailFieldProps()} />
       <FormPasswordField
         control={form.control}

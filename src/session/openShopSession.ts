@@ -17,6 +17,7 @@ import { startReservationUpdates } from '@/sync/reservations';
 import { createSyncEngine } from '@/sync/syncEngine';
 
 import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import { savePaymentList } from './paymentLists';
 import { createQueryClient, invalidateTables } from './queryClient';
 
 /** Everything that belongs to one signed-in member on this device. */
@@ -83,9 +84,18 @@ export async function openShopSession(
     await adapters.files.deleteTemporaryFiles();
   }
 
+  /** Opens the closed database again, so that no sale can commit after the list was read. */
+  const keepUnsyncedPayments = async (): Promise<void> => {
+    const reopenedDatabase = await openMemberDatabase(adapters, member);
+    await savePaymentList(adapters.keyValueStorage, reopenedDatabase.db).finally(
+      reopenedDatabase.close,
+    );
+  };
+
   /** Signs out last, so that an interrupted erase is repeated at the next start. */
   async function eraseShop(reason: SignOutReason): Promise<void> {
     await close();
+    if (reason !== 'shop_deleted') await keepUnsyncedPayments();
     await adapters.files.deleteDirectory(fileDirectory);
     await deleteMemberDatabase(adapters, memberId);
     await deleteCursor(adapters.keyValueStorage, deviceId);

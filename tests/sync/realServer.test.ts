@@ -1,6 +1,9 @@
+import { addHours } from 'date-fns';
+
 import { discardChange } from '@/db/mutations/changes';
 import { listChanges } from '@/db/queries/changes';
 import { TABLE_KEYS } from '@/db/syncedTables';
+import { readPaymentLists } from '@/session/paymentLists';
 
 import { buildConsignor } from '../helpers/builders';
 import { startServer, type TestServer } from '../helpers/startServer';
@@ -171,4 +174,21 @@ it('keeps the last sale of a removed member', async () => {
   await syncInTurn(staff, first);
   expect(await first.listRows('sales')).toMatchObject([{ number: 'C-000001' }]);
   expect(staff.auth.getState().signOutReason).toBe('member_removed');
+});
+
+it('keeps a list of only those sales of a removed member that the server refused', async () => {
+  const { first, itemId } = await startTwoDevices();
+  const laterItemId = await first.mutate(addItem, 'Hat');
+  await first.sync();
+  const { staff, memberUrl } = await addStaffDevice(first);
+  await staff.mutate(sellItem, itemId);
+  await first.session.api.request({ method: 'DELETE', url: memberUrl });
+  staff.adapters.clock.setTime(addHours(new Date(), 1).toISOString());
+  await staff.mutate(sellItem, laterItemId);
+
+  await staff.sync();
+
+  expect(await readPaymentLists(staff.adapters.keyValueStorage)).toMatchObject([
+    { memberName: 'Sam', payments: [{ kind: 'sale', subject: 'C-000002' }] },
+  ]);
 });

@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 
 import { getDatabaseKeyName, getDatabaseName } from '@/session/memberDatabase';
+import { readPaymentLists } from '@/session/paymentLists';
 
 import { buildProblem } from '../../dev/memory-server/MemoryServer';
 import { buildItem, MEMBER_ID } from '../helpers/builders';
@@ -102,6 +103,16 @@ it('erases a deleted shop', async () => {
     status: 'signedOut',
     signOutReason: 'shop_deleted',
   });
+});
+
+it.each([
+  ['account_deleted', 1],
+  ['shop_deleted', 0],
+] as const)('after %s with an unsynced sale, keeps %i payment lists', async (reason, listCount) => {
+  const { device } = await startShop({ items: [item] });
+  await device.mutate(sellItem, item.id);
+  await device.session.eraseShop(reason);
+  expect(await readPaymentLists(device.adapters.keyValueStorage)).toHaveLength(listCount);
 });
 
 describe('a removed member', () => {

@@ -53,6 +53,18 @@ export const authMessages: Translation<'auth'> = {
     shop_deleted: 'Dieser Laden wurde gelöscht. Seine Daten wurden von diesem Gerät entfernt.',
     account_deleted: 'Ihr Konto wurde gelöscht.',
   },
+  paymentList: {
+    title_one: '{{count, number}} Zahlung hat den Laden nicht erreicht',
+    title_other: '{{count, number}} Zahlungen haben den Laden nicht erreicht',
+    message: 'Senden Sie die Liste an den Inhaber von {{shopName}}, damit die Bücher stimmen.',
+    share: 'Liste senden',
+    shareFailed: 'Die Liste konnte nicht geteilt werden. Versuchen Sie es erneut.',
+    deleteTitle: 'Liste löschen?',
+    deleteMessage:
+      'Sie ist der einzige Nachweis dieser Zahlungen. Senden Sie sie zuerst an den Inhaber.',
+    introduction:
+      '{{memberName}} hat diese Zahlungen für {{shopName}} erfasst, und Relot konnte sie nicht synchronisieren. Tragen Sie nach, was im Laden fehlt.',
+  },
   signIn: {
     submit: 'Anmelden',
     createShop: 'Laden anlegen',

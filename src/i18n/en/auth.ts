@@ -42,6 +42,17 @@ export const authMessages = {
     shop_deleted: 'This shop has been deleted, and its data was removed from this device.',
     account_deleted: 'Your account has been deleted.',
   },
+  paymentList: {
+    title_one: '{{count, number}} payment didn’t reach the shop',
+    title_other: '{{count, number}} payments didn’t reach the shop',
+    message: 'Send the list to the owner of {{shopName}}, so that the books are right.',
+    share: 'Send the list',
+    shareFailed: 'The list couldn’t be shared. Try again.',
+    deleteTitle: 'Delete the list?',
+    deleteMessage: 'It is the only record of these payments. Send it to the owner first.',
+    introduction:
+      '{{memberName}} recorded these payments for {{shopName}}, and Relot couldn’t sync them. Enter each one that is missing from the shop.',
+  },
   signIn: {
     submit: 'Sign in',
     createShop: 'Create shop',

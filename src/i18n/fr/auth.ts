@@ -50,6 +50,17 @@ export const authMessages: Translation<'auth'> = {
     shop_deleted: 'Cette boutique a été supprimée et ses données ont été effacées de cet appareil.',
     account_deleted: 'Votre compte a été supprimé.',
   },
+  paymentList: {
+    title_one: '{{count, number}} paiement n’est pas parvenu à la boutique',
+    title_other: '{{count, number}} paiements ne sont pas parvenus à la boutique',
+    message: 'Envoyez la liste au propriétaire de {{shopName}} pour que les comptes soient justes.',
+    share: 'Envoyer la liste',
+    shareFailed: 'La liste n’a pas pu être partagée. Réessayez.',
+    deleteTitle: 'Supprimer la liste ?',
+    deleteMessage: 'C’est la seule trace de ces paiements. Envoyez-la d’abord au propriétaire.',
+    introduction:
+      '{{memberName}} a enregistré ces paiements pour {{shopName}}, et Relot n’a pas pu les synchroniser. Saisissez ceux qui manquent dans la boutique.',
+  },
   signIn: {
     submit: 'Se connecter',
     createShop: 'Créer une boutique',
