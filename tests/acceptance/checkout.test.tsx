@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { buildItem } from '../helpers/builders';
 import { onTestFinished } from '../helpers/cleanup';
 import { createShopAccount } from '../helpers/createShopAccount';
-import { renderApp, renderAppWithServer, type RenderedApp } from '../helpers/renderApp';
+import { renderApp, renderAppWithServer } from '../helpers/renderApp';
 import { startServer, type TestServer } from '../helpers/startServer';
 import { TestDevice } from '../helpers/TestDevice';
 
@@ -16,33 +16,24 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-async function press({ user }: RenderedApp, name: string | RegExp, role = 'button') {
-  await user.press(await screen.findByRole(role, { name }));
-}
-
-async function scanCodes({ adapters }: RenderedApp, ...codes: string[]) {
-  await screen.findByTestId('camera');
-  for (const code of codes) act(() => adapters.scanner.scanCode(code));
-}
-
 it('acceptance 6: 50.00 in cash for 42.50 shows 7.50 change, and the sale is in the history', async () => {
   const items = [
     buildItem({ title: 'Midi dress', sku: 'VIN-A0001', priceCents: 3250 }),
     buildItem({ title: 'Silk scarf', sku: 'VIN-A0002', priceCents: 1000 }),
   ];
   const app = await renderApp({ url: '/checkout', rows: { items } });
-  await scanCodes(app, 'VIN-A0001', 'VIN-A0002');
-  await press(app, 'Charge €42.50');
-  await press(app, '€50', 'radio');
+  await app.scanCodes('VIN-A0001', 'VIN-A0002');
+  await app.pressButton('Charge €42.50');
+  await app.chooseOption('€50');
   expect(screen.getByText('€7.50')).toBeOnTheScreen();
 
-  await press(app, 'Confirm cash payment');
+  await app.pressButton('Confirm cash payment');
   await screen.findByText('Give change');
   expect(screen.getByText('€7.50')).toBeOnTheScreen();
 
-  await press(app, 'New sale');
-  await press(app, 'Close Checkout');
-  await press(app, 'Sales', 'tab');
+  await app.pressButton('New sale');
+  await app.pressButton('Close Checkout');
+  await app.pressControl('tab', 'Sales');
   expect(await screen.findByRole('button', { name: /Midi dress/ })).toHaveTextContent(/€42\.50/);
 });
 
@@ -52,17 +43,17 @@ it('acceptance 7: an item and a cash sale made offline reach a second device', a
   await screen.findByRole('tab', { name: 'Checkout' });
   act(() => app.adapters.network.setOnline(false));
 
-  await press(app, /Add your first item/);
+  await app.pressButton(/Add your first item/);
   await app.user.type(await screen.findByLabelText('Title'), 'Table radio');
   await app.user.type(screen.getByLabelText('Price'), '45');
-  await press(app, 'Save');
-  await press(app, 'Add to cart');
+  await app.pressButton('Save');
+  await app.pressButton('Add to cart');
   act(() => router.dismissTo('/'));
-  await press(app, 'Checkout', 'tab');
-  await press(app, 'Charge €45.00');
-  await press(app, 'Confirm cash payment');
-  await press(app, 'New sale');
-  await press(app, 'Close Checkout');
+  await app.pressControl('tab', 'Checkout');
+  await app.pressButton('Charge €45.00');
+  await app.pressButton('Confirm cash payment');
+  await app.pressButton('New sale');
+  await app.pressButton('Close Checkout');
 
   expect(await screen.findByRole('button', { name: 'Table radio' })).toHaveTextContent(/Cash/);
   expect(await screen.findByText('Offline · 2 unsynced changes')).toBeOnTheScreen();

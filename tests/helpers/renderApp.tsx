@@ -11,6 +11,8 @@ import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapte
 import { buildShopRows, TEST_INSTANT } from './builders';
 import { onTestFinished } from './cleanup';
 import type { Login } from './createShopAccount';
+import { mergeRows } from './saleRows';
+import { createScreenActions, type ScreenActions } from './screenActions';
 import { seedSignedInDevice } from './seedDevice';
 
 interface StartOptions {
@@ -20,7 +22,7 @@ interface StartOptions {
   prepare?: (adapters: FakeAdapters) => unknown;
 }
 
-export interface RenderedApp {
+export interface RenderedApp extends ScreenActions {
   adapters: FakeAdapters;
   user: ReturnType<typeof userEvent.setup>;
   getPathname: () => string;
@@ -50,7 +52,13 @@ async function renderRoutes(
   jest.useRealTimers();
   // SQLite and the server answer at any time, which `act` cannot enclose; tests wait with `findBy`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  return { adapters, user: userEvent.setup(), getPathname: () => rendered.getPathname() };
+  const user = userEvent.setup();
+  return {
+    ...createScreenActions(user, adapters),
+    adapters,
+    user,
+    getPathname: () => rendered.getPathname(),
+  };
 }
 
 /**
@@ -71,6 +79,18 @@ export async function renderApp({
   server.getServerTime = () => adapters.clock.now();
   if (isSignedIn) await seedSignedInDevice(adapters, rows);
   return { ...(await renderRoutes(adapters, options)), server };
+}
+
+/** Like `renderApp`, on a device that is offline and holds the rows of all `rowGroups`. */
+export function renderOffline(
+  url: string,
+  ...rowGroups: SyncedRows[]
+): ReturnType<typeof renderApp> {
+  return renderApp({
+    url,
+    rows: mergeRows(...rowGroups),
+    prepare: ({ network }) => network.setOnline(false),
+  });
 }
 
 /** Renders the app on a new device of the real server, signed in when `login` is given. */

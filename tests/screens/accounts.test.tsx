@@ -47,12 +47,6 @@ async function pressButtons({ user }: RenderedApp, ...names: (string | RegExp)[]
   }
 }
 
-async function fillFields({ user }: RenderedApp, values: Record<string, string>) {
-  for (const [label, text] of Object.entries(values)) {
-    await user.paste(await screen.findByLabelText(label), text);
-  }
-}
-
 async function readMail(recipient: string) {
   const fileNames = await readdir(server.mailDirectory);
   const messages = await Promise.all(
@@ -64,12 +58,12 @@ async function readMail(recipient: string) {
 describe('passwords', () => {
   it('signs in with the emailed code and a new password', async () => {
     const app = await openApp(undefined);
-    await fillFields(app, { Email: owner.email });
+    await app.fillFields({ Email: owner.email });
     await pressButtons(app, 'Forgot password?', 'Send code');
     await screen.findByText('Check your email');
     const [code] = /^\d{8}$/m.exec(await readMail(owner.email))!;
 
-    await fillFields(app, { Code: code, 'New password': 'correct horse' });
+    await app.fillFields({ Code: code, 'New password': 'correct horse' });
     await pressButtons(app, 'Save and sign in');
 
     expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
@@ -78,7 +72,7 @@ describe('passwords', () => {
   it('changes the password', async () => {
     const app = await openApp(owner, '/settings/password');
 
-    await fillFields(app, { 'Current password': owner.password, 'New password': 'correct horse' });
+    await app.fillFields({ 'Current password': owner.password, 'New password': 'correct horse' });
     await pressButtons(app, 'Save');
     await screen.findByText('Password changed');
 
@@ -89,7 +83,7 @@ describe('passwords', () => {
   it('says when the current password is incorrect', async () => {
     const app = await openApp(owner, '/settings/password');
 
-    await fillFields(app, { 'Current password': 'incorrect', 'New password': 'correct horse' });
+    await app.fillFields({ 'Current password': 'incorrect', 'New password': 'correct horse' });
     await pressButtons(app, 'Save');
 
     expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
@@ -102,13 +96,13 @@ describe('the team', () => {
     const app = await openApp(undefined);
 
     await pressButtons(app, 'Join with invite code');
-    await fillFields(app, {
+    await app.fillFields({
       'Your name': 'Ida',
       Email: 'ida@example.com',
       Password: 'correct horse',
     });
     await pressButtons(app, 'Continue');
-    await fillFields(app, { 'Invite code': code.toLowerCase() });
+    await app.fillFields({ 'Invite code': code.toLowerCase() });
     await pressButtons(app, 'Join shop');
 
     expect(await screen.findByRole('heading', { name: 'Second Story' })).toBeOnTheScreen();
@@ -250,7 +244,7 @@ describe('the plan', () => {
 
   it('pushes a rejected item after a purchase', async () => {
     const app = await openApp(owner, '/items/new');
-    await fillFields(app, { Title: 'Denim jacket', Price: '45' });
+    await app.fillFields({ Title: 'Denim jacket', Price: '45' });
     act(() => app.adapters.network.setOnline(false));
     await pressButtons(app, 'Save');
     const data = { endsAt: '2020-01-01T00:00:00.000Z' };

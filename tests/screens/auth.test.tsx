@@ -80,6 +80,37 @@ describe('signing in', () => {
   });
 });
 
+describe('Apple sign-in', () => {
+  it('sends the token, nonce and name', async () => {
+    const { user, server } = await renderApp({
+      isSignedIn: false,
+      prepare: ({ appleSignIn }) => {
+        appleSignIn.isSupported = true;
+        appleSignIn.credential = { identityToken: 'token', nonce: 'nonce', fullName: 'Maya' };
+      },
+    });
+    const body = { accessToken: 'a', refreshToken: 'r', user: { id: 'u' }, member: null };
+    server.intercept = () => ({ status: 200, body });
+
+    await user.press(await screen.findByRole('button', { name: 'Sign in with Apple' }));
+    await screen.findByLabelText('Shop name');
+
+    expect(server.requests).toMatchObject([
+      {
+        path: '/auth/apple',
+        body: { identityToken: 'token', nonce: 'nonce', displayName: 'Maya' },
+      },
+    ]);
+  });
+
+  it('is not offered on a device without it', async () => {
+    await renderApp({ isSignedIn: false });
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    expect(screen.queryByText('Sign in with Apple')).not.toBeOnTheScreen();
+  });
+});
+
 describe('leaving an edited form', () => {
   async function editAndGoBack() {
     const app = await renderApp({ isSignedIn: false });

@@ -2,14 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { SyncedRows } from '@/db/syncedTables';
 
-import {
-  buildDevice,
-  buildItem,
-  buildMember,
-  buildSale,
-  buildSaleLine,
-  buildShop,
-} from '../helpers/builders';
+import { buildDevice, buildItem, buildSale, buildSaleLine, buildShop } from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
 
 const dress = buildItem({ title: 'Midi dress', sku: 'VIN-A0001', priceCents: 3250 });
@@ -18,22 +11,14 @@ function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
 
-async function openCheckout(rows: SyncedRows = { items: [dress] }, url = '/checkout') {
-  const app = await renderApp({ url, rows });
-  const press = async (name: string | RegExp) => app.user.press(await findButton(name));
-  const choose = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('radio', { name }));
-  const scan = async (code: string) => {
-    await screen.findByTestId('camera');
-    act(() => app.adapters.scanner.scanCode(code));
-  };
-  return { ...app, press, choose, scan };
+function openCheckout(rows: SyncedRows = { items: [dress] }, url = '/checkout') {
+  return renderApp({ url, rows });
 }
 
 async function openPayment() {
   const app = await openCheckout();
-  await app.scan('VIN-A0001');
-  await app.press('Charge €32.50');
+  await app.scanCodes('VIN-A0001');
+  await app.pressButton('Charge €32.50');
   await findButton('Confirm cash payment');
   return app;
 }
@@ -45,9 +30,9 @@ describe('the cart', () => {
   });
 
   it('takes a search result', async () => {
-    const { user, press } = await openCheckout();
+    const { pressButton, user } = await openCheckout();
     await user.type(await screen.findByLabelText('Search or type a code'), 'midi');
-    await press(/Midi dress/);
+    await pressButton(/Midi dress/);
     expect(await findButton('Charge €32.50')).toBeEnabled();
   });
 
@@ -59,49 +44,49 @@ describe('the cart', () => {
   });
 
   it('takes a custom line in two taps and the amount', async () => {
-    const { user, press } = await openCheckout();
-    await press('Sell without a label');
+    const { pressButton, user } = await openCheckout();
+    await pressButton('Sell without a label');
     await user.type(await screen.findByLabelText('Price'), '1');
-    await press('Add to cart');
+    await pressButton('Add to cart');
     expect(await findButton('Charge €1.00')).toBeEnabled();
   });
 
   it('adds a custom line once when the return key is pressed twice', async () => {
-    const { user, press } = await openCheckout();
-    await press('Sell without a label');
+    const { pressButton, user } = await openCheckout();
+    await pressButton('Sell without a label');
     const field = await screen.findByLabelText('Price');
     await user.type(field, '1', { submitEditing: true });
     await user.type(field, '', { submitEditing: true });
-    await press('Charge €1.00');
-    await press('Confirm cash payment');
+    await pressButton('Charge €1.00');
+    await pressButton('Confirm cash payment');
     expect(await screen.findAllByText('Untagged item')).toHaveLength(1);
   });
 
   it('applies a suggested percentage to a line', async () => {
-    const { press, scan } = await openCheckout();
-    await scan('VIN-A0001');
-    await press(/Tap for a discount/);
-    await press('10%');
+    const { pressButton, scanCodes } = await openCheckout();
+    await scanCodes('VIN-A0001');
+    await pressButton(/Tap for a discount/);
+    await pressButton('10%');
     expect(await findButton('Charge €29.25')).toBeEnabled();
   });
 
   it('refuses a cart discount above the subtotal', async () => {
-    const { user, press, scan } = await openCheckout();
-    await scan('VIN-A0001');
-    await press('Add cart discount');
+    const { pressButton, scanCodes, user } = await openCheckout();
+    await scanCodes('VIN-A0001');
+    await pressButton('Add cart discount');
     await user.type(await screen.findByLabelText('Amount off €32.50'), '40');
-    await press('Apply');
+    await pressButton('Apply');
     expect(await screen.findByText('The discount can’t be more than €32.50.')).toBeOnTheScreen();
   });
 
   it('is held and resumed', async () => {
-    const { press, scan } = await openCheckout();
-    await scan('VIN-A0001');
-    await press('Hold');
-    await press('Hold cart');
+    const { pressButton, scanCodes } = await openCheckout();
+    await scanCodes('VIN-A0001');
+    await pressButton('Hold');
+    await pressButton('Hold cart');
     await findButton('Charge €0.00');
-    await press('Held · 1');
-    await press(/1 item/);
+    await pressButton('Held · 1');
+    await pressButton(/1 item/);
     expect(await findButton('Charge €32.50')).toBeEnabled();
   });
 
@@ -116,65 +101,65 @@ describe('a scan that adds nothing', () => {
     const sale = buildSale({ number: 'B-000093' });
     const line = buildSaleLine({ saleId: sale.id, itemId: dress.id });
     const items = [{ ...dress, status: 'sold' as const, soldByLineId: line.id }];
-    const { scan } = await openCheckout({ items, sales: [sale], saleLines: [line] });
-    await scan('VIN-A0001');
+    const { scanCodes } = await openCheckout({ items, sales: [sale], saleLines: [line] });
+    await scanCodes('VIN-A0001');
     expect(await screen.findByText(/^Sale B-000093/)).toBeOnTheScreen();
   });
 
   it('leads from a draft to its editor', async () => {
     const items = [{ ...dress, status: 'draft' as const, priceCents: null }];
-    const { press, scan, getPathname } = await openCheckout({ items });
-    await scan('VIN-A0001');
-    await press('Set a price');
+    const { pressButton, scanCodes, getPathname } = await openCheckout({ items });
+    await scanCodes('VIN-A0001');
+    await pressButton('Set a price');
     expect(getPathname()).toBe(`/items/${dress.id}/edit`);
   });
 
   it('leads from an unknown code to a new item', async () => {
-    const { press, scan } = await openCheckout();
-    await scan('4006381333931');
-    await press('Add it as a new item');
+    const { pressButton, scanCodes } = await openCheckout();
+    await scanCodes('4006381333931');
+    await pressButton('Add it as a new item');
     expect(await screen.findByDisplayValue('4006381333931')).toBeOnTheScreen();
   });
 
   it('names who holds a reserved item and takes it over', async () => {
     const device = buildDevice();
     const lease = { reservedByDeviceId: device.id, reservedUntil: '2027-03-15T10:10:00.000Z' };
-    const { press, scan } = await openCheckout({
+    const { pressButton, scanCodes } = await openCheckout({
       items: [{ ...dress, ...lease }],
       devices: [device],
     });
-    await scan('VIN-A0001');
+    await scanCodes('VIN-A0001');
     await screen.findByText('Olivia has it at register B.');
-    await press('Take over');
+    await pressButton('Take over');
     expect(await findButton('Charge €32.50')).toBeEnabled();
   });
 });
 
 describe('payment', () => {
   it('takes three taps from the dashboard for exact cash', async () => {
-    const { user, press, scan } = await openCheckout({ items: [dress] }, '/');
+    const { pressButton, scanCodes, user } = await openCheckout({ items: [dress] }, '/');
     await user.press(await screen.findByRole('tab', { name: 'Checkout' }));
-    await scan('VIN-A0001');
-    await press('Charge €32.50');
-    await press('Confirm cash payment');
+    await scanCodes('VIN-A0001');
+    await pressButton('Charge €32.50');
+    await pressButton('Confirm cash payment');
     expect(await screen.findByText('A-000001')).toBeOnTheScreen();
   });
 
   it('cannot be confirmed with too little cash', async () => {
-    const { press } = await openPayment();
-    await press('9');
+    const { pressButton } = await openPayment();
+    await pressButton('9');
     expect(await findButton('Confirm cash payment')).toBeDisabled();
   });
 
   it('reads an amount that ends in the decimal separator', async () => {
-    const { press } = await openPayment();
-    for (const key of ['4', '0', 'Decimal point']) await press(key);
+    const { pressButton } = await openPayment();
+    for (const key of ['4', '0', 'Decimal point']) await pressButton(key);
     expect(screen.getByText('€7.50')).toBeOnTheScreen();
   });
 
   it('cannot be confirmed by card once the connection is lost', async () => {
-    const { adapters, choose } = await openPayment();
-    await choose('Card');
+    const { chooseOption, adapters } = await openPayment();
+    await chooseOption('Card');
     act(() => adapters.network.setOnline(false));
     await screen.findByText(/^The connection dropped/);
     expect(await findButton('Confirm card payment')).toBeDisabled();
@@ -188,73 +173,57 @@ describe('payment', () => {
   });
 
   it('splits between cash and card', async () => {
-    const { press, choose } = await openPayment();
-    await choose('Split');
-    await choose(/Card part/);
-    for (const key of ['2', '0']) await press(key);
-    await press('Confirm split payment');
+    const { pressButton, chooseOption } = await openPayment();
+    await chooseOption('Split');
+    await chooseOption(/Card part/);
+    for (const key of ['2', '0']) await pressButton(key);
+    await pressButton('Confirm split payment');
     expect(await screen.findByText('€12.50 in cash and €20.00 by card')).toBeOnTheScreen();
   });
 
   it('prints the card reference of a split payment on the receipt', async () => {
-    const { user, adapters, press, choose } = await openPayment();
+    const { pressButton, chooseOption, user, adapters } = await openPayment();
     const openPrintDialog = jest.spyOn(adapters.printer, 'openPrintDialog');
-    await choose('Split');
-    await press('5');
+    await chooseOption('Split');
+    await pressButton('5');
     await user.paste(screen.getByLabelText('Card reference'), 'TX573539');
-    await press('Confirm split payment');
-    await press('Print');
+    await pressButton('Confirm split payment');
+    await pressButton('Print');
     await waitFor(() => expect(JSON.stringify(openPrintDialog.mock.calls)).toContain('TX573539'));
   });
 
   it('reports a failed write and succeeds on the next tap', async () => {
-    const { adapters, press } = await openPayment();
+    const { pressButton, adapters } = await openPayment();
     adapters.databases.failNextWrite(/"sales"/);
-    await press('Confirm cash payment');
+    await pressButton('Confirm cash payment');
     await screen.findByText(/^The sale wasn’t saved/);
-    await press('Confirm cash payment');
+    await pressButton('Confirm cash payment');
     expect(await screen.findByText('A-000001')).toBeOnTheScreen();
   });
 });
 
 describe('the receipt', () => {
   it('is shared as a PDF named after the sale', async () => {
-    const { adapters, press } = await openPayment();
-    await press('Confirm cash payment');
-    await press('Share PDF');
+    const { pressButton, adapters } = await openPayment();
+    await pressButton('Confirm cash payment');
+    await pressButton('Share PDF');
     await waitFor(() =>
       expect(adapters.sharing.sharedFiles).toMatchObject([{ fileName: 'Receipt A-000001.pdf' }]),
     );
   });
 
   it('reports a printer failure', async () => {
-    const { adapters, press } = await openPayment();
+    const { pressButton, adapters } = await openPayment();
     jest.spyOn(adapters.printer, 'openPrintDialog').mockRejectedValue(new Error('no printer'));
-    await press('Confirm cash payment');
-    await press('Print');
+    await pressButton('Confirm cash payment');
+    await pressButton('Print');
     expect(await screen.findByText(/couldn’t be printed/)).toBeOnTheScreen();
   });
 
   it('leads back to an empty cart', async () => {
-    const { press } = await openPayment();
-    await press('Confirm cash payment');
-    await press('New sale');
+    const { pressButton } = await openPayment();
+    await pressButton('Confirm cash payment');
+    await pressButton('New sale');
     expect(await screen.findByText('Scan the first item')).toBeOnTheScreen();
-  });
-});
-
-describe('VAT settings', () => {
-  it('saves scheme and rate', async () => {
-    const { user, press, choose } = await openCheckout({}, '/settings');
-    await press(/No VAT/);
-    await choose(/^Standard/);
-    await user.type(screen.getByLabelText('VAT rate'), '20');
-    await press('Save');
-    expect(await findButton('Standard')).toBeOnTheScreen();
-  });
-
-  it('is closed to staff', async () => {
-    await openCheckout({ members: [buildMember({ role: 'staff' })] }, '/settings/vat');
-    expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
   });
 });

@@ -23,10 +23,6 @@ async function openRoute(url: string, rows: SyncedRows = {}) {
   const app = await renderApp({ url, rows: { consignors: [consignor], ...rows } });
   return {
     ...app,
-    press: async (name: string | RegExp, role = 'button') =>
-      app.user.press(await screen.findByRole(role, { name })),
-    fill: async (label: string, text: string) =>
-      app.user.paste(await screen.findByLabelText(label), text),
     expectPushed: (changes: object[]) =>
       waitFor(() => expect(app.server.pushedChanges).toMatchObject(changes)),
   };
@@ -62,33 +58,33 @@ describe('consignors', () => {
   });
 
   it('are called from their page', async () => {
-    const { press, adapters } = await openRoute(consignorUrl);
-    await press('Call Claire Martin');
+    const { pressButton, adapters } = await openRoute(consignorUrl);
+    await pressButton('Call Claire Martin');
     expect(adapters.links.openUrl).toHaveBeenCalledWith('tel:+3347200');
   });
 
   it('show a message when no app handles the email link', async () => {
-    const { press, adapters } = await openRoute(consignorUrl);
+    const { pressButton, adapters } = await openRoute(consignorUrl);
     adapters.links.openUrl.mockRejectedValue(new Error('no handler for mailto'));
-    await press('Write to Claire Martin');
+    await pressButton('Write to Claire Martin');
     await expectText('No app on this device could open claire@example.com.');
   });
 
   it('are duplicated only after a confirmation', async () => {
-    const { press, fill, server, expectPushed } = await openRoute('/consignors/new');
-    await fill('Name', 'claire  MARTIN');
+    const { pressButton, fillFields, server, expectPushed } = await openRoute('/consignors/new');
+    await fillFields({ Name: 'claire  MARTIN' });
     await expectText('You already have a consignor called Claire Martin');
-    await press('Save');
+    await pressButton('Save');
     await screen.findByRole('button', { name: 'Save anyway' });
     expect(server.pushedChanges).toEqual([]);
-    await press('Save anyway');
+    await pressButton('Save anyway');
     await expectPushed([{ entity: 'consignor', op: 'create' }]);
   });
 
   it('save an IBAN in its electronic form', async () => {
-    const { press, fill, expectPushed } = await openRoute(`${consignorUrl}/edit`);
-    await fill('IBAN', 'de89 3704 0044 0532 0130 00');
-    await press('Save');
+    const { pressButton, fillFields, expectPushed } = await openRoute(`${consignorUrl}/edit`);
+    await fillFields({ IBAN: 'de89 3704 0044 0532 0130 00' });
+    await pressButton('Save');
     await expectPushed([{ payload: { iban: 'DE89370400440532013000' } }]);
   });
 
@@ -96,33 +92,33 @@ describe('consignors', () => {
     [{ consignorAdjustments }, '€60.00 is still due', /still in the shop/],
     [{ items: [buildItem({ consignorId })] }, '1 item is still in the shop', /still due/],
   ])('name only the reason that blocks a deletion (%#)', async (rows, reason, otherReason) => {
-    const { press } = await openRoute(`${consignorUrl}/edit`, rows);
-    await press('Delete consignor');
+    const { pressButton } = await openRoute(`${consignorUrl}/edit`, rows);
+    await pressButton('Delete consignor');
     await expectText(reason);
     expect(screen.queryByText(otherReason)).toBeNull();
   });
 
   it('return to the list after a deletion', async () => {
-    const { press } = await openRoute(`${consignorUrl}/edit`);
-    await press('Delete consignor');
-    await press('Delete');
+    const { pressButton } = await openRoute(`${consignorUrl}/edit`);
+    await pressButton('Delete consignor');
+    await pressButton('Delete');
     await expectText('No consignors yet');
   });
 });
 
 it('leads an intake from the first item to the labels', async () => {
-  const { press, fill } = await openRoute(consignorUrl);
-  await press('Start drop-off');
-  await press('Add first item');
-  await fill('Title', 'Wool coat');
-  await fill('Price', '100');
-  await press('Save, finish');
-  await press('Make contract');
-  await press('Save and preview');
+  const { pressButton, fillFields } = await openRoute(consignorUrl);
+  await pressButton('Start drop-off');
+  await pressButton('Add first item');
+  await fillFields({ Title: 'Wool coat' });
+  await fillFields({ Price: '100' });
+  await pressButton('Save, finish');
+  await pressButton('Make contract');
+  await pressButton('Save and preview');
   await expectText('Share €60.00');
-  await press('Mark signed');
-  await press('Yes, it’s signed');
-  await press('Print labels');
+  await pressButton('Mark signed');
+  await pressButton('Yes, it’s signed');
+  await pressButton('Print labels');
   expect(await screen.findByRole('heading', { name: 'Print labels' })).toBeOnTheScreen();
 });
 
@@ -132,17 +128,20 @@ describe('a draft contract', () => {
   const rows = { items: [item], contracts: [draft] };
 
   it('needs at least one item', async () => {
-    const { press } = await openRoute(`/contracts/${draft.id}/edit`, rows);
-    await press('Select none');
-    await press('Save and preview');
+    const { pressButton } = await openRoute(`/contracts/${draft.id}/edit`, rows);
+    await pressButton('Select none');
+    await pressButton('Save and preview');
     await expectText('Select at least one item.');
   });
 
   it('offers to apply a changed commission to its items', async () => {
-    const { press, fill, expectPushed } = await openRoute(`/contracts/${draft.id}/edit`, rows);
-    await fill('Commission', '35');
-    await press(/Use 35% for every item/, 'checkbox');
-    await press('Save and preview');
+    const { pressButton, pressControl, fillFields, expectPushed } = await openRoute(
+      `/contracts/${draft.id}/edit`,
+      rows,
+    );
+    await fillFields({ Commission: '35' });
+    await pressControl('checkbox', /Use 35% for every item/);
+    await pressButton('Save and preview');
     await expectPushed([
       { entity: 'item', payload: { commissionPct: 35 } },
       { entity: 'contract', payload: { commissionPct: 35 } },
@@ -150,10 +149,10 @@ describe('a draft contract', () => {
   });
 
   it('is deleted after a confirmation', async () => {
-    const { press, expectPushed } = await openRoute(`/contracts/${draft.id}`, rows);
-    await press('More actions');
-    await press('Delete draft');
-    await press('Delete');
+    const { pressButton, expectPushed } = await openRoute(`/contracts/${draft.id}`, rows);
+    await pressButton('More actions');
+    await pressButton('Delete draft');
+    await pressButton('Delete');
     await expectPushed([{ entity: 'contract', op: 'delete' }]);
   });
 });
@@ -170,33 +169,36 @@ describe('an expired contract', () => {
   const rows = { items, contracts: [contract] };
 
   it('opens from the Dashboard', async () => {
-    const { press } = await openRoute('/', rows);
-    await press('1 contract expired');
-    await press(/C-Z0001/);
+    const { pressButton } = await openRoute('/', rows);
+    await pressButton('1 contract expired');
+    await pressButton(/C-Z0001/);
     await expectText('2 items are unsold');
   });
 
   it('closes when its rule is applied to all items', async () => {
-    const { press } = await openRoute(`/contracts/${contract.id}/unsold`, rows);
-    await press('Donate 2 items');
-    await press('Donate');
+    const { pressButton } = await openRoute(`/contracts/${contract.id}/unsold`, rows);
+    await pressButton('Donate 2 items');
+    await pressButton('Donate');
     await expectText('Contract closed');
   });
 
   it('selects the remaining items after a partial decision', async () => {
-    const { press } = await openRoute(`/contracts/${contract.id}/unsold`, rows);
-    await press('Reduce price', 'radio');
-    await press(/Hat/, 'checkbox');
-    await press('Reduce 1 price');
-    await press('Reduce price');
+    const { pressButton, pressControl, chooseOption } = await openRoute(
+      `/contracts/${contract.id}/unsold`,
+      rows,
+    );
+    await chooseOption('Reduce price');
+    await pressControl('checkbox', /Hat/);
+    await pressButton('Reduce 1 price');
+    await pressButton('Reduce price');
     await expectText('1 of 1 selected');
   });
 });
 
 it('restores the default contract terms', async () => {
   const shops = [buildShop({ contractTerms: 'Our terms' })];
-  const { press, expectPushed } = await openRoute('/settings/contract-terms', { shops });
-  await press('Restore default text');
-  await press('Save');
+  const { pressButton, expectPushed } = await openRoute('/settings/contract-terms', { shops });
+  await pressButton('Restore default text');
+  await pressButton('Save');
   await expectPushed([{ entity: 'shop', payload: { contractTerms: null } }]);
 });

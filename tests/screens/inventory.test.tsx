@@ -1,52 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import {
-  buildCategory,
-  buildConsignor,
-  buildContainer,
-  buildItem,
-  buildMember,
-  TEST_INSTANT,
-} from '../helpers/builders';
-import { renderApp, type RenderedApp } from '../helpers/renderApp';
-
-const anna = buildConsignor({ name: 'Anna Weber' });
-const rail = buildContainer({ name: 'Rail 2', code: 'BOX-2' });
-const coats = buildCategory({ name: 'Coats' });
-const coat = buildItem({
-  title: 'Wool coat',
-  sku: 'VIN-A0001',
-  priceCents: 12000,
-  consignorId: anna.id,
-  commissionPct: 40,
-});
-const scarf = buildItem({
-  title: 'Silk scarf',
-  brand: 'Hermès',
-  barcode: '884912129741',
-  containerId: rail.id,
-});
-const lamp = buildItem({ title: 'Desk lamp', sku: 'VIN-A0003', status: 'sold' });
-const rows = {
-  consignors: [anna],
-  containers: [rail],
-  categories: [coats],
-  items: [coat, scarf, lamp],
-};
-
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function choose({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('radio', { name }));
-}
-
-async function scanCodes({ adapters }: RenderedApp, ...codes: string[]) {
-  await screen.findByTestId('camera');
-  act(() => codes.forEach((code) => adapters.scanner.scanCode(code)));
-}
+import { buildMember, TEST_INSTANT } from '../helpers/builders';
+import { renderApp } from '../helpers/renderApp';
+import { coat, coats, lamp, rows, scarf } from './inventoryRows';
 
 async function submitSearch(text: string) {
   fireEvent(await screen.findByLabelText('Search'), 'submitEditing', { nativeEvent: { text } });
@@ -63,8 +20,8 @@ describe('list', () => {
 
   it('filters by status', async () => {
     const app = await renderApp({ url: '/inventory', rows });
-    await pressButton(app, 'Status');
-    await choose(app, /Sold/);
+    await app.pressButton('Status');
+    await app.chooseOption(/Sold/);
     await waitFor(() => expect(screen.queryByText('Wool coat')).toBeNull());
     expect(screen.getByText('Desk lamp')).toBeOnTheScreen();
   });
@@ -82,20 +39,20 @@ describe('list', () => {
 
   it('is named by the back button of an item', async () => {
     const app = await renderApp({ url: '/inventory', rows });
-    await pressButton(app, /Wool coat/);
+    await app.pressButton(/Wool coat/);
     expect(await screen.findByRole('button', { name: 'Back to Inventory' })).toBeOnTheScreen();
   });
 
   it('clears a link’s filters that match nothing', async () => {
     const app = await renderApp({ url: `/inventory?categoryId=${coats.id}`, rows });
-    await pressButton(app, 'Show all items');
+    await app.pressButton('Show all items');
     expect(await screen.findByText('Wool coat')).toBeOnTheScreen();
   });
 
   it('lists only stock when sorted by time in stock', async () => {
     const app = await renderApp({ url: '/inventory', rows });
-    await pressButton(app, 'Newest first');
-    await choose(app, /Longest in stock/);
+    await app.pressButton('Newest first');
+    await app.chooseOption(/Longest in stock/);
     await waitFor(() => expect(screen.queryByText('Desk lamp')).toBeNull());
     expect(screen.getByText('Wool coat')).toBeOnTheScreen();
   });
@@ -116,14 +73,14 @@ describe('list', () => {
 describe('scanner', () => {
   it('acts once on five identical events and an empty one', async () => {
     const app = await renderApp({ url: '/scan', rows });
-    await scanCodes(app, '', ...Array<string>(5).fill(coat.sku));
+    await app.scanCodes('', ...Array<string>(5).fill(coat.sku));
     await screen.findByRole('heading', { name: 'Wool coat' });
     expect(app.adapters.haptics.playFeedback.mock.calls).toEqual([['success']]);
   });
 
   it('opens one screen for two codes in view', async () => {
     const app = await renderApp({ url: '/scan', rows });
-    await scanCodes(app, coat.sku, scarf.sku);
+    await app.scanCodes(coat.sku, scarf.sku);
     await screen.findByRole('heading', { name: 'Wool coat' });
     act(() => router.back());
     expect(app.getPathname()).toBe('/scan');
@@ -131,28 +88,28 @@ describe('scanner', () => {
 
   it('releases the camera behind another screen', async () => {
     const app = await renderApp({ url: '/scan', rows });
-    await scanCodes(app, coat.sku);
+    await app.scanCodes(coat.sku);
     await screen.findByRole('heading', { name: 'Wool coat' });
     expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
   });
 
   it('reads the same code again after going back', async () => {
     const app = await renderApp({ url: '/scan', rows });
-    await scanCodes(app, coat.sku);
-    await pressButton(app, 'Back to Scanner');
-    await scanCodes(app, coat.sku);
+    await app.scanCodes(coat.sku);
+    await app.pressButton('Back to Scanner');
+    await app.scanCodes(coat.sku);
     expect(await screen.findByRole('heading', { name: 'Wool coat' })).toBeOnTheScreen();
   });
 
   it('opens a container by its code', async () => {
     const app = await renderApp({ url: '/scan', rows });
-    await scanCodes(app, 'BOX-2');
+    await app.scanCodes('BOX-2');
     expect(await screen.findByText('Silk scarf')).toBeOnTheScreen();
   });
 
   it('turns the torch on', async () => {
     const app = await renderApp({ url: '/scan', rows });
-    await pressButton(app, 'Turn the torch on');
+    await app.pressButton('Turn the torch on');
     expect(app.adapters.scanner.isTorchOn).toBe(true);
   });
 
@@ -162,14 +119,14 @@ describe('scanner', () => {
 
     it('links to the system settings', async () => {
       const app = await renderDeniedScanner();
-      await pressButton(app, 'Open Settings');
+      await app.pressButton('Open Settings');
       expect(app.adapters.links.openSettings).toHaveBeenCalledTimes(1);
     });
 
     it('takes a typed code', async () => {
       const app = await renderDeniedScanner();
       await app.user.paste(await screen.findByLabelText('Or type the code'), 'vin-a0001');
-      await pressButton(app, 'Look up');
+      await app.pressButton('Look up');
       expect(await screen.findByRole('heading', { name: 'Wool coat' })).toBeOnTheScreen();
     });
 
@@ -195,95 +152,10 @@ describe('scanner', () => {
   });
 });
 
-describe('item detail', () => {
-  const url = `/items/${coat.id}`;
-
-  async function chooseAction(app: RenderedApp, name: RegExp) {
-    await pressButton(app, 'More actions');
-    await pressButton(app, name);
-  }
-
-  async function removeAsLost(app: RenderedApp) {
-    await chooseAction(app, /Remove from stock/);
-    await choose(app, 'Lost');
-    await pressButton(app, 'Remove');
-  }
-
-  it('shows the consignor’s share', async () => {
-    await renderApp({ url, rows });
-    expect(await screen.findByText('Anna Weber gets €72.00')).toBeOnTheScreen();
-  });
-
-  it('adds the item to the cart while offline', async () => {
-    const app = await renderApp({ url, rows, prepare: ({ network }) => network.setOnline(false) });
-    await pressButton(app, 'Add to cart');
-    expect(await screen.findByText('In your cart')).toBeOnTheScreen();
-  });
-
-  it('moves the item to a container', async () => {
-    const app = await renderApp({ url, rows });
-    await chooseAction(app, /Move/);
-    await choose(app, /Rail 2/);
-    expect(await screen.findByText('Main store · Rail 2')).toBeOnTheScreen();
-  });
-
-  it('records a return in the history while offline', async () => {
-    const app = await renderApp({ url, rows, prepare: ({ network }) => network.setOnline(false) });
-    await chooseAction(app, /Return to consignor/);
-    await pressButton(app, 'Return');
-    expect(await screen.findByText('Returned to the consignor')).toBeOnTheScreen();
-  });
-
-  it('asks for the reason of a removal', async () => {
-    const app = await renderApp({ url, rows });
-    await chooseAction(app, /Remove from stock/);
-    await pressButton(app, 'Remove');
-    expect(screen.getByText('Choose a reason.')).toBeOnTheScreen();
-  });
-
-  it('offers the owner an adjustment of the share after a removal', async () => {
-    await removeAsLost(await renderApp({ url, rows }));
-    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue(/72\.00/);
-  });
-
-  it('offers staff no adjustment', async () => {
-    const app = await renderApp({
-      url,
-      rows: { ...rows, members: [buildMember({ role: 'staff' })] },
-    });
-    await removeAsLost(app);
-    await screen.findByText('Removed');
-    await pressButton(app, 'More actions');
-    await screen.findByText('Put back in stock');
-    expect(screen.queryByText(/Adjust/)).toBeNull();
-  });
-
-  it('says that the item was deleted', async () => {
-    await renderApp({ url, rows: { items: [{ ...coat, deletedAt: TEST_INSTANT }] } });
-    expect(await screen.findByText('This item was deleted')).toBeOnTheScreen();
-  });
-
-  it('prints its label on the chosen stock', async () => {
-    const app = await renderApp({ url, rows });
-    await pressButton(app, 'Print label code');
-    await pressButton(app, /^Label paper/);
-    await choose(app, /Dymo 11354/);
-    await pressButton(app, 'Print 1 label');
-    await waitFor(() =>
-      expect(app.adapters.printer.dialogJobs).toEqual([
-        {
-          html: expect.stringContaining('VIN-A0001'),
-          page: { widthPt: 162, heightPt: 91, marginPt: 0 },
-        },
-      ]),
-    );
-  });
-});
-
 describe('bulk actions', () => {
   async function selectAll() {
     const app = await renderApp({ url: '/items/select', rows });
-    await pressButton(app, 'Select all');
+    await app.pressButton('Select all');
     await screen.findByText('2 selected');
     return app;
   }
@@ -296,33 +168,33 @@ describe('bulk actions', () => {
 
   it('selects an item and a container’s contents by scanning', async () => {
     const app = await renderApp({ url: '/items/select', rows });
-    await pressButton(app, 'Select by scanning');
-    await scanCodes(app, coat.sku, 'BOX-2');
+    await app.pressButton('Select by scanning');
+    await app.scanCodes(coat.sku, 'BOX-2');
     expect(await screen.findByText('2 selected')).toBeOnTheScreen();
   });
 
   it('refuses a scanned item that is sold', async () => {
     const app = await renderApp({ url: '/items/select', rows });
-    await pressButton(app, 'Select by scanning');
-    await scanCodes(app, lamp.sku);
+    await app.pressButton('Select by scanning');
+    await app.scanCodes(lamp.sku);
     expect(await screen.findByText('“Desk lamp” is no longer in the shop.')).toBeOnTheScreen();
   });
 
   it('reduces prices', async () => {
     const app = await selectAll();
-    await pressButton(app, 'Change…');
-    await pressButton(app, /Reduce prices/);
-    await pressButton(app, '20%');
-    await pressButton(app, 'Reduce prices');
+    await app.pressButton('Change…');
+    await app.pressButton(/Reduce prices/);
+    await app.pressButton('20%');
+    await app.pressButton('Reduce prices');
     expect(await screen.findByText('€96.00')).toBeOnTheScreen();
     expect(screen.getByText('€20.00')).toBeOnTheScreen();
   });
 
   it('changes the category', async () => {
     const app = await selectAll();
-    await pressButton(app, 'Change…');
-    await pressButton(app, /Change category/);
-    await choose(app, /Coats/);
+    await app.pressButton('Change…');
+    await app.pressButton(/Change category/);
+    await app.chooseOption(/Coats/);
     await screen.findByText('Category changed for 2 items');
     act(() => router.push(`/items/${scarf.id}`));
     await screen.findByRole('heading', { name: 'Silk scarf' });
@@ -331,20 +203,20 @@ describe('bulk actions', () => {
 
   it('creates a category for the selection', async () => {
     const app = await selectAll();
-    await pressButton(app, 'Change…');
-    await pressButton(app, /Change category/);
-    await pressButton(app, /New category/);
+    await app.pressButton('Change…');
+    await app.pressButton(/Change category/);
+    await app.pressButton(/New category/);
     await app.user.paste(await screen.findByLabelText('Name'), 'Winter');
-    await pressButton(app, 'Save');
+    await app.pressButton('Save');
     expect(await screen.findByText('Category changed for 2 items')).toBeOnTheScreen();
   });
 
   it('removes the selection from stock', async () => {
     const app = await selectAll();
-    await pressButton(app, 'Change…');
-    await pressButton(app, /Remove from stock/);
-    await choose(app, 'Lost');
-    await pressButton(app, 'Remove');
+    await app.pressButton('Change…');
+    await app.pressButton(/Remove from stock/);
+    await app.chooseOption('Lost');
+    await app.pressButton('Remove');
     expect(await screen.findByText('No items found')).toBeOnTheScreen();
   });
 
@@ -354,16 +226,16 @@ describe('bulk actions', () => {
       url: `/items/select?itemId=${coat.id}`,
       rows: { ...rows, members },
     });
-    await pressButton(app, 'Change…');
+    await app.pressButton('Change…');
     await screen.findByText('Reduce prices');
     expect(screen.queryByText('Remove from stock')).toBeNull();
   });
 
   it('prints labels from the chosen position', async () => {
     const app = await selectAll();
-    await pressButton(app, 'Print labels');
-    await pressButton(app, 'Next row');
-    await pressButton(app, 'Print 2 labels');
+    await app.pressButton('Print labels');
+    await app.pressButton('Next row');
+    await app.pressButton('Print 2 labels');
     await waitFor(() =>
       expect(app.adapters.printer.dialogJobs[0]?.html).toContain('left: 7.2mm; top: 53.25mm'),
     );

@@ -1,15 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildContainer, buildItem, buildMember } from '../helpers/builders';
-import { renderApp, type RenderedApp } from '../helpers/renderApp';
+import { renderApp } from '../helpers/renderApp';
 
 const rail = buildContainer({ name: 'Rail 1' });
 const coat = buildItem({ title: 'Wool coat', containerId: rail.id });
 const dress = buildItem({ title: 'Tea <dress>', priceCents: 3250, containerId: rail.id });
-
-async function press({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 /** Starts a count of the rail offline, and scans the coat. */
 async function startCount(role: 'owner' | 'staff' = 'owner') {
@@ -18,7 +14,7 @@ async function startCount(role: 'owner' | 'staff' = 'owner') {
     rows: { containers: [rail], items: [coat, dress], members: [buildMember({ role })] },
     prepare: ({ network }) => network.setOnline(false),
   });
-  await press(app, 'New stocktake');
+  await app.pressButton('New stocktake');
   await app.user.press(await screen.findByText('Rail 1'));
   await screen.findByTestId('camera');
   await act(() => Promise.resolve(app.adapters.scanner.scanCode(coat.sku)));
@@ -28,7 +24,7 @@ async function startCount(role: 'owner' | 'staff' = 'owner') {
 
 it('keeps the running count over a pause', async () => {
   const app = await startCount();
-  await press(app, 'Pause');
+  await app.pressButton('Pause');
   await app.user.press(await screen.findByText('Paused'));
 
   const progressBar = await screen.findByRole('progressbar', { name: 'Items found' });
@@ -37,7 +33,7 @@ it('keeps the running count over a pause', async () => {
 
 it('counts a missing item without a scan', async () => {
   const app = await startCount();
-  await press(app, 'See result');
+  await app.pressButton('See result');
   await app.user.press(await screen.findByText('Tea <dress>'));
   await app.user.press(await screen.findByText('It’s here'));
 
@@ -46,17 +42,17 @@ it('counts a missing item without a scan', async () => {
 
 it('applies the corrections in one step', async () => {
   const app = await startCount();
-  await press(app, 'See result');
-  await press(app, 'Finish');
-  await press(app, 'Apply corrections');
+  await app.pressButton('See result');
+  await app.pressButton('Finish');
+  await app.pressButton('Apply corrections');
 
   expect(await screen.findByText('1 item was removed as lost.')).toBeOnTheScreen();
 });
 
 it('offers staff no corrections', async () => {
   const app = await startCount('staff');
-  await press(app, 'See result');
-  await press(app, 'Finish');
+  await app.pressButton('See result');
+  await app.pressButton('Finish');
 
   expect(await screen.findByText(/Share the report with the owner/)).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
@@ -66,8 +62,8 @@ it('shares a report that lists the missing item with its value', async () => {
   const app = await startCount();
   const createPdf = jest.spyOn(app.adapters.printer, 'createPdf');
   const shareFile = jest.spyOn(app.adapters.sharing, 'shareFile');
-  await press(app, 'See result');
-  await press(app, 'Share report');
+  await app.pressButton('See result');
+  await app.pressButton('Share report');
 
   await waitFor(() => expect(shareFile).toHaveBeenCalled());
   expect(createPdf.mock.lastCall?.[0].html).toMatch(

@@ -3,38 +3,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { SyncedRows } from '@/db/syncedTables';
 
-import {
-  buildCategory,
-  buildConsignor,
-  buildContainer,
-  buildContract,
-  buildItem,
-  buildMember,
-  buildShop,
-} from '../helpers/builders';
+import { buildConsignor, buildContainer, buildContract, buildItem } from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { waitForPayloads } from '../helpers/waitForPayloads';
 
 const MISSING_PHOTO = { uri: 'file:///missing.jpg', width: 800, height: 600 };
-
-async function press({ user }: App, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function fill({ user }: App, textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await user.paste(await screen.findByLabelText(label), text);
-  }
-}
-
-function waitForPayloads({ server }: App, changeCount = 1) {
-  return waitFor(() => {
-    const changes = server.requests.flatMap(({ body }) => body.changes ?? []);
-    expect(changes).toHaveLength(changeCount);
-    return changes.map(({ payload }) => payload);
-  });
-}
 
 function renderNewItem(query = '', rows: SyncedRows = {}) {
   return renderApp({ url: `/items/new${query}`, rows });
@@ -49,7 +22,8 @@ async function renderExistingItem(fields: Parameters<typeof buildItem>[0] = {}) 
 
 describe('a new item', () => {
   it('asks for a title and a price', async () => {
-    await press(await renderNewItem(), 'Save');
+    const app = await renderNewItem();
+    await app.pressButton('Save');
 
     expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();
     expect(screen.getByText('Enter a price.')).toBeOnTheScreen();
@@ -57,8 +31,8 @@ describe('a new item', () => {
 
   it('saves a draft with only a title', async () => {
     const app = await renderNewItem();
-    await fill(app, { Title: 'Ring' });
-    await press(app, 'Save draft');
+    await app.fillFields({ Title: 'Ring' });
+    await app.pressButton('Save draft');
 
     expect(await waitForPayloads(app)).toMatchObject([{ title: 'Ring', status: 'draft' }]);
   });
@@ -69,11 +43,11 @@ describe('a new item', () => {
       containers: [container],
       consignors: [consignor],
     });
-    await fill(app, { Title: 'Coat', Price: '40', Brand: 'COS' });
-    await press(app, 'Save, add next');
+    await app.fillFields({ Title: 'Coat', Price: '40', Brand: 'COS' });
+    await app.pressButton('Save, add next');
     await screen.findByText('1 added');
-    await fill(app, { Title: 'Scarf', Price: '12,50' });
-    await press(app, 'Save, add next');
+    await app.fillFields({ Title: 'Scarf', Price: '12,50' });
+    await app.pressButton('Save, add next');
 
     const [, payload] = await waitForPayloads(app, 2);
     expect(payload).toMatchObject({
@@ -95,16 +69,16 @@ describe('a new item', () => {
       endDate: '2027-06-01',
     });
     const app = await renderNewItem('', { consignors: [consignor], contracts: [contract] });
-    await fill(app, { Price: '6.45' });
-    await press(app, /^Consignor:/);
-    await app.user.press(await screen.findByRole('radio', { name: 'Anna' }));
+    await app.fillFields({ Price: '6.45' });
+    await app.pressButton(/^Consignor:/);
+    await app.chooseOption('Anna');
 
     expect(await screen.findByText('Anna gets €4.52, the shop keeps €1.93.')).toBeOnTheScreen();
   });
 
   it('fills the barcode from a scan', async () => {
     const app = await renderNewItem();
-    await press(app, 'Scan barcode');
+    await app.pressButton('Scan barcode');
     await screen.findByTestId('camera');
     await act(() => Promise.resolve(app.adapters.scanner.scanCode('0884912129741', 'ean13')));
 
@@ -114,8 +88,8 @@ describe('a new item', () => {
   it('names the item that already has the barcode', async () => {
     const items = [buildItem({ title: 'Jeans', sku: 'VIN-B0007', barcode: 'X1' })];
     const app = await renderNewItem('?barcode=x1', { items });
-    await fill(app, { Title: 'Coat', Price: '40' });
-    await press(app, 'Save');
+    await app.fillFields({ Title: 'Coat', Price: '40' });
+    await app.pressButton('Save');
 
     expect(
       await screen.findByText('“Jeans” (VIN-B0007) already has this barcode.'),
@@ -124,9 +98,9 @@ describe('a new item', () => {
 
   it('selects a category that is created from the form', async () => {
     const app = await renderNewItem();
-    await press(app, /^Category:/);
-    await press(app, 'New category');
-    await fill(app, { Name: 'Coats' });
+    await app.pressButton(/^Category:/);
+    await app.pressButton('New category');
+    await app.fillFields({ Name: 'Coats' });
     await app.user.press(screen.getAllByRole('button', { name: 'Save' })[0]!);
 
     expect(await screen.findByRole('button', { name: 'Category: Coats' })).toBeOnTheScreen();
@@ -134,14 +108,14 @@ describe('a new item', () => {
 
   it('keeps the input when the save fails', async () => {
     const app = await renderNewItem();
-    await fill(app, { Title: 'Coat', Price: '40' });
+    await app.fillFields({ Title: 'Coat', Price: '40' });
     app.adapters.photos.takePhoto = () =>
       Promise.resolve({ status: 'taken', photo: MISSING_PHOTO });
     app.adapters.photos.resizePhoto = (photo) => Promise.resolve(photo);
-    await press(app, /^Add photos/);
-    await press(app, /Take a photo/);
+    await app.pressButton(/^Add photos/);
+    await app.pressButton(/Take a photo/);
     await screen.findByRole('button', { name: 'Photo 1 of 1' });
-    await press(app, 'Save');
+    await app.pressButton('Save');
 
     expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Coat');
@@ -164,16 +138,16 @@ describe('an existing item', () => {
     const app = await renderExistingItem();
     app.server.shop.putRows({ items: [{ ...app.item, title: 'Renamed', status: 'sold' }] });
     await screen.findByText('This item is sold');
-    await fill(app, { Price: '20' });
-    await press(app, 'Save');
+    await app.fillFields({ Price: '20' });
+    await app.pressButton('Save');
 
     expect(await waitForPayloads(app)).toEqual([{ priceCents: 2000 }]);
   });
 
   it('goes from draft into stock when it is saved with a price', async () => {
     const app = await renderExistingItem({ status: 'draft', priceCents: null });
-    await fill(app, { Price: '20' });
-    await press(app, 'Save');
+    await app.fillFields({ Price: '20' });
+    await app.pressButton('Save');
 
     expect(await waitForPayloads(app)).toEqual([{ priceCents: 2000, status: 'in_stock' }]);
   });
@@ -183,18 +157,18 @@ describe('an existing item', () => {
     const item = buildItem({ consignorId: anna.id, commissionPct: null });
     const rows = { items: [item], consignors: [anna, ben] };
     const app = await renderApp({ url: `/items/${item.id}/edit`, rows });
-    await press(app, 'Consignor: Anna');
-    await app.user.press(await screen.findByRole('radio', { name: 'Ben' }));
+    await app.pressButton('Consignor: Anna');
+    await app.chooseOption('Ben');
     await screen.findByText(/^Ben gets/);
-    await press(app, 'Save');
+    await app.pressButton('Save');
 
     expect(await waitForPayloads(app)).toEqual([{ consignorId: ben.id, commissionPct: 40 }]);
   });
 
   it('is deleted after a confirmation', async () => {
     const app = await renderExistingItem();
-    await press(app, 'Delete item');
-    await press(app, 'Delete');
+    await app.pressButton('Delete item');
+    await app.pressButton('Delete');
 
     expect(await screen.findByText('No items yet')).toBeOnTheScreen();
   });
@@ -211,9 +185,9 @@ describe('photos', () => {
     const app = await renderExistingItem({ photoIds: ['a', 'b', 'c'] });
     const lastTile = screen.getByLabelText('Photo 3 of 3');
     await app.user.press(lastTile);
-    await press(app, /Make it the cover/);
+    await app.pressButton(/Make it the cover/);
     await waitFor(() => expect(screen.getByLabelText('Photo 1 of 3')).toBe(lastTile));
-    await press(app, 'Save');
+    await app.pressButton('Save');
 
     expect(await waitForPayloads(app)).toEqual([{ photoIds: ['c', 'a', 'b'] }]);
   });
@@ -226,7 +200,7 @@ describe('photos', () => {
         fireGestureHandler(getByGestureTestId('photo-drag-0'), [{}, {}, position, position]),
       ),
     );
-    await press(app, 'Save');
+    await app.pressButton('Save');
 
     expect(await waitForPayloads(app)).toEqual([{ photoIds: ['b', 'c', 'a'] }]);
   });
@@ -234,8 +208,8 @@ describe('photos', () => {
   it('are picked only up to the limit', async () => {
     const app = await renderExistingItem({ photoIds: [...'abcdefgh'] });
     app.adapters.photos.selectionCount = 5;
-    await press(app, /^Add photos/);
-    await press(app, /Choose from library/);
+    await app.pressButton(/^Add photos/);
+    await app.pressButton(/Choose from library/);
 
     expect(await screen.findByRole('button', { name: 'Add photos, 10 of 10' })).toBeOnTheScreen();
   });
@@ -243,56 +217,9 @@ describe('photos', () => {
   it('explain a denied camera', async () => {
     const app = await renderNewItem();
     app.adapters.photos.cameraResult = 'denied';
-    await press(app, /^Add photos/);
-    await press(app, /Take a photo/);
+    await app.pressButton(/^Add photos/);
+    await app.pressButton(/Take a photo/);
 
     expect(await screen.findByText('Relot isn’t allowed to use the camera')).toBeOnTheScreen();
-  });
-});
-
-describe('categories and locations', () => {
-  it('counts the items of subcategories', async () => {
-    const clothing = buildCategory({ name: 'Clothing' });
-    const coats = buildCategory({ name: 'Coats', parentId: clothing.id });
-    const items = [clothing, coats].map(({ id }) => buildItem({ categoryId: id }));
-    await renderApp({ url: '/categories', rows: { categories: [clothing, coats], items } });
-
-    expect(await screen.findByText('2 items')).toBeOnTheScreen();
-  });
-
-  it('stores the position of a new location', async () => {
-    const app = await renderApp({ url: '/locations' });
-    await press(app, 'New location');
-    await fill(app, { Name: 'Market' });
-    await press(app, 'Use my position');
-    await screen.findByText('Position set');
-    await press(app, 'Save');
-
-    expect(await waitForPayloads(app)).toMatchObject([{ latitude: 48.8566, longitude: 2.3522 }]);
-  });
-
-  it('keeps the typed address when the position is refused', async () => {
-    const app = await renderApp({ url: '/locations' });
-    app.adapters.position.getCurrentPosition.mockResolvedValue({ status: 'denied' });
-    await press(app, 'New location');
-    await fill(app, { Name: 'Market', Address: '1 Quay' });
-    await press(app, 'Use my position');
-    await screen.findByText('Relot isn’t allowed to use your position');
-    await press(app, 'Save');
-
-    expect(await waitForPayloads(app)).toMatchObject([{ address: '1 Quay', latitude: null }]);
-  });
-
-  it('prompts an upgrade for a second location on the single plan', async () => {
-    const rows = { shops: [buildShop({ plan: 'single' })] };
-    await press(await renderApp({ url: '/locations', rows }), 'New location');
-
-    expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
-  });
-
-  it('keeps staff out of the locations', async () => {
-    await renderApp({ url: '/locations', rows: { members: [buildMember({ role: 'staff' })] } });
-
-    expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
   });
 });

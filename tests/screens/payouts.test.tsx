@@ -14,7 +14,7 @@ import {
   TEST_DATE,
 } from '../helpers/builders';
 import { onTestFinished } from '../helpers/cleanup';
-import { renderApp } from '../helpers/renderApp';
+import { renderOffline } from '../helpers/renderApp';
 
 const SHOP_IBAN = 'DE89370400440532013000';
 const claire = buildConsignor({ name: 'Claire Martin', iban: 'FR1420041010050500013M02606' });
@@ -34,15 +34,12 @@ const RECORD_URL = `/payouts/new?consignorId=${claire.id}`;
 const STATEMENT_URL = `/payouts/${coatPayout.id}`;
 
 /** Renders offline, since payouts need no connection. */
-async function openScreen(url: string, rows: SyncedRows = {}) {
-  const app = await renderApp({
-    url,
-    rows: { consignors: [claire, omar], saleLines: [coat, dress, lamp], ...rows },
-    prepare: (adapters) => adapters.network.setOnline(false),
+function openScreen(url: string, rows: SyncedRows = {}) {
+  return renderOffline(url, {
+    consignors: [claire, omar],
+    saleLines: [coat, dress, lamp],
+    ...rows,
   });
-  const press = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, press };
 }
 
 describe('Payouts', () => {
@@ -61,20 +58,22 @@ describe('Payouts', () => {
   });
 
   it('asks about a payout that was recorded twice until the owner keeps both', async () => {
-    const { press } = await openScreen('/payouts', { payouts: [coatPayout, duplicatePayout] });
-    await press(/A payout was recorded twice/);
-    await press('Both were paid');
+    const { pressButton } = await openScreen('/payouts', {
+      payouts: [coatPayout, duplicatePayout],
+    });
+    await pressButton(/A payout was recorded twice/);
+    await pressButton('Both were paid');
     await waitFor(() => expect(screen.queryByText('A payout was recorded twice')).toBeNull());
   });
 });
 
 describe('Record payout', () => {
   it('pays up to periodTo and opens the statement', async () => {
-    const { press } = await openScreen(RECORD_URL);
-    await press(/Sales up to and including/);
+    const { pressButton } = await openScreen(RECORD_URL);
+    await pressButton(/Sales up to and including/);
     fireEvent.changeText(screen.getByTestId('date-picker'), '2027-02-28');
     await screen.findByText('€60.00 from after this date stays for the next payout.');
-    await press('Record payout €60.00');
+    await pressButton('Record payout €60.00');
     expect(await screen.findByText('Paid to Claire Martin')).toBeVisible();
   });
 
@@ -90,20 +89,20 @@ describe('Record payout', () => {
   });
 
   it("keeps this device's language for the statement", async () => {
-    const { adapters, press } = await openScreen(RECORD_URL);
-    await press('Record payout €120.00');
+    const { pressButton, adapters } = await openScreen(RECORD_URL);
+    await pressButton('Record payout €120.00');
     await screen.findByText('Paid to Claire Martin');
     act(() => setLanguage('de'));
     onTestFinished(() => act(() => setLanguage('en')));
-    await press(t('documents.sharePdf'));
+    await pressButton(t('documents.sharePdf'));
     await waitFor(() => expect(adapters.sharing.sharedFiles[0]?.text).toContain('Amount paid'));
   });
 
   it('shows a failed save and stays open', async () => {
-    const { adapters, press } = await openScreen(RECORD_URL);
+    const { pressButton, adapters } = await openScreen(RECORD_URL);
     await screen.findByText('Pay Claire Martin');
     adapters.databases.failNextWrite();
-    await press('Record payout €120.00');
+    await pressButton('Record payout €120.00');
     expect(await screen.findByText(/couldn’t be saved/)).toBeVisible();
   });
 
@@ -118,13 +117,13 @@ describe('Record payout', () => {
   });
 
   it('deducts one adjustment after another', async () => {
-    const { user, press } = await openScreen(RECORD_URL);
+    const { pressButton, user } = await openScreen(RECORD_URL);
     for (const expectedLabel of ['Record payout €111.50', 'Record payout €103.00']) {
-      await press('Adjust');
+      await pressButton('Adjust');
       await user.press(await screen.findByRole('radio', { name: 'Deduct' }));
       await user.type(screen.getByLabelText('Amount'), '8,50');
       await user.type(screen.getByLabelText('Reason'), 'Cleaning');
-      await press('Save adjustment');
+      await pressButton('Save adjustment');
       await waitFor(() => expect(screen.queryByText('Adjust balance')).toBeNull());
       expect(await screen.findByRole('button', { name: expectedLabel })).toBeVisible();
     }
@@ -133,8 +132,8 @@ describe('Record payout', () => {
 
 describe('Statement', () => {
   it('is shared as a PDF', async () => {
-    const { adapters, press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
-    await press('Share PDF');
+    const { pressButton, adapters } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
+    await pressButton('Share PDF');
     await waitFor(() =>
       expect(adapters.sharing.sharedFiles).toMatchObject([
         {
@@ -147,34 +146,34 @@ describe('Statement', () => {
 
   it('is printed in the formats of the device that recorded it', async () => {
     const payouts = [{ ...coatPayout, localization: { language: 'en', locale: 'de-DE' } }];
-    const { adapters, press } = await openScreen(STATEMENT_URL, { payouts });
-    await press('Share PDF');
+    const { pressButton, adapters } = await openScreen(STATEMENT_URL, { payouts });
+    await pressButton('Share PDF');
     await waitFor(() => expect(adapters.sharing.sharedFiles[0]?.text).toMatch(/60,00\s€/));
   });
 
   it('is voided after a confirmation, and then offers no transfer', async () => {
-    const { press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
-    await press('More actions');
-    await press(/For a payout that was recorded but not paid/);
+    const { pressButton } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
+    await pressButton('More actions');
+    await pressButton(/For a payout that was recorded but not paid/);
     await screen.findByText('Void this payout?');
-    await press('Void payout');
+    await pressButton('Void payout');
     expect(await screen.findByText(/^Voided on/)).toBeVisible();
     expect(screen.queryByText('Pay with your banking app')).toBeNull();
   });
 
   it('tells a read-only owner about the plan instead of asking to void', async () => {
     const members = [buildMember({ isReadOnly: true })];
-    const { press } = await openScreen(STATEMENT_URL, { members, payouts: [coatPayout] });
-    await press('More actions');
-    await press(/For a payout that was recorded but not paid/);
+    const { pressButton } = await openScreen(STATEMENT_URL, { members, payouts: [coatPayout] });
+    await pressButton('More actions');
+    await pressButton(/For a payout that was recorded but not paid/);
     expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
   });
 
   it('shows the QR code of a transfer, with details to copy', async () => {
-    const { adapters, press } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
-    await press(/Pay with your banking app/);
+    const { pressButton, adapters } = await openScreen(STATEMENT_URL, { payouts: [coatPayout] });
+    await pressButton(/Pay with your banking app/);
     await screen.findByLabelText('QR code for the transfer to Claire Martin');
-    await press('Copy IBAN');
+    await pressButton('Copy IBAN');
     await screen.findByText('IBAN copied');
     expect(adapters.clipboard.copyText).toHaveBeenCalledWith(claire.iban);
   });
@@ -189,10 +188,10 @@ describe('Bank payouts', () => {
   };
 
   it("asks for the shop's IBAN first, and accepts it as typed", async () => {
-    const { user, press } = await openScreen('/payouts/bank');
-    await press('Add your IBAN');
+    const { pressButton, user } = await openScreen('/payouts/bank');
+    await pressButton('Add your IBAN');
     await user.type(await screen.findByLabelText('IBAN'), 'de89 37040044 0532013000');
-    await press('Save');
+    await pressButton('Save');
     expect(await screen.findByText('DE89 3704 0044 0532 0130 00')).toBeVisible();
   });
 
@@ -208,12 +207,12 @@ describe('Bank payouts', () => {
   });
 
   it('records the payouts and shares the same file twice', async () => {
-    const { adapters, press } = await openScreen('/payouts/bank', { shops });
+    const { pressButton, adapters } = await openScreen('/payouts/bank', { shops });
     const { sharedFiles } = adapters.sharing;
-    await press('Record 1 payout €120.00');
-    await press('Record payouts');
+    await pressButton('Record 1 payout €120.00');
+    await pressButton('Record payouts');
     for (const fileCount of [1, 2]) {
-      await press('Share file');
+      await pressButton('Share file');
       await waitFor(() => expect(sharedFiles).toHaveLength(fileCount));
     }
     expect(sharedFiles[0]?.text).toContain('<InstdAmt Ccy="EUR">120.00</InstdAmt>');
@@ -238,10 +237,10 @@ describe('Bank payouts', () => {
 
   it('offers the amounts of a voided file for a new one', async () => {
     const payouts = [{ ...coatPayout, ...batchFields }];
-    const { press } = await openScreen(`/payouts/batches/${batchId}`, { shops, payouts });
-    await press('Void all');
-    await press('Void payouts');
-    await press('Make a new file');
+    const { pressButton } = await openScreen(`/payouts/batches/${batchId}`, { shops, payouts });
+    await pressButton('Void all');
+    await pressButton('Void payouts');
+    await pressButton('Make a new file');
     expect(await screen.findByRole('button', { name: 'Record 1 payout €120.00' })).toBeVisible();
   });
 });

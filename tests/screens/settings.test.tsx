@@ -20,37 +20,6 @@ async function openRowWithReply(rowName: RegExp, path: string, body: object, row
   return app;
 }
 
-describe('Apple sign-in', () => {
-  it('sends the token, nonce and name', async () => {
-    const { user, server } = await renderApp({
-      isSignedIn: false,
-      prepare: ({ appleSignIn }) => {
-        appleSignIn.isSupported = true;
-        appleSignIn.credential = { identityToken: 'token', nonce: 'nonce', fullName: 'Maya' };
-      },
-    });
-    const body = { accessToken: 'a', refreshToken: 'r', user: { id: 'u' }, member: null };
-    server.intercept = () => ({ status: 200, body });
-
-    await user.press(await screen.findByRole('button', { name: 'Sign in with Apple' }));
-    await screen.findByLabelText('Shop name');
-
-    expect(server.requests).toMatchObject([
-      {
-        path: '/auth/apple',
-        body: { identityToken: 'token', nonce: 'nonce', displayName: 'Maya' },
-      },
-    ]);
-  });
-
-  it('is not offered on a device without it', async () => {
-    await renderApp({ isSignedIn: false });
-    await screen.findByRole('button', { name: 'Sign in' });
-
-    expect(screen.queryByText('Sign in with Apple')).not.toBeOnTheScreen();
-  });
-});
-
 describe('route guards', () => {
   it.each([
     '/plan',
@@ -193,6 +162,22 @@ describe('shop details', () => {
     await renderApp({ url: '/settings/shop', rows: { items: [buildItem()] } });
 
     expect(await screen.findByRole('button', { name: /Currency/ })).toBeDisabled();
+  });
+});
+
+describe('VAT settings', () => {
+  it('saves scheme and rate', async () => {
+    const { pressButton, chooseOption, user } = await renderApp({ url: '/settings' });
+    await pressButton(/No VAT/);
+    await chooseOption(/^Standard/);
+    await user.type(screen.getByLabelText('VAT rate'), '20');
+    await pressButton('Save');
+    expect(await screen.findByRole('button', { name: 'Standard' })).toBeOnTheScreen();
+  });
+
+  it('is closed to staff', async () => {
+    await renderApp({ url: '/settings/vat', rows: STAFF });
+    expect(await screen.findByText('Only for owners')).toBeOnTheScreen();
   });
 });
 
