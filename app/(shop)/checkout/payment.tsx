@@ -2,7 +2,6 @@ import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsShortWindow } from '@/components/checkout/windowSize';
 import { PaymentEntry } from '@/components/payment/PaymentEntry';
 import { usePaymentDraft } from '@/components/payment/usePaymentDraft';
 import { usePlatform } from '@/components/providers/PlatformProvider';
@@ -14,6 +13,7 @@ import {
   Screen,
   StackHeader,
   Text,
+  useIsShortWindow,
 } from '@/components/ui';
 import type { Cart } from '@/db/queries/cart';
 import { findPaymentProblem } from '@/domain/payment';

@@ -58,6 +58,7 @@ export default function ItemSelectionScreen(): ReactElement {
         <>
           <Button
             variant="secondary"
+            collapsedIcon="edit-2"
             label={t('inventory.selection.change')}
             isDisabled={isEmpty}
             onPress={guardAction('editItem', () => menu.open(selectedIds))}

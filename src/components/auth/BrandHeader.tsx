@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsShortWindow } from '@/components/checkout/windowSize';
-import { Text } from '@/components/ui';
+import { Text, useIsShortWindow } from '@/components/ui';
 
 import { BrandMark } from './BrandMark';
 

@@ -2,14 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, PagedList, Section, SectionHeader, Text } from '@/components/ui';
+import {
+  EmptyState,
+  PagedList,
+  Section,
+  SectionHeader,
+  Text,
+  useIsShortWindow,
+} from '@/components/ui';
 import type { Cart } from '@/db/queries/cart';
 import { useCart, useRemoveCartLine, useShowCartError } from '@/hooks/useCart';
 
 import { CartLineRow } from './CartLineRow';
 import { CartSummary } from './CartSummary';
 import { UnavailableItemNotice } from './UnavailableItemNotice';
-import { useIsShortWindow } from './windowSize';
 
 function EmptyCart(): ReactElement {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import {
   SearchField,
   Section,
   useDisclosure,
+  useIsShortWindow,
 } from '@/components/ui';
 import { LAYOUT } from '@/constants/theme';
 import { useCart } from '@/hooks/useCart';
@@ -26,7 +27,6 @@ import { HoldCartSheet } from './HoldCartSheet';
 import { RefusalNotice } from './RefusalNotice';
 import { SearchResults } from './SearchResults';
 import { useCartEntry } from './useCartEntry';
-import { useIsShortWindow } from './windowSize';
 
 /** Scanner, search and cart: stacked on a phone, side by side on a tablet. */
 export function CheckoutView(): ReactElement {

@@ -44,6 +44,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
       {isActiveStatus(item.status) ? (
         <Button
           variant="secondary"
+          collapsedIcon="printer"
           label={t('inventory.detail.printLabel')}
           onPress={() => router.push(`/items/${item.id}/label`)}
         />

@@ -29,6 +29,7 @@ export function LabelScreen({ title, labels }: { title: string; labels: Label[] 
         <>
           <Button
             variant="secondary"
+            collapsedIcon="share"
             label={t('documents.sharePdf')}
             isLoading={isSharing}
             onPress={() => sharePdf(source)}

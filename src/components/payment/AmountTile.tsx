@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsShortWindow } from '@/components/checkout/windowSize';
-import { PressableArea, Text, type StatusTone } from '@/components/ui';
+import { PressableArea, Text, useIsShortWindow, type StatusTone } from '@/components/ui';
 import { STATUS_STYLES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
 

@@ -3,8 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsNarrowWindow, useIsShortWindow } from '@/components/checkout/windowSize';
-import { Notice, SegmentedControl, Text } from '@/components/ui';
+import {
+  Notice,
+  SegmentedControl,
+  Text,
+  useIsNarrowWindow,
+  useIsShortWindow,
+} from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { CardReferenceField } from './CardReferenceField';

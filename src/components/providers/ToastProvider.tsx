@@ -4,16 +4,19 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useActionBarHeight } from '@/components/ui/actionBarHeight';
 import { Toast, ToastContext, type ToastOptions } from '@/components/ui/Toast';
 import { MOTION_DURATION_MS } from '@/constants/theme';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 6000;
-// Clears the action bar and the raised checkout button.
-const BOTTOM_OFFSET = 92;
+// Clears the tab bar and its raised checkout button.
+const MIN_BOTTOM_OFFSET = 92;
+const ACTION_BAR_GAP = 12;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, useActionBarHeight() + ACTION_BAR_GAP);
   const [toast, setToast] = useState<(ToastOptions & { message: string }) | null>(null);
 
   const showToast = useCallback((message: string, { isError, action }: ToastOptions = {}) => {
@@ -39,7 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           pointerEvents={toast.action ? 'box-none' : 'none'}
-          style={{ position: 'absolute', left: 0, right: 0, bottom: insets.bottom + BOTTOM_OFFSET }}
+          style={{ position: 'absolute', left: 0, right: 0, bottom: insets.bottom + bottomOffset }}
         >
           <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
             <View className="w-full max-w-readable self-center px-gutter">

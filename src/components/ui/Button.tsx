@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './ThemeScope';
+import { useIsNarrowWindow } from './windowSize';
 
 const VARIANTS = {
   primary: { className: 'border-primary bg-primary', tone: 'primary-foreground' },
@@ -19,6 +20,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  /** Replaces `label` in a narrow window, so that an action bar keeps to one row. */
+  collapsedIcon?: IconName;
   /** A formatted figure after the label, as in "Charge €42.50". */
   amount?: string;
   isCompact?: boolean;
@@ -31,6 +34,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  collapsedIcon,
   amount,
   isCompact = false,
   isLoading = false,
@@ -38,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isInRow = useContext(IsInButtonRowContext);
+  const isCollapsed = useIsNarrowWindow() && collapsedIcon !== undefined;
   const { className, tone } = VARIANTS[variant];
   return (
     <Pressable
@@ -47,9 +52,10 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'max-w-full justify-center rounded-control border px-4 py-2 active:opacity-70',
+        'max-w-full justify-center rounded-control border py-2 active:opacity-70',
+        isCollapsed ? 'w-[52px]' : 'px-4',
         isCompact ? 'min-h-11' : 'min-h-[52px]',
-        isInRow && (amount ? 'grow-[6]' : 'grow'),
+        isInRow && !isCollapsed && (amount ? 'grow-[6]' : 'grow'),
         isDisabled && 'opacity-40',
         className,
       )}
@@ -57,14 +63,20 @@ export function Button({
       <View
         className={clsx('flex-row items-center justify-center gap-2', isLoading && 'opacity-0')}
       >
-        {icon ? <Icon name={icon} size={16} tone={tone} /> : null}
-        <Text
-          variant={isCompact ? 'captionStrong' : 'button'}
-          tone={tone}
-          className="shrink text-center"
-        >
-          {label}
-        </Text>
+        {isCollapsed ? (
+          <Icon name={collapsedIcon} tone={tone} />
+        ) : (
+          <>
+            {icon ? <Icon name={icon} size={16} tone={tone} /> : null}
+            <Text
+              variant={isCompact ? 'captionStrong' : 'button'}
+              tone={tone}
+              className="shrink text-center"
+            >
+              {label}
+            </Text>
+          </>
+        )}
         {amount ? (
           <Text variant="amount" tone={tone}>
             {amount}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePublishActionBarHeight } from './actionBarHeight';
 import { ButtonRow } from './Button';
 import { Notice } from './Notice';
 
@@ -45,6 +46,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [actionBarHeight, setActionBarHeight] = useState(0);
+  usePublishActionBarHeight(actions ? actionBarHeight : 0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const columnClass = clsx('w-full self-center', !isFullWidth && 'max-w-readable');
 

@@ -10,7 +10,8 @@ interface SegmentedControlProps<TValue extends string> {
   /** The group's accessible name. Wrap the control in `Field` to show it. */
   label: string;
   options: readonly (Option<TValue> & { isDisabled?: boolean })[];
-  value: TValue;
+  /** Null until the user has chosen. */
+  value: TValue | null;
   onChange: (value: TValue) => void;
 }
 

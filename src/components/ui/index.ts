@@ -52,3 +52,4 @@ export type { StatusTone, TextTone } from './tones';
 export { useDisclosure } from './useDisclosure';
 export { useGoBack } from './useGoBack';
 export { useLeaveGuard } from './useLeaveGuard';
+export { useIsNarrowWindow, useIsShortWindow } from './windowSize';
