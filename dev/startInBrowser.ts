@@ -1,5 +1,7 @@
+import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 
+import { MissingApiUrlScreen } from '@/components/navigation/MissingApiUrlScreen';
 import { setLanguage } from '@/i18n';
 import { registerApp } from '@/registerApp';
 
@@ -17,4 +19,7 @@ declare global {
 
 window.relotRouter = router;
 window.relotSetLanguage = setLanguage;
-registerApp(createBrowserAdapters({ apiUrl: getDevApiUrl(window.location.hostname) }));
+
+const apiUrl = getDevApiUrl(window.location.hostname);
+if (apiUrl) registerApp(createBrowserAdapters({ apiUrl }));
+else registerRootComponent(MissingApiUrlScreen);

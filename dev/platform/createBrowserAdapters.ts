@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { PlatformAdapters } from '@/platform/adapters';
-import type { AppleSignIn } from '@/platform/appleSignIn';
 import type { Network } from '@/platform/network';
 import { createPortableAdapters } from '@/platform/phone/createPortableAdapters';
 
+import { createBrowserAppleSignIn } from './BrowserAppleSignIn';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { BrowserPrinter } from './BrowserPrinter';
@@ -37,12 +37,6 @@ const network: Network = {
   },
 };
 
-const unavailableAppleSignIn: AppleSignIn = {
-  isAvailable: () => Promise.resolve(false),
-  Button: () => null,
-  requestCredential: () => Promise.resolve(null),
-};
-
 export function createBrowserAdapters({ apiUrl }: { apiUrl: string }): PlatformAdapters {
   const scanner = new BrowserScanner();
   window.relot = {
@@ -68,7 +62,7 @@ export function createBrowserAdapters({ apiUrl }: { apiUrl: string }): PlatformA
       },
     },
     DatePicker: BrowserDatePicker,
-    appleSignIn: unavailableAppleSignIn,
+    appleSignIn: createBrowserAppleSignIn(),
     billing: new FakeBilling(),
   };
   return window.relot;

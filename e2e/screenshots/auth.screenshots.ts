@@ -20,16 +20,32 @@ test('sign-in', async ({ openDevice }) => {
 
   await submitLogin(page, { email: 'nobody@shop.example', password: 'incorrect password' });
   await expect(page.getByRole('alert')).toContainText('don’t match');
-  await device.capture('sign-in-refused');
+  await device.capture('sign-in-refused', {
+    trigger: page.getByRole('button', { name: 'Sign in' }),
+  });
+});
+
+test('sign-in with Apple', async ({ openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  await page.goto('/sign-in?apple');
+  const appleButton = page.getByRole('button', { name: 'Sign in with Apple' });
+  await expect(appleButton).toBeVisible();
+  await device.capture('sign-in-apple');
+
+  await page.getByRole('button', { name: 'Create shop' }).click();
+  await appleButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await device.capture('sign-up-apple-failed');
 });
 
 test('sign-up, shop creation and sign-out', async ({ openDevice }) => {
   const device = await openDevice();
   const { page } = device;
   await page.getByRole('button', { name: 'Create shop' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByText('Enter your name.')).toBeVisible();
-  await device.capture('sign-up-invalid');
+  await device.capture('sign-up-invalid', {
+    trigger: page.getByRole('button', { name: 'Continue' }),
+  });
 
   await page.getByRole('textbox', { name: 'Your name' }).fill('Maya');
   await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@shop.example`);

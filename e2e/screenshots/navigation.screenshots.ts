@@ -7,6 +7,8 @@ test('more', async ({ openDevice }) => {
   await expect(device.page.getByRole('button', { name: /^Payouts.* due/ })).toBeVisible();
   await expect(device.page.getByRole('button', { name: /^Containers\s*\d/ })).toBeVisible();
   await device.capture('more');
+  await device.page.getByRole('button', { name: 'Settings' }).scrollIntoViewIfNeeded();
+  await device.capture('more-end');
 });
 
 test('shared states', async ({ openDevice }) => {
@@ -49,4 +51,12 @@ test('failed start', async ({ openDevice, apiUrl }) => {
   await device.restoreQueries();
   await retryButton.click();
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('missing API address', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.page.addInitScript(() => (globalThis.relotApiUrl = ''));
+  await device.page.reload();
+  await expect(device.page.getByRole('alert')).toContainText('EXPO_PUBLIC_API_URL');
+  await device.capture('missing-api-address');
 });
