@@ -16,7 +16,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Hinting rounds glyph advances to whole pixels, which a phone does not.
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },

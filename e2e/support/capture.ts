@@ -20,6 +20,8 @@ export interface CaptureOptions {
    * such a message keeps the language that it was created in, and a toast expires.
    */
   trigger?: Locator;
+  /** Scrolled to the top in each variant, because resizing the viewport loses the scroll offset. */
+  scrollTo?: Locator;
 }
 
 const NARROW_VIEWPORT = { width: 320, height: 568 };
@@ -109,16 +111,18 @@ async function clickTrigger(page: Page, triggerHandle: ElementHandle): Promise<v
 export async function captureVariants(
   page: Page,
   pathPrefix: string,
-  { trigger }: CaptureOptions = {},
+  { trigger, scrollTo }: CaptureOptions = {},
 ): Promise<void> {
-  // Resolved once, since the locator's accessible name matches only in English.
+  // Resolved once, since a locator's accessible name matches only in English.
   const triggerHandle = await trigger?.elementHandle();
+  const scrollHandle = await scrollTo?.elementHandle();
   const auditedColorSchemes = new Set<string>();
   for (const variant of selectVariants()) {
     const path = `${pathPrefix}.${variant.name}.png`;
     await applyVariant(page, variant);
     if (triggerHandle) await clickTrigger(page, triggerHandle);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await scrollHandle?.evaluate((element) => element.scrollIntoView());
     await page.screenshot({ path, animations: 'disabled' });
     expect
       .soft(await findClippedMessages(page, variant.language), `clipped text in ${path}`)
@@ -128,4 +132,5 @@ export async function captureVariants(
     expect.soft(await findAccessibilityViolations(page), path).toEqual([]);
   }
   await applyVariant(page, DEFAULT_VARIANT);
+  if (triggerHandle) await clickTrigger(page, triggerHandle);
 }
