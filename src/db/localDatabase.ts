@@ -19,6 +19,8 @@ export interface LocalDatabase {
   runTransaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Returns the unsubscribe function. */
   onCommit(listener: (commit: Commit) => void): () => void;
+  /** Copies the WAL into the database file, between two transactions. */
+  checkpoint(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -96,6 +98,9 @@ export function createLocalDatabase(connection: Database): LocalDatabase {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+
+    checkpoint: () =>
+      mutex.runExclusive(() => connection.executeScript('pragma wal_checkpoint(passive)')),
 
     close() {
       closing ??= mutex.runExclusive(() => connection.close());

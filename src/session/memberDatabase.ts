@@ -1,3 +1,4 @@
+import { AUTO_CHECKPOINT_PAGE_COUNT } from '@/db/checkpoints';
 import { createLocalDatabase, type LocalDatabase } from '@/db/localDatabase';
 import { migrateDatabase } from '@/db/migrate';
 import { deviceSettings, type Member } from '@/db/schema';
@@ -50,6 +51,7 @@ export async function openMemberDatabase(
   const { connection, wasDatabaseReset } = await openConnection(adapters, member.id);
   const database = createLocalDatabase(connection);
   try {
+    await connection.executeScript(`pragma wal_autocheckpoint = ${AUTO_CHECKPOINT_PAGE_COUNT}`);
     await migrateDatabase(connection);
     await database.runTransaction(async (db) => {
       if (await db.select().from(deviceSettings).get()) return;

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
+import { startIdleCheckpoints } from '@/db/checkpoints';
 import type { LocalDatabase } from '@/db/localDatabase';
 import { runMutation, type MutationContext } from '@/db/mutations/context';
 import { getDeviceSettings } from '@/db/queries/device';
@@ -119,6 +120,7 @@ export async function openShopSession(
       syncEngine.start();
       photoStore.start();
       startReservationUpdates(syncContext, deviceId);
+      startIdleCheckpoints(database, syncContext.signal);
     },
     close,
     eraseShop,
