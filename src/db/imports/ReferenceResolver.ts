@@ -42,6 +42,8 @@ export class ReferenceResolver {
   private readonly accountsByConsignorId = new Map<string, string>();
   private readonly storedIds = new Set<string>();
   private readonly locationIds: Map<string, string>;
+  /** Many rows name one consignor, and each derivation is a SHA-1 hash. */
+  private readonly derivedIdsByKey = new Map<string, string>();
 
   private constructor(private readonly context: ReadContext) {
     const { locations } = context.shop;
@@ -153,7 +155,9 @@ export class ReferenceResolver {
 
   /** Skips the ids of records that an earlier import created and that no longer match. */
   private deriveUnusedId(...key: string[]): string {
-    const id = deriveId(this.context.shop.id, ...key);
+    const cacheKey = JSON.stringify(key);
+    const id = this.derivedIdsByKey.get(cacheKey) ?? deriveId(this.context.shop.id, ...key);
+    this.derivedIdsByKey.set(cacheKey, id);
     return this.storedIds.has(id) ? this.deriveUnusedId(...key, id) : id;
   }
 }

@@ -63,6 +63,7 @@ async function writeItems(
   planned: readonly PlannedItem[],
   fileCodes: readonly string[],
 ): Promise<void> {
+  if (planned.length === 0) return;
   const prefix = `${context.shop.skuPrefix}-${context.registerCode}`;
   const reservedCodes = fileCodes.filter((code) => code.startsWith(prefix));
   const skus = await allocateSkus(
@@ -106,11 +107,14 @@ export async function runImport({ database, mutate }: ImportTarget, table: Table
 
   const fileCodes = [...table.iterateValues('sku', 'barcode')];
   for await (const batch of planImport(db, { ...readContext, shop: await getImportShop(db) })) {
-    await commit(batch.consignors.length, async (context) => {
+    // The references share the first transaction. Quantities can make a batch's items too many for one.
+    const [firstItems = [], ...furtherItems] = splitIntoBatches(batch.items);
+    await commit(batch.consignors.length + firstItems.length, async (context) => {
       await writeReferences(context, batch.references);
       await writeConsignors(context, batch.consignors);
+      await writeItems(context, firstItems, fileCodes);
     });
-    for (const planned of splitIntoBatches(batch.items)) {
+    for (const planned of furtherItems) {
       await commit(planned.length, (context) => writeItems(context, planned, fileCodes));
     }
   }
