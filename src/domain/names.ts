@@ -2,7 +2,8 @@ import { normalizeSearchText } from './text';
 
 const NUMBER_WIDTH = 10;
 
-function getSortKey(name: string): string {
+/** Keys in binary order give the order of `compareNames`. */
+export function getSortKey(name: string): string {
   return normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
 }
 
@@ -13,14 +14,6 @@ function compareKeys(firstKey: string, secondKey: string): number {
 /** Ignores case and accents, and orders numbers by value: `Box 2` precedes `Box 10`. */
 export function compareNames(first: { name: string }, second: { name: string }): number {
   return compareKeys(getSortKey(first.name), getSortKey(second.name));
-}
-
-/** Sorts as `compareNames` does, but computes each key once, for long lists. */
-export function sortByName<Row extends { name: string }>(rows: readonly Row[]): Row[] {
-  return rows
-    .map((row) => ({ row, key: getSortKey(row.name) }))
-    .sort((first, second) => compareKeys(first.key, second.key))
-    .map(({ row }) => row);
 }
 
 export function isSameName(first: string, second: string): boolean {

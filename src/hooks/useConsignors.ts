@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/components/providers/SessionProvider';
 import { createConsignor, deleteConsignor, updateConsignor } from '@/db/mutations/consignors';
@@ -6,36 +6,55 @@ import { BALANCE_TABLES } from '@/db/queries/balances';
 import {
   countSoldItems,
   getConsignorUsage,
-  listConsignorEntries,
   type ConsignorEntry,
   type ConsignorUsage,
   findConsignor,
   findContractCommissionPct,
-  listConsignorNames,
   type ConsignorName,
 } from '@/db/queries/consignors';
 import { consignors, items, type Consignor } from '@/db/schema';
+import {
+  getConsignorTotals,
+  listConsignorNames,
+  searchConsignors,
+  type ConsignorCursor,
+  type ConsignorTotals,
+} from '@/db/search/searchConsignors';
 import { getBusinessDate } from '@/domain/period';
 
 import { useGetNow } from './useGetNow';
 import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 import { useShop } from './useShop';
 
 /** The consignors that are not deleted, by name. */
 export function useConsignorNames(): UseQueryResult<ConsignorName[]> {
+  const { database } = useSession();
   return useLocalQuery({
     key: ['consignorNames'],
     tables: [consignors],
-    query: listConsignorNames,
+    query: () => listConsignorNames(database),
   });
 }
 
-export function useConsignorEntries(): UseQueryResult<ConsignorEntry[]> {
-  return useLocalQuery({
-    key: ['consignorEntries'],
+/** Keeps the last result while text is typed. */
+export function useConsignorSearch(searchText: string): UseInfiniteQueryResult<ConsignorEntry[]> {
+  const { database } = useSession();
+  return usePagedLocalQuery<ConsignorEntry, ConsignorCursor>({
+    key: ['consignorSearch', searchText],
     tables: [consignors, ...BALANCE_TABLES],
-    query: listConsignorEntries,
+    keepsPreviousData: true,
+    query: (_db, cursor) => searchConsignors(database, searchText, cursor),
+  });
+}
+
+export function useConsignorTotals(searchText: string): UseQueryResult<ConsignorTotals> {
+  const { database } = useSession();
+  return useLocalQuery({
+    key: ['consignorTotals', searchText],
+    tables: [consignors, ...BALANCE_TABLES],
+    keepsPreviousData: true,
+    query: () => getConsignorTotals(database, searchText),
   });
 }
 

@@ -12,6 +12,7 @@ import {
 import { categories, consignors, containers, items } from '@/db/schema';
 import type { ItemCriteria } from '@/db/search/criteria';
 import { searchItemIds, searchItems, type ItemCursor } from '@/db/search/searchItems';
+import { updateConsignorTexts } from '@/db/search/updateConsignorTexts';
 import { updateSearchIndex } from '@/db/search/updateSearchIndex';
 
 import { useGetNow } from './useGetNow';
@@ -63,8 +64,11 @@ export function useLookUpCode(): (code: string) => Promise<CodeMatch> {
 export function useSearchIndexUpdates(): void {
   const { database } = useSession();
   useEffect(() => {
-    // After a failure the items stay queued; the next search retries and reports the error.
-    const updateIndex = (): void => void updateSearchIndex(database).catch(() => undefined);
+    // After a failure the rows stay queued; the next search retries and reports the error.
+    const updateIndex = (): void =>
+      void updateSearchIndex(database)
+        .then(() => updateConsignorTexts(database))
+        .catch(() => undefined);
     updateIndex();
     return database.onCommit(({ changedTableNames }) => {
       if (changedTableNames.has('items') || changedTableNames.has('consignors')) updateIndex();

@@ -15,9 +15,7 @@ import {
   SectionHeader,
   StackHeader,
 } from '@/components/ui';
-import { filterConsignors } from '@/domain/consignorSearch';
-import { sumCents } from '@/domain/money';
-import { useConsignorEntries } from '@/hooks/useConsignors';
+import { useConsignorSearch, useConsignorTotals } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
 
 function ConsignorsScreen(): ReactElement {
@@ -25,10 +23,9 @@ function ConsignorsScreen(): ReactElement {
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const [searchText, setSearchText] = useState('');
-  const query = useConsignorEntries();
-  const hasConsignors = Boolean(query.data?.length);
-  const entries = filterConsignors(query.data ?? [], searchText);
-  const dueCents = sumCents(entries.map(({ balanceCents }) => Math.max(balanceCents, 0)));
+  const hasConsignors = Boolean(useConsignorTotals('').data?.consignorCount);
+  const totals = useConsignorTotals(searchText).data;
+  const query = useConsignorSearch(searchText);
   const openEditor = (): void => router.push('/consignors/new');
 
   return (
@@ -59,14 +56,15 @@ function ConsignorsScreen(): ReactElement {
       ) : null}
       <PagedList
         query={query}
-        rows={entries}
+        criteriaKey={searchText}
+        rows={query.data}
         keyExtractor={({ id }) => id}
         renderRow={(entry) => <ConsignorRow entry={entry} />}
         header={
-          entries.length > 0 ? (
+          totals?.consignorCount ? (
             <SectionHeader
-              title={t('consignors.list.count', { count: entries.length })}
-              value={t('consignors.list.totalDue', { amount: formatMoney(dueCents) })}
+              title={t('consignors.list.count', { count: totals.consignorCount })}
+              value={t('consignors.list.totalDue', { amount: formatMoney(totals.dueCents) })}
             />
           ) : undefined
         }

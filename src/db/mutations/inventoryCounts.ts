@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { isActiveStatus } from '@/domain/itemStatus';
 
@@ -6,7 +6,7 @@ import { RowNotFoundError } from '../errors';
 import type { Db } from '../localDatabase';
 import { isActiveItem } from '../queries/catalog';
 import { lookUpCode } from '../queries/codes';
-import { buildOutcomeSql, isInScope } from '../queries/inventoryCountOutcome';
+import { buildOutcomeSql, isInScope, isReservedOrSold } from '../queries/inventoryCountOutcome';
 import { findInventoryCount, listEntries } from '../queries/inventoryCounts';
 import {
   containers,
@@ -29,6 +29,8 @@ export interface Corrections {
   movesMisplaced: boolean;
   removesMissing: boolean;
 }
+
+const isConsignedItem = isNotNull(items.consignorId);
 
 async function getOpenCount(db: Db, countId: string): Promise<InventoryCount> {
   const count = await findInventoryCount(db, countId);
@@ -75,8 +77,10 @@ export async function startInventoryCount(
     .get();
   // This order groups the missing items by container.
   await db.run(sql`insert into ${entries}
-    (count_id, key, is_expected, was_active, location_id, container_id)
-    select ${count.id}, ${items.id}, true, true, ${items.locationId}, ${items.containerId}
+    (count_id, key, is_expected, was_active, location_id, container_id,
+      price_cents, is_consigned, is_cached)
+    select ${count.id}, ${items.id}, true, true, ${items.locationId}, ${items.containerId},
+      ${items.priceCents}, ${isConsignedItem}, not ${isReservedOrSold(count, now)}
     from ${items} where ${isActiveItem} and ${isInScope(count)}
     order by ${items.containerId}, ${items.sku}`);
   return count.id;
@@ -144,8 +148,8 @@ export async function undoScan(
 /** Stores each entry's outcome and price, so that the report no longer follows the stock. */
 async function freezeOutcomes(db: Db, count: InventoryCount, now: string): Promise<void> {
   const isOfCount = eq(entries.countId, count.id);
-  await db.run(sql`update ${entries} set (outcome, price_cents) = (
-      select ${buildOutcomeSql(count, now)}, ${items.priceCents}
+  await db.run(sql`update ${entries} set is_cached = true, (outcome, price_cents, is_consigned) = (
+      select ${buildOutcomeSql(count, now)}, ${items.priceCents}, ${isConsignedItem}
       from (select 1) left join ${items} on ${items.id} = ${entries.key})
     where ${isOfCount}`);
   await db.delete(entries).where(and(isOfCount, isNull(entries.outcome)));

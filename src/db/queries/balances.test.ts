@@ -15,7 +15,8 @@ import { createRefund } from '../mutations/refunds';
 import { assignSaleLineItem, keepSaleLine } from '../mutations/saleLines';
 import { payouts, saleLines } from '../schema';
 import { getBalanceCents } from './balances';
-import { getOpenBalance } from './ledger';
+import { listBankCandidates } from './bankPayouts';
+import { getOpenBalance, getPayoutPreview } from './ledger';
 
 const CONSIGNORS = [buildConsignor(), buildConsignor()];
 
@@ -170,6 +171,16 @@ async function expectStatementsToAddUp({ db }: TestDatabase) {
   }
 }
 
+async function expectBankCandidatesToMatchDrafts({ db }: TestDatabase, periodTo: string) {
+  const candidates = await listBankCandidates(db, periodTo);
+  for (const { id } of CONSIGNORS) {
+    const { amountCents, balanceCents } = (await getPayoutPreview(db, id, periodTo))!;
+    const candidate = candidates.find(({ consignorId }) => consignorId === id);
+    const isDue = amountCents > 0 && balanceCents > 0;
+    expect(candidate?.amountCents).toBe(isDue ? amountCents : undefined);
+  }
+}
+
 it('keeps each balance equal to an independent calculation and each statement summing up', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 30, maxLength: 50 }),
@@ -188,4 +199,21 @@ it('keeps each balance equal to an independent calculation and each statement su
     },
   );
   await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
+}, 180_000);
+
+it("offers each bank candidate the amount of that consignor's own payout, up to any date", async () => {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 30, maxLength: 50 }),
+    async (steps) => {
+      const shop = await createTestDatabase({ consignors: CONSIGNORS });
+      const model: Model = { dayIndex: 0, lines: [], adjustments: [], payouts: [] };
+      for (const step of steps) {
+        await ACTIONS[step.action](shop, model, step);
+        for (let dayIndex = -1; dayIndex <= model.dayIndex; dayIndex += 1) {
+          await expectBankCandidatesToMatchDrafts(shop, addPlainDays(TEST_DATE, dayIndex));
+        }
+      }
+    },
+  );
+  await fc.assert(property, { seed: 2027, numRuns: 15, endOnFailure: true });
 }, 180_000);

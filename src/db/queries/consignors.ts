@@ -1,10 +1,9 @@
-import { and, desc, eq, gt, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt } from 'drizzle-orm';
 
-import { sortByName } from '@/domain/names';
 import type { PlainDate } from '@/domain/period';
 
 import type { Db } from '../localDatabase';
-import { consignorBalances, consignors, contracts, items, type Consignor } from '../schema';
+import { consignors, contracts, items, type Consignor } from '../schema';
 import { getBalanceCents } from './balances';
 import { isActiveItem } from './catalog';
 
@@ -18,26 +17,6 @@ export interface ConsignorEntry extends Pick<Consignor, 'id' | 'name' | 'phone' 
 export interface ConsignorUsage {
   balanceCents: number;
   activeItemCount: number;
-}
-
-export async function listConsignorNames(db: Db): Promise<ConsignorName[]> {
-  const rows = await db
-    .select({ id: consignors.id, name: consignors.name })
-    .from(consignors)
-    .where(isNull(consignors.deletedAt));
-  return sortByName(rows);
-}
-
-/** By name. A deleted consignor is included while its balance is not zero. */
-export async function listConsignorEntries(db: Db): Promise<ConsignorEntry[]> {
-  const { id, name, phone, email } = consignors;
-  const balanceCents = sql<number>`coalesce(${consignorBalances.balanceCents}, 0)`;
-  const rows = await db
-    .select({ id, name, phone, email, balanceCents })
-    .from(consignors)
-    .leftJoin(consignorBalances, eq(consignorBalances.consignorId, id))
-    .where(or(isNull(consignors.deletedAt), ne(balanceCents, 0)));
-  return sortByName(rows);
 }
 
 /** Also resolves to a deleted consignor, whose name old records still show. */

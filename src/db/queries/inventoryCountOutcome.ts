@@ -18,13 +18,8 @@ export function isInScope({ locationId, containerId }: InventoryCount): SQL {
     : sql`${items.containerId} is ${containerId}`;
 }
 
-/**
- * Classifies an entry that is left-joined to its item. Null excludes it from the result. The shop
- * keeps trading during a count, so an item that was sold, reserved or moved is not a discrepancy.
- */
-export function buildOutcomeSql(count: InventoryCount, now: string): SQL<CountOutcome | null> {
-  if (count.completedAt !== null) return sql`${entries.outcome}`;
-
+/** Matches an item that is in a cart, or that was sold since the count started. */
+export function isReservedOrSold(count: InventoryCount, now: string): SQL {
   const isReserved = sql`coalesce(${items.reservedUntil} > ${now}, false)`;
   // Not correlated, so SQLite runs it once. In any time zone, the business date of a later sale is
   // at most a day before the UTC date; that bound selects the index.
@@ -32,6 +27,20 @@ export function buildOutcomeSql(count: InventoryCount, now: string): SQL<CountOu
   const wasSoldDuringCount = sql`${items.id} in (select ${saleLines.itemId} from ${sales}
     cross join ${saleLines} on ${saleLines.saleId} = ${sales.id}
     where ${sales.businessDate} >= ${earliestBusinessDate} and ${sales.createdAt} >= ${count.createdAt})`;
+  // IN gives null for no match when a line has no item.
+  return sql`(${isReserved} or (${wasSoldDuringCount}) is true)`;
+}
+
+/** What `buildOutcomeSql` gives for an entry with `isCached`. */
+export const cachedOutcome = sql<CountOutcome>`coalesce(${entries.outcome}, 'missing')`;
+
+/**
+ * Classifies an entry that is left-joined to its item. Null excludes it from the result. The shop
+ * keeps trading during a count, so an item that was sold, reserved or moved is not a discrepancy.
+ */
+export function buildOutcomeSql(count: InventoryCount, now: string): SQL<CountOutcome | null> {
+  if (count.completedAt !== null) return sql`${entries.outcome}`;
+
   const wasMovedAfterScan = sql`(${items.locationId} is not ${entries.locationId}
     or ${items.containerId} is not ${entries.containerId})`;
   // An unknown code can become an item's SKU or barcode later in the count.
@@ -44,7 +53,7 @@ export function buildOutcomeSql(count: InventoryCount, now: string): SQL<CountOu
   return sql`case
     when ${entries.scannedAt} is null then case
       when ${items.id} is null or not ${isActiveItem} or not (${isInScope(count)}) then null
-      when ${isReserved} or ${wasSoldDuringCount} then null
+      when ${isReservedOrSold(count, now)} then null
       when ${wasBarcodeScanned} then 'found' else 'missing' end
     when ${items.id} is null then case when not ${isCodeAssigned} then 'unknown' end
     when ${items.deletedAt} is not null then null

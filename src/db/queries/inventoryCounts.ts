@@ -7,6 +7,7 @@ import {
   gt,
   isNotNull,
   lt,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -24,8 +25,9 @@ import {
   type InventoryCount,
   type Item,
 } from '../schema';
-import { buildOutcomeSql, buildPriceSql } from './inventoryCountOutcome';
+import { buildOutcomeSql, buildPriceSql, cachedOutcome } from './inventoryCountOutcome';
 import { createPage, PAGE_SIZE, type Page } from './page';
+import { sumColumn } from './revenue';
 
 export const INVENTORY_COUNT_TABLES = [
   inventoryCounts,
@@ -104,6 +106,35 @@ export async function getCountProgress(db: Db, id: string): Promise<CountProgres
   return { count, entryCounts: Object.fromEntries(pairs) };
 }
 
+type OutcomeRow = OutcomeTotal & { outcome: CountOutcome | null };
+
+function sumCachedEntries(db: Db, count: InventoryCount): Promise<OutcomeRow[]> {
+  return db
+    .select({
+      outcome: cachedOutcome,
+      entryCount: countRows(),
+      valueCents: sumColumn(entries.priceCents),
+      consignedCount: sumColumn(entries.isConsigned),
+    })
+    .from(entries)
+    .where(and(eq(entries.countId, count.id), eq(entries.isCached, true)))
+    .groupBy(entries.outcome);
+}
+
+function sumUncachedEntries(db: Db, count: InventoryCount, now: string): Promise<OutcomeRow[]> {
+  return db
+    .select({
+      outcome: buildOutcomeSql(count, now),
+      entryCount: countRows(),
+      valueCents: sumColumn(buildPriceSql(count)),
+      consignedCount: countRows(items.consignorId),
+    })
+    .from(entries)
+    .leftJoin(items, eq(items.id, entries.key))
+    .where(and(eq(entries.countId, count.id), eq(entries.isCached, false)))
+    .groupBy(sql`1`);
+}
+
 export async function getCountSummary(
   db: Db,
   id: string,
@@ -111,24 +142,25 @@ export async function getCountSummary(
 ): Promise<CountSummary | null> {
   const count = await findInventoryCount(db, id);
   if (!count) return null;
-  const rows = await db
-    .select({
-      outcome: buildOutcomeSql(count, now),
-      entryCount: countRows(),
-      valueCents: sql<number>`coalesce(sum(${buildPriceSql(count)}), 0)`,
-      consignedCount: countRows(items.consignorId),
-    })
-    .from(entries)
-    .leftJoin(items, eq(items.id, entries.key))
-    .where(eq(entries.countId, id))
-    .groupBy(sql`1`);
+  const rows = [
+    ...(await sumCachedEntries(db, count)),
+    ...(await sumUncachedEntries(db, count, now)),
+  ];
   const totals = {
     found: EMPTY_TOTAL,
     missing: EMPTY_TOTAL,
     misplaced: EMPTY_TOTAL,
     unknown: EMPTY_TOTAL,
   };
-  for (const { outcome, ...total } of rows) if (outcome) totals[outcome] = total;
+  for (const { outcome, entryCount, valueCents, consignedCount } of rows) {
+    if (outcome === null) continue;
+    const total = totals[outcome];
+    totals[outcome] = {
+      entryCount: total.entryCount + entryCount,
+      valueCents: total.valueCents + valueCents,
+      consignedCount: total.consignedCount + consignedCount,
+    };
+  }
   return { count, totals };
 }
 
@@ -171,7 +203,12 @@ export async function listEntriesByOutcome(
   { count, now, outcome }: { count: InventoryCount; now: string; outcome: CountOutcome },
   afterId = 0,
 ): Promise<Page<CountEntry, number>> {
-  const condition = and(gt(entries.id, afterId), eq(buildOutcomeSql(count, now), outcome));
+  const condition = and(
+    gt(entries.id, afterId),
+    // SQLite tests this before the join, so it reads the items of few entries.
+    or(eq(entries.isCached, false), eq(cachedOutcome, outcome)),
+    eq(buildOutcomeSql(count, now), outcome),
+  );
   const rows = await listEntries(db, { count, now, condition, limit: PAGE_SIZE });
   return createPage(rows, ({ id }) => id);
 }

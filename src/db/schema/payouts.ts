@@ -32,6 +32,7 @@ export const payouts = sqliteTable(
   (table) => [
     index('payouts_consignor').on(table.consignorId, table.createdAt),
     index('payouts_created').on(table.createdAt, table.id),
+    index('payouts_period_end').on(table.periodTo, table.consignorId),
     index('payouts_batch').on(table.batchId).where(isNotNull(table.batchId)),
     index('payouts_duplicate')
       .on(table.duplicateOfPayoutId)

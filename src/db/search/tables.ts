@@ -17,3 +17,10 @@ export const itemSearchIndex = sqliteTable('item_search_index', {
   rowid: integer().notNull(),
   text: text().notNull(),
 });
+
+// Created by migrations/0009_derived_state.sql. Triggers set both texts to null when they are stale.
+export const consignorSearchTexts = sqliteTable('consignor_search_texts', {
+  consignorId: text().primaryKey(),
+  sortKey: text(),
+  text: text(),
+});
