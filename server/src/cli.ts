@@ -18,7 +18,7 @@ const USAGE = `Usage: node dist/cli.js <command>
   backup
   restore <backup directory> <identity file>`;
 
-function connect(): Pick<AppContext, 'db' | 'databaseUrl' | 'clock'> {
+function createCommandContext(): Pick<AppContext, 'db' | 'databaseUrl' | 'clock'> {
   const { DATABASE_URL } = parseConfig(configFields.pick({ DATABASE_URL: true }), process.env);
   return { db: createDatabase(DATABASE_URL), databaseUrl: DATABASE_URL, clock: systemClock };
 }
@@ -26,7 +26,7 @@ function connect(): Pick<AppContext, 'db' | 'databaseUrl' | 'clock'> {
 async function runSetPlan(email: string, planName: string): Promise<string> {
   const { data: plan } = subscriptionPlanSchema.safeParse(planName);
   if (!plan) throw new Error(`plan must be single, network or expired, but is "${planName}"`);
-  const context = connect();
+  const context = createCommandContext();
   const [owner] = await context.db
     .select({ shopId: members.shopId, memberId: members.id })
     .from(members)
@@ -58,7 +58,7 @@ async function runManualBackup(): Promise<string> {
     }),
     process.env,
   );
-  return runBackup(connect(), {
+  return runBackup(createCommandContext(), {
     backupDirectory: config.BACKUP_DIRECTORY,
     photoDirectory: config.PHOTO_DIRECTORY,
     recipient: config.BACKUP_AGE_RECIPIENT,
@@ -69,7 +69,11 @@ async function runRestore(backupPath: string, identityFile: string): Promise<str
   const config = parseConfig(configFields.pick({ PHOTO_DIRECTORY: true }), process.env);
   const identity = /AGE-SECRET-KEY-\S+/.exec(await readFile(identityFile, 'utf8'))?.[0];
   if (!identity) throw new Error(`${identityFile} holds no age private key (AGE-SECRET-KEY-...)`);
-  await restoreBackup(connect(), { backupPath, identity, photoDirectory: config.PHOTO_DIRECTORY });
+  await restoreBackup(createCommandContext(), {
+    backupPath,
+    identity,
+    photoDirectory: config.PHOTO_DIRECTORY,
+  });
   return `Restored ${backupPath}.`;
 }
 
@@ -82,6 +86,7 @@ const COMMANDS = new Map<string, (...args: string[]) => Promise<string>>([
 
 const [commandName = '', ...args] = process.argv.slice(2);
 const runCommand = COMMANDS.get(commandName);
+// A function's `length` is its parameter count.
 if (runCommand?.length !== args.length) exitWithError(new Error(USAGE));
 const output = await runCommand(...args).catch(exitWithError);
 process.stdout.write(`${output}\n`, () => process.exit(0));

@@ -43,15 +43,17 @@ export function renderTable<Row>(
   </table>`;
 }
 
-/** Renders labeled values side by side, such as number, date and parties. Keeps line breaks. */
+/** Renders labeled values side by side. Keeps line breaks, and omits empty values. */
 export function renderFacts(facts: readonly LabeledValue[]): SafeHtml {
-  const entries = facts.map(
-    ({ label, value }) =>
-      html`<div>
-        <dt>${label}</dt>
-        <dd class="multiline">${value}</dd>
-      </div>`,
-  );
+  const entries = facts
+    .filter(({ value }) => value)
+    .map(
+      ({ label, value }) =>
+        html`<div>
+          <dt>${label}</dt>
+          <dd class="multiline">${value}</dd>
+        </div>`,
+    );
   return html`<dl class="facts">${entries}</dl>`;
 }
 

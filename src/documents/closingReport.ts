@@ -150,6 +150,6 @@ export function renderClosingReport(
   return renderDocument({
     shop,
     title: t('register.report.title', { date: formatter.formatDate(closing.businessDate) }),
-    body: html`${renderFacts(facts.filter(({ value }) => value))} ${sections}`,
+    body: html`${renderFacts(facts)} ${sections}`,
   });
 }

@@ -66,33 +66,33 @@ export function listPartyFacts(parties: Parties, { t }: DocumentFormatter): Text
 
 export function listTermFacts(
   { contract, content }: ContractRecord,
-  format: DocumentFormatter,
+  formatter: DocumentFormatter,
 ): TextFact[] {
-  const { t } = format;
+  const { t } = formatter;
   const { signedAt } = contract;
   return [
-    { label: t('contracts.commission'), value: format.formatPercentage(contract.commissionPct) },
+    { label: t('contracts.commission'), value: formatter.formatPercentage(contract.commissionPct) },
     {
       label: t('contracts.duration'),
       value: t('contracts.dayCount', { count: contract.durationDays }),
     },
     ...(signedAt
-      ? [{ label: t('contracts.document.signedOn'), value: format.formatDate(signedAt) }]
+      ? [{ label: t('contracts.document.signedOn'), value: formatter.formatDate(signedAt) }]
       : []),
     {
       label: t(signedAt ? 'contracts.document.endsOn' : 'contracts.document.endsIfSignedToday'),
-      value: format.formatDate(content.endDate),
+      value: formatter.formatDate(content.endDate),
     },
   ];
 }
 
 export function listTotalFacts(
   items: readonly ContractItem[],
-  format: DocumentFormatter,
+  formatter: DocumentFormatter,
 ): TextFact[] {
-  const { t } = format;
+  const { t } = formatter;
   const formatSum = (key: 'priceCents' | 'consignorShareCents'): string =>
-    format.formatMoney(sumCents(items.map((item) => item[key])));
+    formatter.formatMoney(sumCents(items.map((item) => item[key])));
   return [
     {
       label: t('contracts.document.totalPrice', { count: items.length }),
@@ -102,28 +102,28 @@ export function listTotalFacts(
   ];
 }
 
-function renderItems(items: readonly ContractItem[], format: DocumentFormatter): SafeHtml {
-  const { t } = format;
+function renderItems(items: readonly ContractItem[], formatter: DocumentFormatter): SafeHtml {
+  const { t } = formatter;
   const columns: TableColumn<ContractItem>[] = [
     { header: t('contracts.document.sku'), kind: 'code', getCell: (item) => item.sku },
     { header: t('contracts.document.item'), getCell: (item) => item.title },
     {
       header: t('contracts.document.price'),
       kind: 'amount',
-      getCell: (item) => format.formatMoney(item.priceCents),
+      getCell: (item) => formatter.formatMoney(item.priceCents),
     },
     {
       header: t('contracts.commission'),
       kind: 'amount',
-      getCell: (item) => format.formatPercentage(item.commissionPct),
+      getCell: (item) => formatter.formatPercentage(item.commissionPct),
     },
     {
       header: t('contracts.document.share'),
       kind: 'amount',
-      getCell: (item) => format.formatMoney(item.consignorShareCents),
+      getCell: (item) => formatter.formatMoney(item.consignorShareCents),
     },
   ];
-  const totals = listTotalFacts(items, format).map((total, index) => ({
+  const totals = listTotalFacts(items, formatter).map((total, index) => ({
     ...total,
     isEmphasized: index > 0,
   }));
@@ -152,8 +152,8 @@ function renderSigning({ contract, content }: ContractRecord, { t }: DocumentFor
   </div>`;
 }
 
-export function renderContract(record: ContractRecord, format: DocumentFormatter): PrintJob {
-  const { t } = format;
+export function renderContract(record: ContractRecord, formatter: DocumentFormatter): PrintJob {
+  const { t } = formatter;
   const { contract, content } = record;
   return renderDocument({
     shop: getDocumentShop(content.parties),
@@ -161,10 +161,10 @@ export function renderContract(record: ContractRecord, format: DocumentFormatter
     styles: STYLES,
     translate: t,
     body: [
-      renderFacts(listPartyFacts(content.parties, format)),
-      renderFacts(listTermFacts(record, format)),
-      renderItems(content.items, format),
-      renderSigning(record, format),
+      renderFacts(listPartyFacts(content.parties, formatter)),
+      renderFacts(listTermFacts(record, formatter)),
+      renderItems(content.items, formatter),
+      renderSigning(record, formatter),
     ],
   });
 }

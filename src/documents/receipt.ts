@@ -104,8 +104,7 @@ export function renderReceipt(
   return renderDocument({
     shop,
     title: t('checkout.receipt.title', { number: sale.number }),
-    body: html`${renderFacts(facts.filter(({ value }) => value))}
-    ${renderTable(listColumns(sale, formatter), lines)}
+    body: html`${renderFacts(facts)} ${renderTable(listColumns(sale, formatter), lines)}
     ${renderTotals([
       { ...total, isEmphasized: true },
       ...listVatRows(lines, formatter),

@@ -59,7 +59,7 @@ export function renderRefundReceipt(
   return renderDocument({
     shop,
     title: t('sales.refundReceipt.title', { number: sale.number }),
-    body: html`${renderFacts(facts.filter(({ value }) => value))} ${table}
+    body: html`${renderFacts(facts)} ${table}
     ${renderTotals([{ ...total, isEmphasized: true }, ...listVatRows(saleLines, formatter)])}
     ${notes.map((note) => note && renderParagraph(note))}`,
   });

@@ -1,4 +1,4 @@
-import { closeDay, openDay, recordCashMovement } from '@/db/mutations/register';
+import { createRegisterClosing, openRegister, recordCashMovement } from '@/db/mutations/register';
 import { createRefund } from '@/db/mutations/refunds';
 import { getClosingDetail } from '@/db/queries/registerClosings';
 import { getSaleDetail } from '@/db/queries/saleDetail';
@@ -29,7 +29,7 @@ async function runDay() {
       buildItem({ id: 'jacket' }),
     ],
   });
-  await mutate(openDay, 10000);
+  await mutate(openRegister, 10000);
   const saleId = await mutate(sellItems, ['coat', 'jacket']);
   const saleLineId = (await getSaleDetail(db, saleId))!.lines[0]!.id;
   const lines = [{ saleLineId, removeItem: false }];
@@ -47,10 +47,13 @@ it('prints the refunded lines as text, with their total and VAT', async () => {
   );
 });
 
-it('prints how a close’s difference comes about', async () => {
+it('prints how a closing’s difference comes about', async () => {
   const { db, mutate } = await runDay();
   await mutate(recordCashMovement, { kind: 'out', amountCents: 500, reason: 'Stamps' });
-  const closingId = await mutate(closeDay, { countedCashCents: 11950, note: 'Counted twice' });
+  const closingId = await mutate(createRegisterClosing, {
+    countedCashCents: 11950,
+    note: 'Counted twice',
+  });
   const detail = (await getClosingDetail(db, closingId))!;
   expect(await readText(renderClosingReport(detail, shop, formatter))).toContain(
     'Opening cash €100.00 Cash sales €85.00 Cash refunds -€60.00 Cash payouts €0.00 Cash in €0.00 ' +

@@ -6,3 +6,13 @@ export function buildPhoneUrl(phone: string): string {
 export function buildEmailUrl(email: string): string {
   return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
 }
+
+/** A `mailto:` URL (RFC 6068) that also fills in the subject and the body. */
+export function buildEmailDraftUrl({
+  to,
+  subject,
+  body,
+}: Record<'to' | 'subject' | 'body', string>): string {
+  const encodedBody = encodeURIComponent(body.replace(/\r?\n/g, '\r\n'));
+  return `${buildEmailUrl(to)}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`;
+}

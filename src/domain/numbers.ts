@@ -1,8 +1,4 @@
-import { normalizeSearchText } from './text';
-
 export const SKU_PREFIX_PATTERN = /^[A-Z]{2,4}$/;
-
-const DEFAULT_SKU_PREFIX = 'SKU';
 
 function padSequence(sequence: number, digitCount: number): string {
   return String(sequence).padStart(digitCount, '0');
@@ -30,10 +26,4 @@ export function formatContainerCode(
   sequence: number,
 ): string {
   return `${skuPrefix}-BOX-${registerCode}${padSequence(sequence, 2)}`;
-}
-
-/** Returns the first three Latin letters of `shopName`, or `SKU` when it has fewer than two. */
-export function proposeSkuPrefix(shopName: string): string {
-  const letters = normalizeSearchText(shopName).replace(/[^a-z]/g, '');
-  return letters.length < 2 ? DEFAULT_SKU_PREFIX : letters.slice(0, 3).toUpperCase();
 }

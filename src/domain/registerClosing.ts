@@ -70,7 +70,7 @@ export function calculateRegisterTotals(
 }
 
 /** Sales less refunds by `method`. */
-export function getNetTakingsCents(totals: RegisterTotals, method: PaymentMethod): number {
+export function getNetSalesCents(totals: RegisterTotals, method: PaymentMethod): number {
   return totals[`${method}SalesCents`] - totals[`${method}RefundsCents`];
 }
 

@@ -5,7 +5,6 @@ import {
   recordBankPayouts,
   setBankAccount,
   voidBankPayouts,
-  type BankAccount,
   type BankPayoutsInput,
 } from '@/db/mutations/bankPayouts';
 import { BALANCE_TABLES } from '@/db/queries/balances';
@@ -21,7 +20,7 @@ import { renderSepaFile, type SepaFilePayout } from '@/documents/sepaFile';
 import type { PlainDate } from '@/domain/period';
 
 import { useLocalization } from './useLocalization';
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useBankCandidates(periodTo: PlainDate): UseQueryResult<BankCandidate[]> {
@@ -47,11 +46,11 @@ export function useRecordBankPayouts(): UseMutationResult<void, Error, BankPayou
   );
 }
 
-export function useVoidBankPayouts(): UseMutationResult<void, Error, string> {
+export function useVoidBankPayouts(): LocalMutationResult<typeof voidBankPayouts> {
   return useLocalMutation(voidBankPayouts);
 }
 
-export function useSetBankAccount(): UseMutationResult<void, Error, BankAccount> {
+export function useSetBankAccount(): LocalMutationResult<typeof setBankAccount> {
   return useLocalMutation(setBankAccount);
 }
 

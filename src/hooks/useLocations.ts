@@ -1,4 +1,4 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useShopContext } from '@/components/providers/ShopProvider';
 import { setDeviceLocation } from '@/db/mutations/device';
@@ -19,7 +19,7 @@ export function useDeviceLocationId(): string | null {
   return useShopContext().locationId;
 }
 
-export function useSetDeviceLocation(): UseMutationResult<void, Error, string> {
+export function useSetDeviceLocation(): LocalMutationResult<typeof setDeviceLocation> {
   return useLocalMutation(setDeviceLocation);
 }
 

@@ -9,7 +9,6 @@ import {
   keepDuplicatePayout,
   recordPayout,
   voidPayout,
-  type AdjustmentInput,
   type PayoutInput,
 } from '@/db/mutations/payouts';
 import { BALANCE_TABLES } from '@/db/queries/balances';
@@ -20,7 +19,7 @@ import {
   type PayoutPreview,
 } from '@/db/queries/ledger';
 import {
-  getPartCents,
+  getPaidCents,
   listBalances,
   listOpenDuplicates,
   listPayouts,
@@ -33,7 +32,7 @@ import { consignors, items, members } from '@/db/schema';
 import type { PlainDate } from '@/domain/period';
 
 import { useLocalization } from './useLocalization';
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 
 export { PayoutChangedError } from '@/db/mutations/payouts';
@@ -79,7 +78,7 @@ export function usePaidCents(consignorId: string): UseQueryResult<number> {
   return useLocalQuery({
     key: ['paidCents', consignorId],
     tables: PAYOUT_TABLES,
-    query: (db) => getPartCents(db, consignorId),
+    query: (db) => getPaidCents(db, consignorId),
   });
 }
 
@@ -104,14 +103,14 @@ export function useRecordPayout(): UseMutationResult<void, Error, PayoutInput> {
   return useLocalMutation((context, input) => recordPayout(context, { ...input, localization }));
 }
 
-export function useAddAdjustment(): UseMutationResult<void, Error, AdjustmentInput> {
+export function useAddAdjustment(): LocalMutationResult<typeof addAdjustment> {
   return useLocalMutation(addAdjustment);
 }
 
-export function useVoidPayout(): UseMutationResult<void, Error, Parameters<typeof voidPayout>[1]> {
+export function useVoidPayout(): LocalMutationResult<typeof voidPayout> {
   return useLocalMutation(voidPayout);
 }
 
-export function useKeepDuplicatePayout(): UseMutationResult<void, Error, string> {
+export function useKeepDuplicatePayout(): LocalMutationResult<typeof keepDuplicatePayout> {
   return useLocalMutation(keepDuplicatePayout);
 }

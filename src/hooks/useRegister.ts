@@ -1,18 +1,18 @@
-import type {
-  UseInfiniteQueryResult,
-  UseMutationResult,
-  UseQueryResult,
-} from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { closeDay, openDay, recordCashMovement, RegisterStateError } from '@/db/mutations/register';
-import type { CashMovementInput, CloseDayInput } from '@/db/mutations/register';
+import {
+  createRegisterClosing,
+  openRegister,
+  recordCashMovement,
+  RegisterStateError,
+} from '@/db/mutations/register';
 import { getClosingDetail, listClosings } from '@/db/queries/registerClosings';
 import type { ClosingCursor, ClosingDetail, ClosingSummary } from '@/db/queries/registerClosings';
 import { findOpenDay, REGISTER_TABLES, type OpenDay } from '@/db/queries/registerDay';
 import { locations, saleLines } from '@/db/schema';
 
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 import { useDeviceLocationId } from './useLocations';
 import { useMutationErrorMessage } from './useMutationErrorMessage';
@@ -44,16 +44,16 @@ export function useClosingDetail(closingId: string): UseQueryResult<ClosingDetai
   });
 }
 
-export function useStartDay(): UseMutationResult<void, Error, number> {
-  return useLocalMutation(openDay);
+export function useOpenRegister(): LocalMutationResult<typeof openRegister> {
+  return useLocalMutation(openRegister);
 }
 
-export function useRecordCashMovement(): UseMutationResult<void, Error, CashMovementInput> {
+export function useRecordCashMovement(): LocalMutationResult<typeof recordCashMovement> {
   return useLocalMutation(recordCashMovement);
 }
 
-export function useCloseDay(): UseMutationResult<string, Error, CloseDayInput> {
-  return useLocalMutation(closeDay);
+export function useCreateRegisterClosing(): LocalMutationResult<typeof createRegisterClosing> {
+  return useLocalMutation(createRegisterClosing);
 }
 
 export function useRegisterErrorMessage(error: Error | null): string | undefined {

@@ -1,10 +1,10 @@
-import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { createRefund, type RefundInput } from '@/db/mutations/refunds';
+import { createRefund } from '@/db/mutations/refunds';
 import { HISTORY_TABLES, listHistory } from '@/db/queries/saleHistory';
 import type { HistoryCursor, HistoryFilter, HistoryRow } from '@/db/queries/saleHistory';
 
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { usePagedLocalQuery } from './useLocalQuery';
 
 export function useSalesHistory(filter: HistoryFilter): UseInfiniteQueryResult<HistoryRow[]> {
@@ -16,6 +16,6 @@ export function useSalesHistory(filter: HistoryFilter): UseInfiniteQueryResult<H
   });
 }
 
-export function useCreateRefund(): UseMutationResult<string, Error, RefundInput> {
+export function useCreateRefund(): LocalMutationResult<typeof createRefund> {
   return useLocalMutation(createRefund);
 }

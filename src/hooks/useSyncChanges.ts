@@ -1,4 +1,4 @@
-import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { discardChange, dismissConflicts } from '@/db/mutations/changes';
 import { dismissDatabaseReset } from '@/db/mutations/device';
@@ -6,7 +6,7 @@ import { listDescribedChanges, type DescribedChange } from '@/db/queries/changeS
 import { listPendingUploads } from '@/db/queries/photoFiles';
 import { items, pendingChanges, photoFiles, type PendingChange } from '@/db/schema';
 
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 
 export { canDiscardChange } from '@/db/mutations/changes';
@@ -31,14 +31,14 @@ export function usePendingUploadCount(): number {
   return data;
 }
 
-export function useDiscardChange(): UseMutationResult<void, Error, string> {
+export function useDiscardChange(): LocalMutationResult<typeof discardChange> {
   return useLocalMutation(discardChange);
 }
 
-export function useDismissConflicts(): UseMutationResult<void, Error, string[]> {
+export function useDismissConflicts(): LocalMutationResult<typeof dismissConflicts> {
   return useLocalMutation(dismissConflicts);
 }
 
-export function useDismissDatabaseReset(): UseMutationResult<void, Error, void> {
+export function useDismissDatabaseReset(): LocalMutationResult<typeof dismissDatabaseReset> {
   return useLocalMutation(dismissDatabaseReset);
 }

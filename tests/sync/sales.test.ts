@@ -2,7 +2,7 @@ import { addCustomSaleLine } from '@/db/mutations/cart';
 import { createConsignor } from '@/db/mutations/consignors';
 import { createItem } from '@/db/mutations/items';
 import { createRefund, resolveDuplicateRefund } from '@/db/mutations/refunds';
-import { closeDay, openDay, recordCashMovement } from '@/db/mutations/register';
+import { createRegisterClosing, openRegister, recordCashMovement } from '@/db/mutations/register';
 import { assignSaleLineItem, keepSaleLine } from '@/db/mutations/saleLines';
 import { listOpenConflicts } from '@/db/queries/conflicts';
 import { getClosingDetail } from '@/db/queries/registerClosings';
@@ -134,26 +134,29 @@ describe('the server stores the same rows as the device', () => {
     await expectServerToAgree(shop);
   });
 
-  it('for a day with a movement and a close', async () => {
+  it('for a day with a movement and a closing', async () => {
     const shop = await startShop();
-    await shop.first.mutate(openDay, 10000);
+    await shop.first.mutate(openRegister, 10000);
     await shop.first.mutate(sellItems, [shop.watchId]);
     await shop.first.mutate(recordCashMovement, {
       kind: 'out',
       amountCents: 500,
       reason: 'Stamps',
     });
-    await shop.first.mutate(closeDay, { countedCashCents: 15500, note: '' });
+    await shop.first.mutate(createRegisterClosing, { countedCashCents: 15500, note: '' });
     await expectServerToAgree(shop);
   });
 });
 
-it('shows an offline sale that syncs after the close as late', async () => {
+it('shows an offline sale that syncs after the closing as late', async () => {
   const { first, second, syncBoth, watchId } = await startShop();
-  await first.mutate(openDay, 10000);
+  await first.mutate(openRegister, 10000);
   await syncBoth();
   const saleId = await second.mutate(sellItems, [watchId]);
-  const closingId = await first.mutate(closeDay, { countedCashCents: 16000, note: '' });
+  const closingId = await first.mutate(createRegisterClosing, {
+    countedCashCents: 16000,
+    note: '',
+  });
   await syncBoth();
   expect((await getClosingDetail(first.db, closingId))?.late.entries).toMatchObject([
     { id: saleId },

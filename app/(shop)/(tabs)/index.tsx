@@ -21,7 +21,7 @@ import {
 import type { Dashboard } from '@/db/queries/dashboard';
 import { getBusinessDate, type PlainDate } from '@/domain/period';
 import { useAccess } from '@/hooks/useAccess';
-import { usePayoutsDue } from '@/hooks/useBalances';
+import { usePayoutsDue } from '@/hooks/usePayoutsDue';
 import { useDashboard } from '@/hooks/useDashboard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';

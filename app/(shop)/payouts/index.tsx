@@ -18,7 +18,7 @@ import {
 import type { PayoutsDue } from '@/db/queries/balances';
 import { joinFacts } from '@/domain/joinFacts';
 import { SEPA_CURRENCY } from '@/domain/sepa';
-import { usePayoutsDue } from '@/hooks/useBalances';
+import { usePayoutsDue } from '@/hooks/usePayoutsDue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDuplicatePayouts } from '@/hooks/usePayouts';
 import { useShop } from '@/hooks/useShop';

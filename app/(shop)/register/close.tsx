@@ -22,7 +22,7 @@ import { createMoneySchema, createTextSchema } from '@/components/ui/fieldSchema
 import { LIMITS } from '@/constants/limits';
 import { getDifferenceCents } from '@/domain/registerClosing';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useCloseDay, useOpenDay, useRegisterErrorMessage } from '@/hooks/useRegister';
+import { useCreateRegisterClosing, useOpenDay, useRegisterErrorMessage } from '@/hooks/useRegister';
 
 interface CountTilesProps {
   expectedCashCents: number;
@@ -53,13 +53,13 @@ function CountTiles({ expectedCashCents, countedCashCents }: CountTilesProps): R
   );
 }
 
-export default function CloseDayScreen(): ReactElement {
+export default function RegisterClosingScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const formatters = useFormatters();
   const openDay = useOpenDay();
-  const closeDay = useCloseDay();
-  const error = useRegisterErrorMessage(closeDay.error);
+  const createClosing = useCreateRegisterClosing();
+  const error = useRegisterErrorMessage(createClosing.error);
   const schema = z.object({
     countedCashCents: createMoneySchema(formatters, t('register.close.required')),
     note: createTextSchema(LIMITS.maxNotesLength),
@@ -70,12 +70,12 @@ export default function CloseDayScreen(): ReactElement {
   });
   const countedText = useWatch({ control, name: 'countedCashCents' });
   const isOpen = !!openDay.data?.day;
-  const isSaving = closeDay.isPending || closeDay.isSuccess;
+  const isSaving = createClosing.isPending || createClosing.isSuccess;
   const { discardSheet, allowLeaving } = useLeaveGuard(formState.isDirty && isOpen);
 
   const submit = (): void =>
     void handleSubmit((values) =>
-      closeDay.mutate(values, {
+      createClosing.mutate(values, {
         onSuccess(closingId) {
           allowLeaving();
           router.replace(`/register/${closingId}`);

@@ -5,7 +5,7 @@ import { usePlatform } from '@/components/providers/PlatformProvider';
 import { ServerQueryState } from '@/components/settings/ServerQueryState';
 import { useCopyText } from '@/components/settings/useCopyText';
 import { Button, EmptyState, Screen, StackHeader, TextLink, useToast } from '@/components/ui';
-import { buildMailUrl } from '@/domain/mailUrl';
+import { buildEmailDraftUrl } from '@/domain/contactLinks';
 import { hasPrioritySupport } from '@/domain/plan';
 import { useAccess } from '@/hooks/useAccess';
 import { useShop } from '@/hooks/useShop';
@@ -21,7 +21,7 @@ function SupportOptions({ supportEmail }: { supportEmail: string }): ReactElemen
   const level = hasPrioritySupport(plan) ? 'priority' : 'standard';
 
   const writeMail = (): void => {
-    const url = buildMailUrl({
+    const url = buildEmailDraftUrl({
       to: supportEmail,
       subject: t(`settings.support.${level}.subject`, { shopName: shop.name }),
       body: t('settings.support.body', { shopId: shop.id, plan: t(`plan.names.${plan}`) }),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/components/ui';
-import { usePayoutsDue } from '@/hooks/useBalances';
+import { usePayoutsDue } from '@/hooks/usePayoutsDue';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function PayoutsMenuRow(): ReactElement {

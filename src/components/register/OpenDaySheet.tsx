@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { createMoneySchema } from '@/components/ui/fieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRegisterErrorMessage, useStartDay } from '@/hooks/useRegister';
+import { useRegisterErrorMessage, useOpenRegister } from '@/hooks/useRegister';
 
 export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
     amount: createMoneySchema(useFormatters(), t('register.open.required')),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
-  const startDay = useStartDay();
+  const startDay = useOpenRegister();
   const error = useRegisterErrorMessage(startDay.error);
 
   const submit = (): void =>

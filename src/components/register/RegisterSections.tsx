@@ -7,7 +7,7 @@ import { KeyValueRow, ListRow, SectionHeader } from '@/components/ui';
 import type { MovementEntry } from '@/db/queries/registerDay';
 import { sumCents } from '@/domain/money';
 import { PAYMENT_METHODS } from '@/domain/refund';
-import { getNetTakingsCents, listCashTerms, type RegisterTotals } from '@/domain/registerClosing';
+import { getNetSalesCents, listCashTerms, type RegisterTotals } from '@/domain/registerClosing';
 import { useFormatters } from '@/hooks/useFormatters';
 
 /** How the expected cash comes about. `children` are further rows below the terms. */
@@ -47,7 +47,7 @@ export function CashSection({
 export function MethodSection({ totals }: { totals: RegisterTotals }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const totalCents = sumCents(PAYMENT_METHODS.map((method) => getNetTakingsCents(totals, method)));
+  const totalCents = sumCents(PAYMENT_METHODS.map((method) => getNetSalesCents(totals, method)));
   return (
     <>
       <SectionHeader title={t('register.methodSection')} />
@@ -56,7 +56,7 @@ export function MethodSection({ totals }: { totals: RegisterTotals }): ReactElem
           <KeyValueRow
             key={method}
             label={t(`checkout.methods.${method}`)}
-            value={formatMoney(getNetTakingsCents(totals, method))}
+            value={formatMoney(getNetSalesCents(totals, method))}
           />
         ))}
         <KeyValueRow isTotal label={t('register.report.total')} value={formatMoney(totalCents)} />

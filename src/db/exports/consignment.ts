@@ -6,8 +6,8 @@ import { addPlainDays, LATEST_DATE, type DateRange } from '@/domain/period';
 import { BALANCE_TABLES, consignorBalanceCents } from '../queries/balances';
 import { lineRefundDate, lineShareCents } from '../queries/lineFigures';
 import { isVoided } from '../queries/payouts';
-import { sumColumn } from '../queries/revenue';
 import { consignorAdjustments, consignors, locations, payouts, saleLines } from '../schema';
+import { sumColumn } from '../sumColumn';
 import {
   createQueryDataSet,
   CURRENCY_COLUMN,

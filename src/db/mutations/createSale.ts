@@ -16,7 +16,7 @@ import { assertWithinLimit, type MutationContext } from './context';
 type LinePayload = Required<Schemas['SaleLineCreatePayload']>;
 
 interface CreateSaleInput {
-  /** `Cart.saleId`. */
+  /** `Cart.saleId`. It is chosen with the cart's first line, so a retry has the same id. */
   saleId: string;
   /** The total that the customer was asked for. */
   totalCents: number;
@@ -28,6 +28,7 @@ export class CartChangedError extends Error {
   override name = 'CartChangedError';
 }
 
+/** For a custom line, which has no item. */
 const EMPTY_SNAPSHOT: ItemSnapshot = {
   itemId: null,
   skuSnapshot: null,
@@ -56,7 +57,7 @@ function assertPayable(cart: Cart, { totalCents, payment }: CreateSaleInput): vo
     throw new RangeError(`payment for totalCents (${totalCents}) is invalid: ${problem}`);
 }
 
-async function buildLine({ db, shop }: MutationContext, line: CartLine): Promise<LinePayload> {
+async function buildSaleLine({ db, shop }: MutationContext, line: CartLine): Promise<LinePayload> {
   const { id, item, title, categoryId, priceCents, discountCents } = line;
   const snapshot = item ? await getItemSnapshot(db, shop, item) : { ...EMPTY_SNAPSHOT, categoryId };
   return {
@@ -87,6 +88,16 @@ const getMarkItemsSoldQuery = cachePreparedQuery((db) =>
     .prepare(),
 );
 
+/** Links each item to its line of the sale, which must be inserted already, and ends its lease. */
+async function markItemsSold(
+  { db, now, member }: MutationContext,
+  saleId: string,
+  itemIds: string[],
+): Promise<void> {
+  const parameters = { saleId, itemIds: JSON.stringify(itemIds), now, memberId: member.id };
+  await getMarkItemsSoldQuery(db).run(parameters);
+}
+
 /**
  * Turns the cart into a sale and empties it. A repeated call with the same `saleId` does nothing.
  * Throws CartChangedError when the total differs or an item can no longer be sold.
@@ -96,14 +107,15 @@ export async function createSale(context: MutationContext, input: CreateSaleInpu
   const { saleId, totalCents, payment } = input;
   const cart = await getCart(db, getAvailabilityContext(context));
   if (cart?.saleId !== saleId) {
-    if ((await db.$count(sales, eq(sales.id, saleId))) > 0) return;
+    const isAlreadySaved = (await db.$count(sales, eq(sales.id, saleId))) > 0;
+    if (isAlreadySaved) return;
     throw new CartChangedError(`saleId ${saleId} is not the id of the cart or of a sale`);
   }
   context.assertAllowed('createSale');
   assertPayable(cart, input);
 
   const locationId = await context.getLocationId();
-  const lines = await Promise.all(cart.lines.map((line) => buildLine(context, line)));
+  const lines = await Promise.all(cart.lines.map((line) => buildSaleLine(context, line)));
   const itemIds = listItemIds(lines);
   const sale = {
     locationId,
@@ -114,6 +126,7 @@ export async function createSale(context: MutationContext, input: CreateSaleInpu
     businessDate,
     createdAt: context.now,
   };
+  // Not in the payload: the server takes both from the request.
   const author = { memberId: context.member.id, deviceId: context.deviceId };
 
   await insertRows(db, sales, [{ ...sale, ...author, id: saleId, status: 'completed' }]);
@@ -122,12 +135,7 @@ export async function createSale(context: MutationContext, input: CreateSaleInpu
     saleLines,
     lines.map((line, lineIndex) => ({ ...line, saleId, lineIndex, businessDate, locationId })),
   );
-  await getMarkItemsSoldQuery(db).run({
-    saleId,
-    itemIds: JSON.stringify(itemIds),
-    now: context.now,
-    memberId: context.member.id,
-  });
+  await markItemsSold(context, saleId, itemIds);
   await context.queueChange({
     entity: 'sale',
     entityId: saleId,

@@ -14,7 +14,7 @@ import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { AccessDeniedError } from '../errors';
 import { getBalanceCents, getPayoutsDue } from '../queries/balances';
 import { PAGE_SIZE } from '../queries/page';
-import { getPartCents, listBalances } from '../queries/payouts';
+import { getPaidCents, listBalances } from '../queries/payouts';
 import { getStatement } from '../queries/statement';
 import { cashMovements, payouts, saleLines } from '../schema';
 import { updateItem } from './items';
@@ -213,6 +213,6 @@ describe('voidPayout', () => {
 
   it('takes the payout out of the total paid', async () => {
     const { db } = await createShopWithVoidedPayout();
-    expect(await getPartCents(db, consignorId)).toBe(0);
+    expect(await getPaidCents(db, consignorId)).toBe(0);
   });
 });

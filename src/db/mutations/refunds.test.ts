@@ -30,7 +30,7 @@ import { listHistory } from '../queries/saleHistory';
 import { items } from '../schema';
 import { addItemToCart, getAvailabilityContext, setDiscount } from './cart';
 import { createRefund, LineSettledError, resolveDuplicateRefund } from './refunds';
-import { openDay } from './register';
+import { openRegister } from './register';
 
 const TODAY = { from: TEST_DATE, to: TEST_DATE };
 
@@ -230,7 +230,7 @@ describe('a split refund', () => {
         { id: 'coat', priceCents: 4000 },
       ]),
     );
-    await shop.mutate(openDay, 10_000);
+    await shop.mutate(openRegister, 10_000);
     const lines = ['scarf', 'coat'].map((saleLineId) => ({ saleLineId, removeItem: false }));
     await shop.mutate(createRefund, { saleId: 'sale', lines, method: 'split', reason: '' });
     return shop;

@@ -6,7 +6,12 @@ import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { getClosingDetail, listClosings, listClosingsInPeriod } from '../queries/registerClosings';
 import { findOpenDay } from '../queries/registerDay';
 import { resolveDuplicateRefund } from './refunds';
-import { closeDay, openDay, recordCashMovement, RegisterStateError } from './register';
+import {
+  createRegisterClosing,
+  openRegister,
+  recordCashMovement,
+  RegisterStateError,
+} from './register';
 
 const getInstant = (time: string, date = '2027-03-15') => `${date}T${time}:00.000Z`;
 
@@ -27,7 +32,8 @@ async function startDay() {
   return {
     ...shop,
     getTotals: async () => (await findOpenDay(shop.db, LOCATION_ID))?.totals,
-    close: (countedCashCents = 10000) => shop.mutate(closeDay, { countedCashCents, note: '' }),
+    close: (countedCashCents = 10000) =>
+      shop.mutate(createRegisterClosing, { countedCashCents, note: '' }),
   };
 }
 
@@ -93,11 +99,11 @@ describe('the open day', () => {
 
   it('cannot be opened again', async () => {
     const { mutate } = await startDay();
-    await expect(mutate(openDay, 5000)).rejects.toThrow(RegisterStateError);
+    await expect(mutate(openRegister, 5000)).rejects.toThrow(RegisterStateError);
   });
 });
 
-describe('closeDay', () => {
+describe('createRegisterClosing', () => {
   it('refuses a second close', async () => {
     const { close } = await startDay();
     await close();
@@ -117,11 +123,11 @@ describe('closeDay', () => {
     const { close, putRows, mutate, getTotals } = await startDay();
     await putRows(buildSaleAt('09:00'));
     await close();
-    await mutate(openDay, 5000);
+    await mutate(openRegister, 5000);
     expect((await getTotals())?.expectedCashCents).toBe(5000);
   });
 
-  it('dates a close after midnight to the day of its opening', async () => {
+  it('dates a closing after midnight to the day of its opening', async () => {
     const { close, adapters, db } = await startDay();
     adapters.clock.setTime(getInstant('07:00', '2027-03-16'));
     await close();

@@ -9,7 +9,7 @@ export interface CashMovementInput {
   reason: string;
 }
 
-export interface CloseDayInput {
+export interface RegisterClosingInput {
   countedCashCents: number;
   note: string;
 }
@@ -52,7 +52,10 @@ async function createMovement(
   });
 }
 
-export async function openDay(context: MutationContext, openingCashCents: number): Promise<void> {
+export async function openRegister(
+  context: MutationContext,
+  openingCashCents: number,
+): Promise<void> {
   assertAmount(openingCashCents);
   await createMovement(context, { kind: 'opening', amountCents: openingCashCents, reason: '' });
 }
@@ -69,10 +72,10 @@ export async function recordCashMovement(
   });
 }
 
-/** Stores the open day's totals and the ids of its records. Returns the close's id. */
-export async function closeDay(
+/** Stores the open day's totals and the ids of its records. Returns the closing's id. */
+export async function createRegisterClosing(
   context: MutationContext,
-  { countedCashCents, note }: CloseDayInput,
+  { countedCashCents, note }: RegisterClosingInput,
 ): Promise<string> {
   context.assertAllowed('manageCash');
   assertAmount(countedCashCents);

@@ -2,6 +2,7 @@ import { eq, gt, sql } from 'drizzle-orm';
 
 import type { Db } from '../localDatabase';
 import { consignorAdjustments, consignorBalances, consignors, payouts, saleLines } from '../schema';
+import { sumColumn } from '../sumColumn';
 
 /** The tables whose triggers write `consignorBalances`. A commit reports these, and not that one. */
 export const BALANCE_TABLES = [saleLines, consignorAdjustments, payouts];
@@ -29,7 +30,7 @@ export async function getBalanceCents(db: Db, consignorId: string): Promise<numb
 export async function getPayoutsDue(db: Db): Promise<PayoutsDue> {
   const row = await db
     .select({
-      dueCents: sql<number>`coalesce(sum(${consignorBalances.balanceCents}), 0)`,
+      dueCents: sumColumn(consignorBalances.balanceCents),
       consignorCount: sql<number>`count(*)`,
     })
     .from(consignorBalances)

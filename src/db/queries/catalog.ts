@@ -6,7 +6,7 @@ import { compareNames } from '@/domain/names';
 import { inList } from '../bulk';
 import type { Db } from '../localDatabase';
 import { categories, containers, items, type Container } from '../schema';
-import { sumColumn } from './revenue';
+import { sumColumn } from '../sumColumn';
 import { stockCounts } from './stockCounts';
 
 /** The item fields by which stock is organised. */

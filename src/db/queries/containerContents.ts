@@ -2,6 +2,7 @@ import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Db } from '../localDatabase';
 import { containers, items, locations, type Container, type Item } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { isActiveItem } from './catalog';
 import { createPage, PAGE_SIZE, type Page } from './page';
 
@@ -21,7 +22,7 @@ export async function getContainerSummary(db: Db, id: string): Promise<Container
       container: containers,
       locationName: locations.name,
       itemCount: count(items.containerId),
-      valueCents: sql<number>`coalesce(sum(${items.priceCents}), 0)`,
+      valueCents: sumColumn(items.priceCents),
     })
     .from(containers)
     .innerJoin(locations, eq(locations.id, containers.locationId))

@@ -25,9 +25,9 @@ import {
   type InventoryCount,
   type Item,
 } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { buildOutcomeSql, buildPriceSql, cachedOutcome } from './inventoryCountOutcome';
 import { createPage, PAGE_SIZE, type Page } from './page';
-import { sumColumn } from './revenue';
 
 export const INVENTORY_COUNT_TABLES = [
   inventoryCounts,

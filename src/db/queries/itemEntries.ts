@@ -5,7 +5,7 @@ import { decodeRows } from '../decodeRows';
 import type { Db } from '../localDatabase';
 import { cachePreparedQuery } from '../prepared';
 import { containers, items, type Item } from '../schema';
-import { sumColumn } from './revenue';
+import { sumColumn } from '../sumColumn';
 import { stockCounts } from './stockCounts';
 
 /** An item with what its list row shows besides its own fields. */

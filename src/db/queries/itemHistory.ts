@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { TRACKED_FIELDS, type HistoryEvent } from '@/domain/itemHistory';
 
@@ -18,6 +18,7 @@ import {
   type PendingChange,
 } from '../schema';
 import { getDeviceSettings } from './device';
+import { lineNetCents } from './lineFigures';
 import { isCountedRefundLine } from './revenue';
 
 export interface ItemHistory {
@@ -102,7 +103,7 @@ async function listSales(db: Db, itemId: string): Promise<HistoryEvent[]> {
       memberId: sales.memberId,
       saleId: saleLines.saleId,
       saleNumber: sales.number,
-      amountCents: sql<number>`${saleLines.priceCents} - ${saleLines.discountCents}`,
+      amountCents: lineNetCents,
     })
     .from(saleLines)
     .innerJoin(sales, eq(sales.id, saleLines.saleId))

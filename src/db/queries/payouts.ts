@@ -8,6 +8,7 @@ import {
   payouts,
   type Payout,
 } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { createPage, PAGE_SIZE, type Page } from './page';
 
 export const PAYOUT_TABLES = [payouts, consignorAdjustments];
@@ -99,9 +100,9 @@ export function listOpenDuplicates(db: Db): Promise<PayoutSummary[]> {
 }
 
 /** Sums the consignor's payouts that are not voided. */
-export async function getPartCents(db: Db, consignorId: string): Promise<number> {
+export async function getPaidCents(db: Db, consignorId: string): Promise<number> {
   const row = await db
-    .select({ paidCents: sql<number>`coalesce(sum(${payouts.amountCents}), 0)` })
+    .select({ paidCents: sumColumn(payouts.amountCents) })
     .from(payouts)
     .where(and(eq(payouts.consignorId, consignorId), not(isVoided)))
     .get();

@@ -35,9 +35,9 @@ export type ClosingCursor = Pick<RegisterClosing, 'createdAt' | 'id'>;
 
 export interface ClosingDetail {
   closing: ClosingSummary;
-  /** The cash in, cash out and payouts that the close counted. */
+  /** The cash in, cash out and payouts that the closing counted. */
   movements: MovementEntry[];
-  /** The day's records that the close does not include. */
+  /** The day's records that the closing does not include. */
   late: {
     recordCount: number;
     /** The newest sales and refunds, at most PAGE_SIZE of each. */
@@ -52,14 +52,14 @@ const { saleIds, refundIds, cashMovementIds, ...SUMMARY_COLUMNS } =
   getTableColumns(registerClosings);
 
 /**
- * Matches the records of a close's day that it does not list. That day runs from the opening to
- * the end of its date or the close, whichever is later, and stops at the next opening.
- * `getField` gives a column of that close.
+ * Matches the records of a closing's day that it does not list. That day runs from the opening to
+ * the end of its date or the closing, whichever is later, and stops at the next opening.
+ * `getField` gives a column of that closing.
  */
 function isLateRecord(table: RecordTable, getField: (column: SQLWrapper) => SQLWrapper): SQL {
   const idList = table === sales ? saleIds : table === refunds ? refundIds : cashMovementIds;
   const { locationId, openedAt, createdAt, businessDate } = registerClosings;
-  // The shop's date is at most one day ahead of the UTC date. EXCEPT reads the list once per close,
+  // The shop's date is at most one day ahead of the UTC date. EXCEPT reads the list once per closing,
   // and a correlated NOT IN once per record.
   return sql`${table.id} in (
       select id from ${table}
@@ -114,7 +114,7 @@ export async function listClosings(
   return createPage(rows, ({ createdAt, id }) => ({ createdAt, id }));
 }
 
-/** Every close of the period, oldest first, for an export. */
+/** Every closing of the period, oldest first, for an export. */
 export function listClosingsInPeriod(
   db: Db,
   { from, to, locationId }: DateRange & { locationId?: string | null },

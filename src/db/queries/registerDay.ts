@@ -76,7 +76,7 @@ export async function listDayRecords(
 }
 
 /**
- * The first opening since the location's last close; null while the day is closed. When two
+ * The first opening since the location's last closing; null while the day is closed. When two
  * devices opened the day offline, both counted the same drawer, so the later count is ignored.
  */
 export async function findOpening(db: Db, locationId: string): Promise<CashMovement | null> {

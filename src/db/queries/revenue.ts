@@ -1,5 +1,4 @@
 import { and, between, count, eq, lte, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { sumCents } from '@/domain/money';
 import { listDates, type DateRange, type PlainDate } from '@/domain/period';
@@ -7,6 +6,7 @@ import type { PaymentMethod, PaymentParts } from '@/domain/refund';
 
 import type { Db } from '../localDatabase';
 import { refundLines, refunds, sales } from '../schema';
+import { sumColumn } from '../sumColumn';
 
 export interface RevenueFilter extends DateRange {
   locationId?: string | null;
@@ -48,11 +48,6 @@ export const countedRefundParts = {
   cardCents: sumCountedLines('cardCents'),
   otherCents: sumCountedLines('otherCents'),
 };
-
-/** Like drizzle's `sum`, but a number, and 0 for no rows. */
-export function sumColumn(column: SQLiteColumn | SQL): SQL<number> {
-  return sql<number>`coalesce(sum(${column}), 0)`;
-}
 
 /** Matches the sales paid wholly or partly with `method`. */
 export function isPaidWith(method: PaymentMethod): SQL {

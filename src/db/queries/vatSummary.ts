@@ -5,6 +5,7 @@ import type { VatSettings } from '@/domain/vat';
 
 import type { Db } from '../localDatabase';
 import { refundLines, refunds, saleLines } from '../schema';
+import { sumColumn } from '../sumColumn';
 import {
   isCostMissing,
   isFirstRefundLine,
@@ -13,7 +14,6 @@ import {
   refundedLinesSource,
   reversedCents,
 } from './lineFigures';
-import { sumColumn } from './revenue';
 
 export interface VatGroup extends VatSettings {
   salesCents: number;
@@ -38,49 +38,31 @@ const lineTaxBaseCents = sql`(case ${saleLines.vatScheme}
     coalesce(${saleLines.costCents}, 0), ${saleLines.consignorShareCents}))
   else 0 end - ${saleLines.vatCents})`;
 
-type VatRow = [VatSettings['vatScheme'], number, number, number, number, number, number, number];
-
-function buildVatGroup(row: VatRow): VatGroup {
-  const [
-    vatScheme,
-    vatRatePct,
-    salesCents,
-    refundsCents,
-    salesVatCents,
-    refundedVatCents,
-    taxBaseCents,
-    missingCostCount,
-  ] = row;
-  const vatCents = salesVatCents - refundedVatCents;
-  return {
-    vatScheme,
-    vatRatePct,
-    salesCents,
-    refundsCents,
-    salesVatCents,
-    refundedVatCents,
-    vatCents,
-    taxBaseCents,
-    missingCostCount,
-  };
-}
-
 /** Sums the sales and the refunds made in `range`, for each scheme and rate that occurs. */
-export async function listVatGroups(db: Db, range: DateRange): Promise<VatGroup[]> {
+export function listVatGroups(db: Db, range: DateRange): Promise<VatGroup[]> {
   const settings = sql`${saleLines.vatScheme} as scheme, ${saleLines.vatRatePct} as rate`;
-  const rows = await db.all<VatRow>(sql`
-    select scheme, rate, sum(sold), sum(refunded), sum(sold_vat), sum(refunded_vat),
-      sum(tax_base), sum(missing)
-    from (
-      select ${settings}, ${sumColumn(lineNetCents)} as sold, 0 as refunded,
-        ${sumColumn(saleLines.vatCents)} as sold_vat, 0 as refunded_vat,
-        ${sumColumn(lineTaxBaseCents)} as tax_base, ${sumColumn(isMarginCostMissing)} as missing
-      from ${saleLines} where ${matchScope(saleLines, range)} group by scheme, rate
-      union all
-      select ${settings}, 0, ${refundLines.amountCents}, 0, ${reversedCents.vat},
-        iif(${isFirstRefundLine}, -${lineTaxBaseCents}, 0), 0
-      from ${refundedLinesSource} where ${matchScope(refunds, range)}
-    )
-    where scheme is not null group by scheme, rate`);
-  return rows.map(buildVatGroup);
+  const figures = sql`
+    select ${settings}, ${sumColumn(lineNetCents)} as sold, 0 as refunded,
+      ${sumColumn(saleLines.vatCents)} as sold_vat, 0 as refunded_vat,
+      ${sumColumn(lineTaxBaseCents)} as tax_base, ${sumColumn(isMarginCostMissing)} as missing
+    from ${saleLines} where ${matchScope(saleLines, range)} group by scheme, rate
+    union all
+    select ${settings}, 0, ${refundLines.amountCents}, 0, ${reversedCents.vat},
+      iif(${isFirstRefundLine}, -${lineTaxBaseCents}, 0), 0
+    from ${refundedLinesSource} where ${matchScope(refunds, range)}`;
+  return db
+    .select({
+      vatScheme: sql<VatSettings['vatScheme']>`scheme`,
+      vatRatePct: sql<number>`rate`,
+      salesCents: sql<number>`sum(sold)`,
+      refundsCents: sql<number>`sum(refunded)`,
+      salesVatCents: sql<number>`sum(sold_vat)`,
+      refundedVatCents: sql<number>`sum(refunded_vat)`,
+      vatCents: sql<number>`sum(sold_vat - refunded_vat)`,
+      taxBaseCents: sql<number>`sum(tax_base)`,
+      missingCostCount: sql<number>`sum(missing)`,
+    })
+    .from(sql`(${figures})`)
+    .where(sql`scheme is not null`)
+    .groupBy(sql`scheme`, sql`rate`);
 }

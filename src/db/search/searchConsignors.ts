@@ -7,8 +7,8 @@ import type { LocalDatabase } from '../localDatabase';
 import { consignorBalanceCents } from '../queries/balances';
 import type { ConsignorEntry, ConsignorName } from '../queries/consignors';
 import { createPage, PAGE_SIZE, type Page } from '../queries/page';
-import { sumColumn } from '../queries/revenue';
 import { consignors } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { consignorSearchTexts as texts } from './tables';
 import { updateConsignorTexts } from './updateConsignorTexts';
 

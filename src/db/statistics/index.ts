@@ -9,8 +9,9 @@ import {
 
 import type { Db } from '../localDatabase';
 import { matchScope, type ReportScope } from '../queries/lineFigures';
-import { REVENUE_TABLES, sumColumn, sumRevenue, type RevenueTotals } from '../queries/revenue';
+import { REVENUE_TABLES, sumRevenue, type RevenueTotals } from '../queries/revenue';
 import { categories, consignors, items, saleLines, sales } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { sumSoldLines } from './lineTotals';
 import { listRanking, listTopLines, type RankingEntry, type TopLine } from './rankings';
 import { listRefundedAmounts, type RefundedAmounts } from './refundedLines';
@@ -75,7 +76,7 @@ export async function getStatistics(db: Db, request: StatisticsRequest): Promise
   const { period, locationId } = request;
   const scope = { ...period, locationId };
   const refundedAmounts = await listRefundedAmounts(db, scope);
-  const rank = (dimension: RankingDimension): Promise<RankingEntry[]> =>
+  const listRankingBy = (dimension: RankingDimension): Promise<RankingEntry[]> =>
     listRanking(db, scope, { dimension, refundedAmounts });
   const [series, sold, endStockCount, methods, topLines, category, consignor, brand] =
     await Promise.all([
@@ -84,9 +85,9 @@ export async function getStatistics(db: Db, request: StatisticsRequest): Promise
       countEndStock(db, scope),
       listMethodRevenue(db, scope, refundedAmounts),
       listTopLines(db, scope),
-      rank('category'),
-      rank('consignor'),
-      rank('brand'),
+      listRankingBy('category'),
+      listRankingBy('consignor'),
+      listRankingBy('brand'),
     ]);
 
   const totals = sumRevenue(series.points.map((point) => point.totals));

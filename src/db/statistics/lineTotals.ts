@@ -13,8 +13,8 @@ import {
   matchScope,
   type ReportScope,
 } from '../queries/lineFigures';
-import { sumColumn } from '../queries/revenue';
 import { saleLines } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { selectLinesRefundedAfter } from './refundedLines';
 
 export const DIMENSION_COLUMNS = {

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { PlainDate } from '@/domain/period';
 import type { PaymentParts } from '@/domain/refund';
@@ -11,6 +11,7 @@ import {
   reversedCents,
   type ReportScope,
 } from '../queries/lineFigures';
+import { isCountedRefundLine } from '../queries/revenue';
 import { refundLines, refunds, saleLines } from '../schema';
 
 /** One refunded line, with everything by which revenue is broken down. */
@@ -24,52 +25,29 @@ export interface RefundedAmounts extends PaymentParts {
   vatCents: number;
 }
 
-type RefundedRow = [
-  string | null,
-  string | null,
-  string | null,
-  number,
-  number,
-  number,
-  number,
-  number,
-  number,
-  number,
-];
-
 /** Refunds are few, so every breakdown subtracts them from this one read. */
-export async function listRefundedAmounts(db: Db, scope: ReportScope): Promise<RefundedAmounts[]> {
-  const rows = await db.all<RefundedRow>(sql`
-    select ${saleLines.categoryId}, ${saleLines.consignorId}, ${saleLines.brandSnapshot},
-      ${refundLines.cashCents}, ${refundLines.cardCents}, ${refundLines.otherCents},
-      ${refundLines.amountCents}, coalesce(${reversedCents.share}, 0),
-      ${reversedCents.cost}, coalesce(${reversedCents.vat}, 0)
-    from ${refundedLinesSource} where ${matchScope(refunds, scope)}`);
-  return rows.map(
-    ([
-      category,
-      consignor,
-      brand,
+export function listRefundedAmounts(db: Db, scope: ReportScope): Promise<RefundedAmounts[]> {
+  const { cashCents, cardCents, otherCents, amountCents } = refundLines;
+  // CROSS JOIN fixes the join order, so that the refunds of the period are read first.
+  return db
+    .select({
+      category: saleLines.categoryId,
+      consignor: saleLines.consignorId,
+      brand: saleLines.brandSnapshot,
       cashCents,
       cardCents,
       otherCents,
       amountCents,
-      shareCents,
-      costCents,
-      vatCents,
-    ]) => ({
-      category,
-      consignor,
-      brand,
-      cashCents,
-      cardCents,
-      otherCents,
-      amountCents,
-      shareCents,
-      costCents,
-      vatCents,
-    }),
-  );
+      shareCents: sql<number>`coalesce(${reversedCents.share}, 0)`,
+      costCents: reversedCents.cost,
+      vatCents: sql<number>`coalesce(${reversedCents.vat}, 0)`,
+    })
+    .from(refunds)
+    .crossJoin(refundLines)
+    .leftJoin(saleLines, eq(saleLines.id, refundLines.saleLineId))
+    .where(
+      and(eq(refundLines.refundId, refunds.id), isCountedRefundLine, matchScope(refunds, scope)),
+    );
 }
 
 /** Selects the rowid of each sale line that was first refunded after `date`. */

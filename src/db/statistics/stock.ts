@@ -7,6 +7,7 @@ import type { Db } from '../localDatabase';
 import { isUncontestedLine, type ReportScope } from '../queries/lineFigures';
 import { createPage, PAGE_SIZE, type Page } from '../queries/page';
 import { items, saleLines, type Item } from '../schema';
+import { sumColumn } from '../sumColumn';
 import { selectLinesRefundedAfter } from './refundedLines';
 
 export interface StockScope {
@@ -58,7 +59,7 @@ export function listStockBands(db: Db, scope: StockScope): Promise<StockBand[]> 
   return Promise.all(
     AGE_BANDS.map(async (band) => {
       const [itemCount, valueCents] = await db.get<[number, number]>(
-        sql`select count(*), coalesce(sum(${items.priceCents}), 0) from ${stockSource}
+        sql`select count(*), ${sumColumn(items.priceCents)} from ${stockSource}
           where ${matchBand(band, scope)}`,
       );
       return { ...band, itemCount, valueCents };

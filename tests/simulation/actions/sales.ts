@@ -9,7 +9,7 @@ import {
 } from '@/db/mutations/cart';
 import { discardHeldCart, holdCart, resumeHeldCart } from '@/db/mutations/heldCarts';
 import { createRefund, resolveDuplicateRefund } from '@/db/mutations/refunds';
-import { closeDay, openDay, recordCashMovement } from '@/db/mutations/register';
+import { createRegisterClosing, openRegister, recordCashMovement } from '@/db/mutations/register';
 import { assignSaleLineItem, keepSaleLine } from '@/db/mutations/saleLines';
 import { getCart } from '@/db/queries/cart';
 import { refundLines, saleLines, sales } from '@/db/schema';
@@ -128,7 +128,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
       }),
   },
 
-  openDay: { weight: 2, run: (context) => openDay(context, createAmountCents(context)) },
+  openRegister: { weight: 2, run: (context) => openRegister(context, createAmountCents(context)) },
   recordCashMovement: {
     run: (context) =>
       recordCashMovement(context, {
@@ -137,9 +137,9 @@ export const SALE_ACTIONS: Record<string, Action> = {
         reason: createText(context),
       }),
   },
-  closeDay: {
+  createRegisterClosing: {
     run: (context) =>
-      closeDay(context, {
+      createRegisterClosing(context, {
         countedCashCents: createAmountCents(context),
         note: createText(context),
       }),

@@ -52,7 +52,7 @@ async function writeLeases(
     heldElsewhere: [],
     unavailableItemIds: [],
   };
-  await store.findMany(items, itemIds);
+  await store.preloadIds([[items, itemIds]]);
   for (const itemId of new Set(itemIds)) {
     const item = await store.find(items, itemId);
     const holderId = item?.reservedUntil && item.reservedUntil > now && item.reservedByDeviceId;

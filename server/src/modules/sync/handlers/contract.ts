@@ -23,7 +23,7 @@ async function signContract(
   store.update(contracts, contract.id, { signedAt, endDate });
   await restoreReference(store, consignors, contract.consignorId);
 
-  await store.findMany(items, contract.itemIds);
+  await store.preloadIds([[items, contract.itemIds]]);
   let conflictCode: ConflictCode | undefined;
   for (const itemId of contract.itemIds) {
     const item = await store.get(items, itemId);

@@ -58,10 +58,7 @@ export const refundEntity = defineEntity({
       const sale = await store.get(sales, payload.saleId);
       const linesOfSale = { saleId: sale.id };
       const itemIds = (await store.findWhere(saleLines, linesOfSale)).map(({ itemId }) => itemId);
-      await store.findMany(
-        items,
-        itemIds.filter((itemId) => itemId !== null),
-      );
+      await store.preloadIds([[items, itemIds.filter((itemId) => itemId !== null)]]);
 
       const refund = store.insert(refunds, {
         ...payload,

@@ -10,7 +10,10 @@ import { markItemSold } from '../rules/stock.js';
 import { saleCreateSchema, type saleLineCreateSchema } from '../schemas/sales.js';
 import type { Row } from '../shopStore.js';
 
-/** Stores the line in any case. It is in conflict when its item cannot be sold by it. */
+/**
+ * Stores the line in any case. It is in conflict when its item is unknown or already sold. CHECK
+ * constraints on `sale_lines` verify its amounts when the store flushes.
+ */
 async function createLine(
   context: ChangeContext,
   sale: Row<typeof sales>,
@@ -58,10 +61,7 @@ export const saleEntity = defineEntity({
         ...resolvePaymentParts(payload, method, totalCents),
       });
 
-      await store.findMany(
-        items,
-        lines.flatMap(({ itemId }) => itemId ?? []),
-      );
+      await store.preloadIds([[items, lines.flatMap(({ itemId }) => itemId ?? [])]]);
       let conflictCode: ConflictCode | undefined;
       for (const [lineIndex, line] of lines.entries()) {
         const lineConflictCode = await createLine(context, sale, line, lineIndex);
