@@ -7,7 +7,7 @@ import { resolveFieldEdits } from '../fieldEdits.js';
 import type { ConflictCode } from '../outcomes.js';
 import { assertLocationTakesItems, assertPlanActive } from '../permissions.js';
 import { recordItemEvents } from '../rules/itemEvents.js';
-import { checkItemReferences, isActiveItem } from '../rules/references.js';
+import { checkItemReferences, isActiveItem, preloadConsignors } from '../rules/references.js';
 import { getUpdateStamp, NO_REMOVAL, NO_RESERVATION, settleOpenLine } from '../rules/stock.js';
 import { itemCreateSchema, itemUpdateSchema } from '../schemas/inventory.js';
 import type { Row, ShopStore } from '../shopStore.js';
@@ -145,7 +145,10 @@ async function updateItem(
 export const itemEntity = defineEntity({
   table: items,
   access: 'member',
-  preloadRows: preloadBarcodeHolders,
+  async preloadRows(store, payloads) {
+    await preloadBarcodeHolders(store, payloads);
+    await preloadConsignors(store, payloads);
+  },
   create: { payloadSchema: itemCreateSchema, apply: createItem },
   update: { payloadSchema: itemUpdateSchema, apply: updateItem },
   delete(context, item) {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { items, saleLines, sales } from '../../../db/schema/index.js';
 import { getRecordFields } from '../businessDate.js';
 import { defineEntity, type ChangeContext } from '../entity.js';
@@ -6,7 +6,9 @@ import type { ConflictCode } from '../outcomes.js';
 import { assertPlanActive } from '../permissions.js';
 import { assertCents, getNetCents, resolvePaymentParts, sumCents } from '../rules/amounts.js';
 import { buildLineSnapshot, restoreLineConsignor } from '../rules/lineSnapshot.js';
+import { preloadConsignors } from '../rules/references.js';
 import { markItemSold } from '../rules/stock.js';
+import { LIMITS } from '../schemas/fields.js';
 import { saleCreateSchema, type saleLineCreateSchema } from '../schemas/sales.js';
 import type { Row } from '../shopStore.js';
 
@@ -40,9 +42,17 @@ async function createLine(
   return conflictCode;
 }
 
+const linesPayloadSchema = z.object({ lines: z.array(z.unknown()).max(LIMITS.saleLineCount) });
+
 export const saleEntity = defineEntity({
   table: sales,
   access: 'member',
+  preloadRows(store, payloads) {
+    const lines = payloads.flatMap(
+      (payload) => linesPayloadSchema.safeParse(payload).data?.lines ?? [],
+    );
+    return preloadConsignors(store, lines);
+  },
   create: {
     payloadSchema: saleCreateSchema,
     // No reference is checked: the money has changed hands, so only wrong amounts reject a sale.

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { categories, consignors, containers, items, locations } from '../../../db/schema/index.js';
+import { field } from '../schemas/fields.js';
 import type { Filter, Row, ShopStore } from '../shopStore.js';
 
 type ReferencedTable = typeof categories | typeof consignors | typeof containers | typeof locations;
@@ -13,6 +15,16 @@ export function isActiveItem({ status, deletedAt }: Row<typeof items>): boolean 
 
 export function hasActiveItems(store: ShopStore, filter: Filter<typeof items>): Promise<boolean> {
   return store.hasRow(items, { ...filter, ...ACTIVE_ITEMS });
+}
+
+const consignorReferenceSchema = z.object({ consignorId: field.id.nullish() });
+
+/** Reads in one statement the consignors that `records` name. The records are unvalidated. */
+export function preloadConsignors(store: ShopStore, records: unknown[]): Promise<void> {
+  const ids = records.flatMap(
+    (record) => consignorReferenceSchema.safeParse(record).data?.consignorId ?? [],
+  );
+  return store.preloadIds([[consignors, [...new Set(ids)]]]);
 }
 
 /**
