@@ -13,7 +13,7 @@ import { SHOP_SETTINGS } from '../dev/demo/generator/context';
 import { generateShopHistory } from '../dev/demo/generator/generateShopHistory';
 import { createFakeCoreAdapters } from './fakes/createFakeCoreAdapters';
 import { DEVICE_ID, LOCATION_ID, MEMBER_ID, SHOP_ID } from './helpers/builders';
-import { readExport, type CsvRecord } from './helpers/reportRows';
+import { readExport, type CsvRecord } from './helpers/readExport';
 import { openSeededDatabase } from './helpers/seedDevice';
 
 const NOW = new Date('2027-12-18T16:00:00.000Z');
@@ -47,7 +47,7 @@ let db: Db;
 
 beforeAll(async () => {
   ({ db } = await openSeededDatabase(adapters, rows));
-}, 120_000);
+});
 afterAll(adapters.dispose);
 
 function readStatistics(period: ReportPeriod) {

@@ -65,7 +65,10 @@ function isRefused({ status, body }: Response) {
   return status >= 400 || !!results?.every(({ outcome }) => outcome === 'rejected');
 }
 
-async function checkRequests<Input>(inputs: Input[], send: (input: Input) => Promise<Response>) {
+async function expectSafeResponses<Input>(
+  inputs: Input[],
+  send: (input: Input) => Promise<Response>,
+) {
   const hashDatabase = await createDatabaseHasher();
   let previousHashes = await hashDatabase();
   for (const input of inputs) {
@@ -137,7 +140,7 @@ it.each(OPERATIONS)('$method $path gives no 5xx and no partial write', async (op
     userIndex: index % users.length,
   }));
 
-  await checkRequests(inputs, (input) =>
+  await expectSafeResponses(inputs, (input) =>
     sendRequest(users[input.userIndex]!, { ...operation, contentType }, input),
   );
 });
@@ -158,7 +161,7 @@ it.each(CHANGE_KINDS)('$entity $op gives no 5xx and no partial write', async (ki
         : context.listIds(`${kind.entity}Id`)
       : context.listIds(name);
 
-  await checkRequests(sampleValues(kind.schema, { components, listIds }), (change) =>
+  await expectSafeResponses(sampleValues(kind.schema, { components, listIds }), (change) =>
     owner.client
       .post('/sync/push')
       .type('json')

@@ -6,7 +6,6 @@ import { readPdfPages, renderPdf } from '../../tests/helpers/pdf';
 import { renderContract } from './contract';
 import { createDocumentFormatter } from './documentFormatter';
 
-const RENDER_TIMEOUT_MS = 120_000;
 const formatter = createDocumentFormatter(buildShop(), { language: 'en', locale: 'en-GB' });
 
 function renderSignedContract(itemFields: Partial<Item>[]) {
@@ -29,7 +28,7 @@ describe('the PDF of 200 items', () => {
       title: `Start${index} ${'with a long description '.repeat(index % 4)}End${index}`,
     }));
     pages = await readPdfPages(await renderPdf(renderSignedContract(items)));
-  }, RENDER_TIMEOUT_MS);
+  });
 
   it('lists every item with its price and share', () => {
     expect(pages.join('').match(/VIN-Z\d+ +Start.*€25\.00 +40% +€15\.00/g)).toHaveLength(200);

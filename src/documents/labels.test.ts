@@ -4,8 +4,6 @@ import { readPdfPages, renderPdf } from '../../tests/helpers/pdf';
 import { decodeQrCode, rasterizePdf } from '../../tests/helpers/qrCodes';
 import { renderLabels } from './labels';
 
-jest.setTimeout(120_000);
-
 const TOLERANCE_MM = 0.5;
 
 // The manufacturers' figures, and where the template puts the centre of the code in a label.

@@ -49,7 +49,7 @@ describe('the rendered PDF', () => {
   beforeAll(async () => {
     const pages = await readPdfPages(await renderPdf(renderStatement(statement, formatter)));
     text = pages.join(' ').replace(/\s+/g, ' ');
-  }, 120_000);
+  });
 
   it('names the consignor and the period', () => {
     expect(text).toContain('Claire Martin 1 Mar 2027 – 31 Mar 2027');

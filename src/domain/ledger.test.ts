@@ -37,7 +37,7 @@ function voidFirstPayout(ledger: Ledger): Ledger {
   return { ...ledger, adjustments: [buildConsignorAdjustment({ payoutId, amountCents })] };
 }
 
-function summarize(ledger: Ledger) {
+function summarizeOpenEntries(ledger: Ledger) {
   return listOpenEntries(ledger).map(({ title, amountCents, reason }) =>
     [title, amountCents, reason].join(' ').trim(),
   );
@@ -47,21 +47,21 @@ const paidCoat = addPayout(createLedger(coat));
 
 describe('listOpenEntries', () => {
   it('lists unpaid lines, oldest first', () => {
-    expect(summarize(createLedger(dress, coat))).toEqual(['Coat 6000', 'Dress 9000']);
+    expect(summarizeOpenEntries(createLedger(dress, coat))).toEqual(['Coat 6000', 'Dress 9000']);
   });
 
   it('omits a paid line', () => {
-    expect(summarize(paidCoat)).toEqual([]);
+    expect(summarizeOpenEntries(paidCoat)).toEqual([]);
   });
 
   it('omits a line in open conflict', () => {
-    expect(summarize(createLedger({ ...coat, conflictStatus: 'open' }))).toEqual([]);
+    expect(summarizeOpenEntries(createLedger({ ...coat, conflictStatus: 'open' }))).toEqual([]);
   });
 
   it('lists a share of zero until a payout has named it', () => {
     const ledger = createLedger({ ...coat, consignorShareCents: 0 }, dress);
-    expect(summarize(ledger)).toEqual(['Coat 0', 'Dress 9000']);
-    expect(summarize(addPayout(ledger))).toEqual([]);
+    expect(summarizeOpenEntries(ledger)).toEqual(['Coat 0', 'Dress 9000']);
+    expect(summarizeOpenEntries(addPayout(ledger))).toEqual([]);
   });
 
   it.each([
@@ -79,36 +79,39 @@ describe('listOpenEntries', () => {
       ['Coat -6000 conflict', 'Coat 6000'],
     ],
   ])('corrects a paid line that is then %s', (_event, lines, expectedEntries) => {
-    expect(summarize({ ...paidCoat, lines })).toEqual(expectedEntries);
+    expect(summarizeOpenEntries({ ...paidCoat, lines })).toEqual(expectedEntries);
   });
 
   it('reverses a refunded line only once', () => {
     const ledger = addPayout({ ...paidCoat, lines: [{ ...coat, refunded: true }, dress] });
-    expect(summarize(ledger)).toEqual([]);
+    expect(summarizeOpenEntries(ledger)).toEqual([]);
   });
 
   it('reopens the lines of a voided payout, without an entry for the void', () => {
-    expect(summarize(voidFirstPayout(paidCoat))).toEqual(['Coat 6000']);
+    expect(summarizeOpenEntries(voidFirstPayout(paidCoat))).toEqual(['Coat 6000']);
   });
 
   it('restores a reversal when the payout that it corrected is voided', () => {
     const ledger = addPayout({ ...paidCoat, lines: [{ ...coat, refunded: true }, dress] });
-    expect(summarize(voidFirstPayout(ledger))).toEqual(['Coat 6000 restored']);
+    expect(summarizeOpenEntries(voidFirstPayout(ledger))).toEqual(['Coat 6000 restored']);
   });
 
   it('reverses a line that was paid twice', () => {
-    expect(summarize(repeatLastPayout(paidCoat))).toEqual(['Coat -6000 duplicate']);
+    expect(summarizeOpenEntries(repeatLastPayout(paidCoat))).toEqual(['Coat -6000 duplicate']);
   });
 
   it('returns a deduction that was made twice', () => {
     const adjustments = [buildConsignorAdjustment({ reason: 'Cleaning', amountCents: -800 })];
     const ledger = repeatLastPayout(addPayout({ ...createLedger(coat), adjustments }));
-    expect(summarize(ledger)).toEqual(['Coat -6000 duplicate', 'Cleaning 800 duplicate']);
+    expect(summarizeOpenEntries(ledger)).toEqual([
+      'Coat -6000 duplicate',
+      'Cleaning 800 duplicate',
+    ]);
   });
 
   it('settles the lines of a payout that has only lineIds', () => {
     const payouts = [buildPayout({ lineIds: [coat.id], amountCents: 6000 })];
-    expect(summarize({ ...createLedger(coat, dress), payouts })).toEqual(['Dress 9000']);
+    expect(summarizeOpenEntries({ ...createLedger(coat, dress), payouts })).toEqual(['Dress 9000']);
   });
 
   it('carries the difference when such a payout does not match its lines', () => {

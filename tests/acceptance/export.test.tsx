@@ -4,7 +4,7 @@ import { saleLines, sales } from '@/db/schema';
 
 import { buildItem } from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
-import { parseCsv } from '../helpers/reportRows';
+import { parseCsv } from '../helpers/readExport';
 import { sellItems } from '../helpers/sellItems';
 import { createTestDatabase } from '../helpers/testDatabase';
 

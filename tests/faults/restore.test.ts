@@ -28,7 +28,7 @@ async function runOperatorCommand(server: TestServer, args: string[], recipient 
 }
 
 /** Resolves to the arguments of the restore command. */
-async function backUp(server: TestServer) {
+async function createBackup(server: TestServer) {
   const keyPair = await runOperatorCommand(server, ['generate-backup-key']);
   const identityPath = path.join(server.dataDirectory, 'identity.txt');
   await writeFile(identityPath, keyPair);
@@ -38,7 +38,7 @@ async function backUp(server: TestServer) {
   return [path.join(backupDirectory, backupName!), identityPath];
 }
 
-async function loseServer(server: TestServer) {
+async function destroyServerData(server: TestServer) {
   await server.kill('SIGKILL');
   const postgres = new Client(server.databaseUrl);
   await postgres.connect();
@@ -53,7 +53,7 @@ it('has every sale of two devices once after a restore from an earlier backup', 
   const { device: first, credentials, itemIds } = await createStockedShop(server.apiUrl);
   await sellItem(first, itemIds[0]);
   await first.sync();
-  const restoreArgs = await backUp(server);
+  const restoreArgs = await createBackup(server);
 
   // The backup has neither this device, nor its session, nor the new item that it sells.
   const second = await addDevice(server.apiUrl, credentials);
@@ -64,7 +64,7 @@ it('has every sale of two devices once after a restore from an earlier backup', 
   await sellItem(second, newItem.id);
   await second.sync();
 
-  await loseServer(server);
+  await destroyServerData(server);
   await sellItem(second, itemIds[2]);
   await runOperatorCommand(server, ['restore', ...restoreArgs]);
   const restored = await startServerProcess(server, Number(new URL(server.apiUrl).port));
@@ -83,4 +83,4 @@ it('has every sale of two devices once after a restore from an earlier backup', 
     expect(await device.listRows('items')).toMatchObject(Array(4).fill({ status: 'sold' }));
     await assertEqualsServer(device);
   }
-}, 240_000);
+});

@@ -1,7 +1,7 @@
 import { CHUNK_ROW_COUNT } from '@/db/exports/dataSet';
 
 import { buildConsignor } from './builders';
-import { buildSaleRows } from './reportRows';
+import { buildDatedSaleRows } from './saleRows';
 
 export const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 export const APRIL = { from: '2027-04-01', to: '2027-04-30' };
@@ -15,9 +15,9 @@ export const CONSIGNED_LINE = {
 export const MARGIN = { vatScheme: 'margin', vatRatePct: 20 } as const;
 
 /** A sale whose lines span three chunks of an export. */
-export function buildLongSale(): ReturnType<typeof buildSaleRows> {
+export function buildLongSale(): ReturnType<typeof buildDatedSaleRows> {
   const lines = Array.from({ length: 2 * CHUNK_ROW_COUNT + 1 }, (_, index) => ({
     titleSnapshot: `Line ${index}`,
   }));
-  return buildSaleRows('2027-03-10', lines);
+  return buildDatedSaleRows('2027-03-10', lines);
 }

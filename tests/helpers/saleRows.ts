@@ -31,6 +31,43 @@ export function buildSaleRows(
   return { sales: [sale], saleLines };
 }
 
+type DatedSaleRows = SaleRows & Required<Pick<SyncedRows, 'refunds' | 'refundLines'>>;
+
+/** A sale on `businessDate`. A line with a `refundDate` is refunded in cash on that date. */
+export function buildDatedSaleRows(
+  businessDate: string,
+  lines: (Partial<SaleLine> & { refundDate?: string })[],
+  fields: Partial<Sale> = {},
+): DatedSaleRows {
+  const saleRows = buildSaleRows(
+    { businessDate, createdAt: `${businessDate}T10:00:00.000Z`, ...fields },
+    lines.map(({ refundDate, ...line }) => ({ refunded: refundDate !== undefined, ...line })),
+  );
+  const rows: DatedSaleRows = { ...saleRows, refunds: [], refundLines: [] };
+  for (const line of rows.saleLines) {
+    const refundDate = lines[line.lineIndex]?.refundDate;
+    if (refundDate === undefined) continue;
+    const amountCents = getNetCents(line);
+    const refund = buildRefund({
+      saleId: line.saleId,
+      locationId: line.locationId,
+      amountCents,
+      businessDate: refundDate,
+      createdAt: `${refundDate}T14:00:00.000Z`,
+    });
+    rows.refunds.push(refund);
+    rows.refundLines.push(
+      buildRefundLine({
+        refundId: refund.id,
+        saleLineId: line.id,
+        amountCents,
+        cashCents: amountCents,
+      }),
+    );
+  }
+  return rows;
+}
+
 /** Concatenates the rows of each table. */
 export function mergeRows(...parts: SyncedRows[]): SyncedRows {
   const rowsByTable: Record<string, unknown[]> = {};

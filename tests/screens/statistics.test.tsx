@@ -9,18 +9,18 @@ import {
   buildShop,
 } from '../helpers/builders';
 import { renderApp } from '../helpers/renderApp';
-import { buildSaleRows, mergeSaleRows } from '../helpers/reportRows';
+import { buildDatedSaleRows, mergeRows } from '../helpers/saleRows';
 
 const category = buildCategory();
 const branch = buildLocation({ name: 'Market stall' });
 const ROWS = {
-  ...mergeSaleRows(
-    buildSaleRows('2027-02-10', [{ priceCents: 5000, refundDate: '2027-03-02' }]),
-    buildSaleRows('2027-02-20', [{ priceCents: 90_000 }]),
-    buildSaleRows('2027-03-01', [
+  ...mergeRows(
+    buildDatedSaleRows('2027-02-10', [{ priceCents: 5000, refundDate: '2027-03-02' }]),
+    buildDatedSaleRows('2027-02-20', [{ priceCents: 90_000 }]),
+    buildDatedSaleRows('2027-03-01', [
       { titleSnapshot: 'Parka', priceCents: 8000, categoryId: category.id },
     ]),
-    buildSaleRows('2027-03-15', [{ titleSnapshot: 'Vase', priceCents: 3000 }], {
+    buildDatedSaleRows('2027-03-15', [{ titleSnapshot: 'Vase', priceCents: 3000 }], {
       locationId: branch.id,
     }),
   ),
@@ -182,7 +182,7 @@ describe('export', () => {
   });
 
   it('points out margin-scheme lines without a cost', async () => {
-    const rows = buildSaleRows('2027-03-01', [
+    const rows = buildDatedSaleRows('2027-03-01', [
       { vatScheme: 'margin', vatRatePct: 20, vatCents: 417 },
     ]);
     await renderApp({ url: '/export', rows });

@@ -9,6 +9,7 @@ const STEP_COUNT = 100;
 const MAX_STEP_DURATION_MS = 60_000;
 const TIME_STEP_PROBABILITY = 0.2;
 
+/** Each kind is repeated by its weight. A kill is also one of the events, where it is too rare. */
 const STEP_KINDS = (
   [
     ['action', 11],
@@ -69,7 +70,7 @@ async function syncUntilIdle({ devices, postgres, shopId }: Simulation): Promise
 }
 
 /** Ends all faults, lifts the limits of plan and role, and empties the queues. */
-async function settle(simulation: Simulation): Promise<void> {
+async function stopFaultsAndSync(simulation: Simulation): Promise<void> {
   const { devices } = simulation;
   await recoverDevices(simulation);
   for (const device of devices) {
@@ -94,7 +95,7 @@ export async function runSeed(simulation: Simulation): Promise<void> {
     await setUpShop(simulation);
     await backUpShop(simulation);
     await runFaultySteps(simulation);
-    await settle(simulation);
+    await stopFaultsAndSync(simulation);
     await assertInvariants(simulation);
   } finally {
     for (const device of simulation.devices) await device.dispose();

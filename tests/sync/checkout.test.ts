@@ -9,7 +9,7 @@ import { payForCart } from '../helpers/sellItems';
 import { startServer, type TestServer } from '../helpers/startServer';
 import type { TestDevice } from '../helpers/TestDevice';
 import { waitUntil } from '../helpers/waitUntil';
-import { createDevice } from './fixtures';
+import { createDevicePair } from './fixtures';
 
 let server: TestServer;
 
@@ -21,9 +21,7 @@ afterAll(() => server.stop());
 
 /** Two devices of one shop that both know one consigned item. */
 async function startRegisters() {
-  const first = createDevice(server.apiUrl);
-  const second = createDevice(server.apiUrl);
-  await second.logIn(await first.createShop());
+  const [first, second] = await createDevicePair(server.apiUrl);
   const consignorId = await first.mutate(createConsignor, { name: 'Anna Weber' });
   const fields = { title: 'Scarf', priceCents: 645, consignorId, commissionPct: 30 };
   const item = await first.mutate(createItem, fields);

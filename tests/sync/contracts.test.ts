@@ -8,7 +8,7 @@ import {
 import { createItem } from '@/db/mutations/items';
 
 import { startServer, type TestServer } from '../helpers/startServer';
-import { createDevice } from './fixtures';
+import { createDevicePair, syncInTurn } from './fixtures';
 
 let server: TestServer;
 
@@ -20,8 +20,7 @@ afterAll(() => server.stop());
 
 /** Two devices that both know one draft. */
 async function startDevices() {
-  const [first, second] = [createDevice(server.apiUrl), createDevice(server.apiUrl)];
-  await second.logIn(await first.createShop());
+  const [first, second] = await createDevicePair(server.apiUrl);
   const consignorId = await first.mutate(createConsignor, { name: 'Anna', phone: '040 1' });
   const item = await first.mutate(createItem, { title: 'Coat', priceCents: 10000, consignorId });
   const draft = {
@@ -31,9 +30,7 @@ async function startDevices() {
     itemIds: [item.id],
   };
   const id = await first.mutate(createContract, { ...draft, consignorId });
-  const syncBoth = async () => {
-    for (const device of [first, second]) await device.sync();
-  };
+  const syncBoth = () => syncInTurn(first, second);
   await syncBoth();
   return { first, second, id, draft, syncBoth };
 }

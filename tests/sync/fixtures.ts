@@ -75,6 +75,17 @@ export function createDevice(apiUrl: string): TestDevice {
   return device;
 }
 
+/** Two unsynced devices of the owner of a new shop on the real server. */
+export async function createDevicePair(apiUrl: string): Promise<[TestDevice, TestDevice]> {
+  const [first, second] = [createDevice(apiUrl), createDevice(apiUrl)];
+  await second.logIn(await first.createShop());
+  return [first, second];
+}
+
+export async function syncInTurn(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) await device.sync();
+}
+
 /** An in-memory server with `rows`, and a device that is signed in but has not synced. */
 export async function startUnsyncedShop(
   rows?: SyncedRows,

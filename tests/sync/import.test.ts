@@ -2,26 +2,24 @@ import { runImport } from '@/db/imports/runImport';
 import { createItem } from '@/db/mutations/items';
 import { consignorBalances, pendingChanges } from '@/db/schema';
 
-import { onTestFinished } from '../helpers/cleanup';
 import { readImportFixture, readTable } from '../helpers/importFiles';
 import { sellItems } from '../helpers/sellItems';
-import { startServer } from '../helpers/startServer';
-import { TestDevice } from '../helpers/TestDevice';
+import { startServer, type TestServer } from '../helpers/startServer';
+import type { TestDevice } from '../helpers/TestDevice';
+import { createDevicePair } from './fixtures';
 
-let server: Awaited<ReturnType<typeof startServer>>;
+let server: TestServer;
 let first: TestDevice;
 let second: TestDevice;
 
 beforeAll(async () => {
   server = await startServer();
-}, 120_000);
+});
+
 afterAll(() => server.stop());
 
 beforeEach(async () => {
-  const devices = [new TestDevice(server.apiUrl), new TestDevice(server.apiUrl)] as const;
-  for (const device of devices) onTestFinished(() => device.dispose());
-  [first, second] = devices;
-  await second.logIn(await first.createShop());
+  [first, second] = await createDevicePair(server.apiUrl);
   await second.sync();
 });
 

@@ -11,35 +11,29 @@ import { createItemWithPhotos } from '@/db/mutations/saveItem';
 import { listPendingUploads } from '@/db/queries/photoFiles';
 import { photoFiles } from '@/db/schema';
 
-import { onTestFinished } from '../helpers/cleanup';
-import { startServer } from '../helpers/startServer';
-import { TestDevice } from '../helpers/TestDevice';
+import { startServer, type TestServer } from '../helpers/startServer';
+import type { TestDevice } from '../helpers/TestDevice';
 import { waitUntil } from '../helpers/waitUntil';
+import { createDevicePair, syncInTurn } from './fixtures';
 
 const COAT = { title: 'Coat', priceCents: 4000 };
 
-let server: Awaited<ReturnType<typeof startServer>>;
+let server: TestServer;
 let first: TestDevice;
 let second: TestDevice;
 
 beforeAll(async () => {
   server = await startServer();
-}, 120_000);
+});
+
 afterAll(() => server.stop());
 
 beforeEach(async () => {
-  const devices = [new TestDevice(server.apiUrl), new TestDevice(server.apiUrl)] as const;
-  for (const device of devices) onTestFinished(() => device.dispose());
-  [first, second] = devices;
-  await second.logIn(await first.createShop());
+  [first, second] = await createDevicePair(server.apiUrl);
   await second.sync();
 });
 
-async function syncBothDevices() {
-  await first.sync();
-  await second.sync();
-  await first.sync();
-}
+const syncBothDevices = () => syncInTurn(first, second, first);
 
 async function importPhoto(content?: Buffer) {
   const image = sharp({ create: { width: 1600, height: 1200, channels: 3, background: 'teal' } });

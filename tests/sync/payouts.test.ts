@@ -14,7 +14,7 @@ import { payOut } from '../helpers/payOut';
 import { sellItems } from '../helpers/sellItems';
 import { startServer, type TestServer } from '../helpers/startServer';
 import type { TestDevice } from '../helpers/TestDevice';
-import { createDevice } from './fixtures';
+import { createDevicePair, syncInTurn } from './fixtures';
 
 const IBAN = 'DE89370400440532013000';
 
@@ -28,17 +28,14 @@ afterAll(() => server.stop());
 
 /** Two devices that both know a consignor's coat of 100.00 at 40%. */
 async function startShop() {
-  const [first, second] = [createDevice(server.apiUrl), createDevice(server.apiUrl)];
-  await second.logIn(await first.createShop());
+  const [first, second] = await createDevicePair(server.apiUrl);
   const consignorId = await first.mutate(createConsignor, { name: 'Anna Weber', iban: IBAN });
   const fields = { title: 'Coat', priceCents: 10000, consignorId, commissionPct: 40 };
   const coat = await first.mutate(createItem, fields);
-  const syncAll = async () => {
-    for (const device of [first, second, first]) await device.sync();
-  };
+  const syncAll = () => syncInTurn(first, second, first);
   const getBalances = () =>
     Promise.all([first, second].map(({ db }) => getBalanceCents(db, consignorId)));
-  const credit = (device: TestDevice, amountCents: number) =>
+  const addCredit = (device: TestDevice, amountCents: number) =>
     device.mutate(addAdjustment, {
       adjustmentId: randomUUID(),
       consignorId,
@@ -46,7 +43,7 @@ async function startShop() {
       reason: 'Lost belt',
     });
   await syncAll();
-  return { first, second, consignorId, coatId: coat.id, syncAll, getBalances, credit };
+  return { first, second, consignorId, coatId: coat.id, syncAll, getBalances, addCredit };
 }
 
 async function startShopWithDuplicate() {
@@ -61,12 +58,12 @@ async function startShopWithDuplicate() {
 }
 
 it('gives both devices the same statement for a line found in conflict after its payout', async () => {
-  const { first, second, consignorId, coatId, syncAll, credit } = await startShop();
+  const { first, second, consignorId, coatId, syncAll, addCredit } = await startShop();
   await first.mutate(sellItems, [coatId]);
   await second.mutate(sellItems, [coatId]);
   await second.mutate(payOut, { consignorId });
   await syncAll();
-  await credit(second, 1500);
+  await addCredit(second, 1500);
   const payoutId = await second.mutate(payOut, { consignorId });
   const unsyncedStatement = await getStatement(second.db, payoutId);
   await syncAll();
@@ -105,10 +102,10 @@ describe('a payout recorded on two devices', () => {
   });
 
   it('is deducted from the next payout when the owner keeps both', async () => {
-    const { first, second, consignorId, duplicateId, syncAll, credit } =
+    const { first, second, consignorId, duplicateId, syncAll, addCredit } =
       await startShopWithDuplicate();
     await first.mutate(keepDuplicatePayout, duplicateId);
-    await credit(first, 10000);
+    await addCredit(first, 10000);
     const payoutId = await first.mutate(payOut, { consignorId });
     await syncAll();
     expect((await getStatement(second.db, payoutId))?.payout.amountCents).toBe(4000);

@@ -9,7 +9,15 @@ import { buildConsignor } from '../helpers/builders';
 import { startServer, type TestServer } from '../helpers/startServer';
 import { TEST_SHOP, type TestDevice } from '../helpers/TestDevice';
 import { waitUntil } from '../helpers/waitUntil';
-import { addItem, createDevice, editItem, importItems, sellItem } from './fixtures';
+import {
+  addItem,
+  createDevice,
+  createDevicePair,
+  editItem,
+  importItems,
+  sellItem,
+  syncInTurn,
+} from './fixtures';
 
 let server: TestServer;
 
@@ -19,15 +27,9 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-async function syncInTurn(...devices: TestDevice[]) {
-  for (const device of devices) await device.sync();
-}
-
 /** Two devices of one shop that both know one item. */
 async function startTwoDevices() {
-  const first = createDevice(server.apiUrl);
-  const second = createDevice(server.apiUrl);
-  await second.logIn(await first.createShop());
+  const [first, second] = await createDevicePair(server.apiUrl);
   const itemId = await first.mutate(addItem, 'Scarf');
   await syncInTurn(first, second);
   return { first, second, itemId };

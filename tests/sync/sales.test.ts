@@ -11,7 +11,7 @@ import { getSaleDetail } from '@/db/queries/saleDetail';
 import { payForCart, sellItems } from '../helpers/sellItems';
 import { startServer, type TestServer } from '../helpers/startServer';
 import type { TestDevice } from '../helpers/TestDevice';
-import { createDevice } from './fixtures';
+import { createDevicePair, syncInTurn } from './fixtures';
 
 const TABLE_KEYS = [
   'items',
@@ -32,17 +32,13 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function startShop() {
-  const first = createDevice(server.apiUrl);
-  const second = createDevice(server.apiUrl);
-  await second.logIn(await first.createShop());
+  const [first, second] = await createDevicePair(server.apiUrl);
   const consignorId = await first.mutate(createConsignor, { name: 'Anna' });
   const addItem = async (title: string) =>
     (await first.mutate(createItem, { title, priceCents: 6000, consignorId, commissionPct: 30 }))
       .id;
   const itemIds = { watchId: await addItem('Watch'), clockId: await addItem('Clock') };
-  async function syncBoth() {
-    for (const device of [first, second, first]) await device.sync();
-  }
+  const syncBoth = () => syncInTurn(first, second, first);
   await syncBoth();
   return { first, second, syncBoth, ...itemIds };
 }

@@ -4,7 +4,8 @@ import {
   buildPayout,
 } from '../../../tests/helpers/builders';
 import { APRIL, claire, CONSIGNED_LINE, MARCH } from '../../../tests/helpers/exportRows';
-import { buildSaleRows, mergeSaleRows, readExport } from '../../../tests/helpers/reportRows';
+import { readExport } from '../../../tests/helpers/readExport';
+import { buildDatedSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 
 it('marks a voided payout', async () => {
@@ -24,9 +25,9 @@ it('marks a voided payout', async () => {
 
 describe('consignor balances', () => {
   const rows = {
-    ...mergeSaleRows(
-      buildSaleRows('2027-02-10', [CONSIGNED_LINE]),
-      buildSaleRows('2027-03-10', [{ ...CONSIGNED_LINE, refundDate: '2027-04-02' }]),
+    ...mergeRows(
+      buildDatedSaleRows('2027-02-10', [CONSIGNED_LINE]),
+      buildDatedSaleRows('2027-03-10', [{ ...CONSIGNED_LINE, refundDate: '2027-04-02' }]),
     ),
     consignors: [claire],
     consignorAdjustments: [buildConsignorAdjustment({ consignorId: claire.id, amountCents: -500 })],

@@ -1,6 +1,7 @@
 import { buildCategory, buildContainer, buildItem } from '../../../tests/helpers/builders';
 import { claire, MARCH } from '../../../tests/helpers/exportRows';
-import { buildSaleRows, mergeSaleRows, readExport } from '../../../tests/helpers/reportRows';
+import { readExport } from '../../../tests/helpers/readExport';
+import { buildDatedSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 
 describe('items', () => {
@@ -37,9 +38,9 @@ describe('items', () => {
   });
 
   it('lists the items that were in the shop during the period', async () => {
-    const rows = mergeSaleRows(
-      buildSaleRows('2027-02-28', [{ id: 'february' }]),
-      buildSaleRows('2027-03-01', [{ id: 'march' }]),
+    const rows = mergeRows(
+      buildDatedSaleRows('2027-02-28', [{ id: 'february' }]),
+      buildDatedSaleRows('2027-03-01', [{ id: 'march' }]),
     );
     const intakeDate = '2027-01-05';
     const { db } = await createTestDatabase({

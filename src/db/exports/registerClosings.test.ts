@@ -1,6 +1,6 @@
 import { buildRegisterClosing } from '../../../tests/helpers/builders';
 import { MARCH } from '../../../tests/helpers/exportRows';
-import { readExport } from '../../../tests/helpers/reportRows';
+import { readExport } from '../../../tests/helpers/readExport';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 
 it('writes the cash difference of a register closing', async () => {

@@ -7,7 +7,8 @@ import {
   MARCH,
   MARGIN,
 } from '../../../tests/helpers/exportRows';
-import { buildSaleRows, readExport } from '../../../tests/helpers/reportRows';
+import { readExport } from '../../../tests/helpers/readExport';
+import { buildDatedSaleRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 
 describe('sale lines', () => {
@@ -25,7 +26,7 @@ describe('sale lines', () => {
       refundDate: '2027-04-02',
     };
     const { db } = await createTestDatabase({
-      ...buildSaleRows('2027-03-10', [line]),
+      ...buildDatedSaleRows('2027-03-10', [line]),
       consignors: [claire],
       categories: [category],
     });
@@ -62,7 +63,7 @@ describe('sale lines', () => {
 
   it('marks a margin-scheme line without a cost', async () => {
     const { db } = await createTestDatabase(
-      buildSaleRows('2027-03-10', [MARGIN, { ...MARGIN, costCents: 0 }, {}]),
+      buildDatedSaleRows('2027-03-10', [MARGIN, { ...MARGIN, costCents: 0 }, {}]),
     );
     const rows = await readExport(db, 'sale-lines', MARCH);
     expect(rows.map((row) => row.cost_missing)).toEqual(['yes', 'no', 'no']);
@@ -70,7 +71,7 @@ describe('sale lines', () => {
 
   it('gives a line in open conflict no share', async () => {
     const { db } = await createTestDatabase(
-      buildSaleRows('2027-03-10', [{ ...CONSIGNED_LINE, conflictStatus: 'open' }]),
+      buildDatedSaleRows('2027-03-10', [{ ...CONSIGNED_LINE, conflictStatus: 'open' }]),
     );
     expect(await readExport(db, 'sale-lines', MARCH)).toMatchObject([
       { net: '100.00', consignor_share: '0.00', conflict: 'open' },
@@ -79,7 +80,7 @@ describe('sale lines', () => {
 
   it('gives a line in open conflict no cost, as the statistics do', async () => {
     const { db } = await createTestDatabase(
-      buildSaleRows('2027-03-10', [{ costCents: 4000, conflictStatus: 'open' }]),
+      buildDatedSaleRows('2027-03-10', [{ costCents: 4000, conflictStatus: 'open' }]),
     );
     expect(await readExport(db, 'sale-lines', MARCH)).toMatchObject([{ cost: '0.00' }]);
   });
@@ -94,7 +95,7 @@ describe('sale lines', () => {
 
 it('writes the parts of a split payment on its receipt', async () => {
   const payment = { method: 'split', cashCents: 1000, cardCents: 4000 } as const;
-  const { db } = await createTestDatabase(buildSaleRows('2027-03-10', [{}, {}], payment));
+  const { db } = await createTestDatabase(buildDatedSaleRows('2027-03-10', [{}, {}], payment));
   expect(await readExport(db, 'sales', MARCH)).toMatchObject([
     {
       line_count: '2',
@@ -108,7 +109,7 @@ it('writes the parts of a split payment on its receipt', async () => {
 });
 
 describe('refunds', () => {
-  const rows = buildSaleRows('2027-03-10', [
+  const rows = buildDatedSaleRows('2027-03-10', [
     { ...CONSIGNED_LINE, ...MARGIN, vatCents: 667, refundDate: '2027-04-02' },
   ]);
 

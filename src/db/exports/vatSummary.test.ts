@@ -1,14 +1,15 @@
 import { APRIL, CONSIGNED_LINE, MARCH, MARGIN } from '../../../tests/helpers/exportRows';
-import { buildSaleRows, mergeSaleRows, readExport } from '../../../tests/helpers/reportRows';
+import { readExport } from '../../../tests/helpers/readExport';
+import { buildDatedSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 
 it('sums VAT by scheme and rate, less the refunds of the period', async () => {
   const { db } = await createTestDatabase(
-    mergeSaleRows(
-      buildSaleRows('2027-02-10', [
+    mergeRows(
+      buildDatedSaleRows('2027-02-10', [
         { ...CONSIGNED_LINE, ...MARGIN, vatCents: 667, refundDate: '2027-03-02' },
       ]),
-      buildSaleRows('2027-03-10', [
+      buildDatedSaleRows('2027-03-10', [
         { ...MARGIN, priceCents: 10_000, costCents: 4000, vatCents: 1000 },
         { ...MARGIN, priceCents: 600, vatCents: 100 },
         { vatScheme: 'standard', vatRatePct: 5.5, priceCents: 1055, vatCents: 55 },
@@ -35,12 +36,12 @@ describe('the tax base of the VAT summary', () => {
       '83.33',
     ],
   ])('is %s', async (_description, line, expectedBase) => {
-    const { db } = await createTestDatabase(buildSaleRows('2027-03-10', [line]));
+    const { db } = await createTestDatabase(buildDatedSaleRows('2027-03-10', [line]));
     expect(await readExport(db, 'vat-summary', MARCH)).toMatchObject([{ tax_base: expectedBase }]);
   });
 
   it('is reduced in the month of a refund', async () => {
-    const rows = buildSaleRows('2027-03-10', [{ ...OWN_LINE, refundDate: '2027-04-02' }]);
+    const rows = buildDatedSaleRows('2027-03-10', [{ ...OWN_LINE, refundDate: '2027-04-02' }]);
     const { db } = await createTestDatabase(rows);
     expect(await readExport(db, 'vat-summary', APRIL)).toMatchObject([{ tax_base: '-50.00' }]);
   });

@@ -12,7 +12,7 @@ import {
   LOCATION_ID,
 } from '../../../tests/helpers/builders';
 import { readImportFixture, readTable } from '../../../tests/helpers/importFiles';
-import { readExport } from '../../../tests/helpers/reportRows';
+import { readExport } from '../../../tests/helpers/readExport';
 import { createTestDatabase, type TestDatabase } from '../../../tests/helpers/testDatabase';
 import { AccessDeniedError } from '../errors';
 import { createDataSet, generateExport } from '../exports';

@@ -5,7 +5,6 @@ import {
   buildItem,
   buildMember,
   TEST_DATE,
-  TEST_INSTANT,
 } from '../../../tests/helpers/builders';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { findContractCommissionPct } from '../queries/consignors';

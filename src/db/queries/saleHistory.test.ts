@@ -4,13 +4,13 @@ import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { assignSaleLineItem } from '../mutations/saleLines';
 import { listHistory, type HistoryFilter } from './saleHistory';
 
-const at = (businessDate: string, time: string) => ({
+const buildRecordTime = (businessDate: string, time: string) => ({
   businessDate,
   createdAt: `${businessDate}T${time}:00.000Z`,
 });
 
 const ROWS = mergeRows(
-  buildSaleRows({ id: 'scarf', number: 'A-000319', ...at('2027-03-14', '09:00') }, [
+  buildSaleRows({ id: 'scarf', number: 'A-000319', ...buildRecordTime('2027-03-14', '09:00') }, [
     { id: 'scarf-line', titleSnapshot: 'Silk scarf', brandSnapshot: 'Hermès', priceCents: 8000 },
     { titleSnapshot: 'Levi’s 501 jeans', skuSnapshot: 'VIN-A0041', priceCents: 2000 },
   ]),
@@ -20,7 +20,7 @@ const ROWS = mergeRows(
       number: 'B-000319',
       method: 'card',
       locationId: 'branch',
-      ...at('2027-03-15', '09:00'),
+      ...buildRecordTime('2027-03-15', '09:00'),
     },
     [{ id: 'radio-line', titleSnapshot: 'TV radio 100%', priceCents: 4500 }],
   ),
@@ -30,7 +30,7 @@ const ROWS = mergeRows(
     method: 'split',
     cashCents: 1000,
     cardCents: 1500,
-    ...at('2027-03-15', '11:00'),
+    ...buildRecordTime('2027-03-15', '11:00'),
   }),
   {
     refunds: [
@@ -38,7 +38,7 @@ const ROWS = mergeRows(
         id: 'refund',
         saleId: 'scarf',
         amountCents: 8000,
-        ...at('2027-03-15', '10:00'),
+        ...buildRecordTime('2027-03-15', '10:00'),
       }),
     ],
     refundLines: [

@@ -6,7 +6,7 @@ import {
   buildItem,
   buildLocation,
 } from '../../../tests/helpers/builders';
-import { buildSaleRows, mergeSaleRows } from '../../../tests/helpers/reportRows';
+import { buildDatedSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { saleLines } from '../schema';
 import type { SyncedRows } from '../syncedTables';
@@ -33,16 +33,16 @@ it('has no basket and no sell-through in an empty shop', async () => {
 });
 
 it('averages the basket before refunds', async () => {
-  const rows = mergeSaleRows(
-    buildSaleRows('2027-03-02', [{ priceCents: 1000, refundDate: '2027-03-03' }]),
-    buildSaleRows('2027-03-02', [{ priceCents: 2001 }]),
+  const rows = mergeRows(
+    buildDatedSaleRows('2027-03-02', [{ priceCents: 1000, refundDate: '2027-03-03' }]),
+    buildDatedSaleRows('2027-03-02', [{ priceCents: 2001 }]),
   );
   expect((await readStatistics(rows)).averageBasketCents).toBe(1501);
 });
 
 it('counts a split payment by its parts, less refunds by their method', async () => {
   const payment = { method: 'split', cashCents: 3000, cardCents: 2000 } as const;
-  const rows = buildSaleRows('2027-03-02', [{}, { refundDate: '2027-03-03' }], payment);
+  const rows = buildDatedSaleRows('2027-03-02', [{}, { refundDate: '2027-03-03' }], payment);
   expect((await readStatistics(rows)).methods).toEqual([
     { method: 'cash', revenueCents: 500 },
     { method: 'card', revenueCents: 2000 },
@@ -53,26 +53,26 @@ it('counts a split payment by its parts, less refunds by their method', async ()
 describe('series', () => {
   it('makes a day with only a refund negative', async () => {
     const { series } = await readStatistics(
-      buildSaleRows('2027-02-10', [{ refundDate: '2027-03-02' }]),
+      buildDatedSaleRows('2027-02-10', [{ refundDate: '2027-03-02' }]),
     );
     expect(series.points[1]?.totals.revenueCents).toBe(-2500);
   });
 
   it('has no previous revenue for the days that the previous month lacks', async () => {
-    const { series } = await readStatistics(buildSaleRows('2027-02-28', [{}]));
+    const { series } = await readStatistics(buildDatedSaleRows('2027-02-28', [{}]));
     const lastPoints = series.points.slice(27);
     expect(lastPoints.map((point) => point.previousRevenueCents)).toEqual([2500, null, null, null]);
   });
 
   it('groups a day by the hours of the shop, from its earliest sale', async () => {
-    const rows = buildSaleRows('2027-04-01', [{}], { createdAt: '2027-03-31T22:30:00.000Z' });
+    const rows = buildDatedSaleRows('2027-04-01', [{}], { createdAt: '2027-03-31T22:30:00.000Z' });
     const { series } = await readStatistics(rows, createPeriod('day', '2027-04-01', MONDAY));
     expect(series.points[0]).toMatchObject({ hour: 0, totals: { revenueCents: 2500 } });
   });
 
   it('pairs the months of a year with those of a leap year', async () => {
     const year = createPeriod('year', '2029-01-01', MONDAY);
-    const { series } = await readStatistics(buildSaleRows('2028-02-29', [{}]), year);
+    const { series } = await readStatistics(buildDatedSaleRows('2028-02-29', [{}]), year);
     expect(series.points[1]).toMatchObject({ from: '2029-02-01', previousRevenueCents: 2500 });
   });
 });
@@ -82,7 +82,7 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
   'breakdowns of a $kind period',
   (period) => {
     it('keeps revenue less shares and cost', async () => {
-      const rows = buildSaleRows('2027-03-02', [CONSIGNED_LINE, { costCents: 1000 }, {}]);
+      const rows = buildDatedSaleRows('2027-03-02', [CONSIGNED_LINE, { costCents: 1000 }, {}]);
       expect((await readStatistics(rows, period)).earnings).toMatchObject({
         shareCents: 6000,
         costCents: 1000,
@@ -94,7 +94,7 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
     it('takes share and VAT back in the period of the refund', async () => {
       const line = { ...CONSIGNED_LINE, vatCents: 667, refundDate: '2027-03-02' };
       expect(
-        (await readStatistics(buildSaleRows('2027-02-10', [line]), period)).earnings,
+        (await readStatistics(buildDatedSaleRows('2027-02-10', [line]), period)).earnings,
       ).toMatchObject({
         shareCents: -6000,
         keptCents: -4000,
@@ -103,13 +103,15 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
     });
 
     it('owes no share for a line in open conflict', async () => {
-      const rows = buildSaleRows('2027-03-02', [{ ...CONSIGNED_LINE, conflictStatus: 'open' }]);
+      const rows = buildDatedSaleRows('2027-03-02', [
+        { ...CONSIGNED_LINE, conflictStatus: 'open' },
+      ]);
       expect((await readStatistics(rows, period)).earnings.keptCents).toBe(10_000);
     });
 
     it('ranks categories, with custom lines that have none', async () => {
       const category = buildCategory();
-      const rows = buildSaleRows('2027-03-02', [
+      const rows = buildDatedSaleRows('2027-03-02', [
         { categoryId: category.id, discountCents: 500 },
         { categoryId: category.id, refundDate: '2027-03-03' },
         { priceCents: 100 },
@@ -122,7 +124,7 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
     });
 
     it('merges the spellings of a brand', async () => {
-      const rows = buildSaleRows('2027-03-02', [
+      const rows = buildDatedSaleRows('2027-03-02', [
         { brandSnapshot: 'Hermès' },
         { brandSnapshot: 'hermes', priceCents: 100 },
         {},
@@ -134,9 +136,9 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
 
     it('counts only the chosen location', async () => {
       const branch = buildLocation();
-      const rows = mergeSaleRows(
-        buildSaleRows('2027-03-02', [CONSIGNED_LINE], { locationId: branch.id }),
-        buildSaleRows('2027-03-02', [{ ...CONSIGNED_LINE, priceCents: 20_000 }]),
+      const rows = mergeRows(
+        buildDatedSaleRows('2027-03-02', [CONSIGNED_LINE], { locationId: branch.id }),
+        buildDatedSaleRows('2027-03-02', [{ ...CONSIGNED_LINE, priceCents: 20_000 }]),
       );
       expect(
         await readStatistics({ ...rows, consignors: [claire] }, period, branch.id),
@@ -149,14 +151,14 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
 
     it('measures sell-through against the stock at the end of the period', async () => {
       const intakeDate = '2027-01-05';
-      const rows = mergeSaleRows(
-        buildSaleRows('2027-03-02', [
+      const rows = mergeRows(
+        buildDatedSaleRows('2027-03-02', [
           { itemId: 'sold' },
           { itemId: 'refunded-later', refundDate: '2027-04-02' },
           { itemId: 'refunded', refundDate: '2027-03-03' },
           { itemId: null },
         ]),
-        buildSaleRows('2027-04-05', [{ itemId: 'sold-later' }]),
+        buildDatedSaleRows('2027-04-05', [{ itemId: 'sold-later' }]),
       );
       const items = [
         buildItem({ id: 'sold', intakeDate, status: 'sold' }),
@@ -175,7 +177,7 @@ describe.each<ReportPeriod>([MARCH, { kind: 'custom', from: '2027-03-01', to: '2
 );
 
 describe('monthly totals', () => {
-  const rows = buildSaleRows('2027-03-02', [{ id: 'line', brandSnapshot: 'Zara' }]);
+  const rows = buildDatedSaleRows('2027-03-02', [{ id: 'line', brandSnapshot: 'Zara' }]);
 
   it('follow a line that is reassigned', async () => {
     const { db, putRows } = await createTestDatabase(rows);
@@ -197,14 +199,14 @@ describe('monthly totals', () => {
 describe('top lines', () => {
   it('are the ten highest', async () => {
     const days = Array.from({ length: 12 }, (_, index) =>
-      buildSaleRows(`2027-03-${10 + (index % 3)}`, [{ priceCents: index + 1 }]),
+      buildDatedSaleRows(`2027-03-${10 + (index % 3)}`, [{ priceCents: index + 1 }]),
     );
-    const { topLines } = await readStatistics(mergeSaleRows(...days));
+    const { topLines } = await readStatistics(mergeRows(...days));
     expect(topLines.map((line) => line.revenueCents)).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3]);
   });
 
   it('leave out only the lines that were refunded within the period', async () => {
-    const rows = buildSaleRows('2027-03-02', [
+    const rows = buildDatedSaleRows('2027-03-02', [
       { titleSnapshot: 'Refunded', refundDate: '2027-03-03' },
       { titleSnapshot: 'Refunded later', refundDate: '2027-04-03' },
     ]);
@@ -214,9 +216,9 @@ describe('top lines', () => {
 
 it('lists the lines of every spelling of a brand, with refunds', async () => {
   const { db } = await createTestDatabase(
-    mergeSaleRows(
-      buildSaleRows('2027-03-02', [{ brandSnapshot: 'Hermès', refundDate: '2027-03-09' }]),
-      buildSaleRows('2027-03-05', [
+    mergeRows(
+      buildDatedSaleRows('2027-03-02', [{ brandSnapshot: 'Hermès', refundDate: '2027-03-09' }]),
+      buildDatedSaleRows('2027-03-05', [
         { brandSnapshot: 'hermes', priceCents: 100 },
         { brandSnapshot: 'Zara' },
       ]),

@@ -21,7 +21,7 @@ export class NoRowError extends Error {
 export interface ActionContext extends MutationContext {
   random: SeededRandom;
   /** `record` runs only when the action's transaction has committed. */
-  confirm(record: (journal: Journal) => void): void;
+  onCommit(record: (journal: Journal) => void): void;
 }
 
 export interface Action {

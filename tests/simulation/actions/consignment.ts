@@ -96,7 +96,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
       const consignorId = await pickId(context, 'consignors');
       const input = await preparePayout(context, { consignorId });
       await recordPayout(context, input);
-      context.confirm((journal) => journal.payouts.push({ ...input, id: input.payoutId }));
+      context.onCommit((journal) => journal.payouts.push({ ...input, id: input.payoutId }));
     },
   },
   payByTransfer: {
@@ -108,7 +108,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
       const batchId = context.createId();
       await recordBankPayouts(context, { batchId, periodTo: input.periodTo, selections: [input] });
       const id = await pickId(context, 'payouts', eq(payouts.batchId, batchId));
-      context.confirm((journal) => journal.payouts.push({ ...input, id }));
+      context.onCommit((journal) => journal.payouts.push({ ...input, id }));
     },
   },
   voidPayout: {
@@ -117,7 +117,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
       const payoutId = await pickId(context, 'payouts');
       await voidPayout(context, { payoutId, reason: createText(context) });
       const { id } = (await findVoidAdjustment(context.db, payoutId))!;
-      context.confirm(({ voids }) => voids.push({ id, payoutId }));
+      context.onCommit(({ voids }) => voids.push({ id, payoutId }));
     },
   },
   keepDuplicatePayout: {
@@ -135,7 +135,7 @@ export const CONSIGNMENT_ACTIONS: Record<string, Action> = {
       const amountCents = createAmountCents(context) * context.random.pickElement([1, 1, -1]);
       const reason = createText(context);
       await addAdjustment(context, { adjustmentId: id, consignorId, amountCents, reason });
-      context.confirm(({ adjustments }) => adjustments.push({ id, consignorId, amountCents }));
+      context.onCommit(({ adjustments }) => adjustments.push({ id, consignorId, amountCents }));
     },
   },
 };

@@ -99,8 +99,8 @@ export const INVENTORY_ACTIONS: Record<string, Action> = {
   returnItem: { run: async (context) => returnItems(context, await pickStockIds(context)) },
   restockItem: {
     async run(context) {
-      const hasLeft = inArray(items.status, ['removed', 'returned_to_consignor', 'draft']);
-      await restockItems(context, { itemIds: [await pickId(context, 'items', hasLeft)] });
+      const isNotInStock = inArray(items.status, ['removed', 'returned_to_consignor', 'draft']);
+      await restockItems(context, { itemIds: [await pickId(context, 'items', isNotInStock)] });
     },
   },
   deleteItem: { run: async (context) => deleteItem(context, await pickId(context, 'items')) },

@@ -18,7 +18,7 @@ const QUEUE_ACTIONS: Record<string, Action> = {
       if (changes.length === 0) throw new NoRowError('no change can be discarded');
       const { id, op, entityId } = context.random.pickElement(changes);
       await discardChange(context, id);
-      if (op === 'create') context.confirm(({ discardedIds }) => discardedIds.add(entityId));
+      if (op === 'create') context.onCommit(({ discardedIds }) => discardedIds.add(entityId));
     },
   },
   dismissConflicts: {
@@ -62,13 +62,13 @@ async function attemptAction(simulation: Simulation, device: SimulatedDevice): P
   const { random, journal } = simulation;
   const { name, action } = random.pickElement(WEIGHTED_ACTIONS);
   const records: ((journal: Journal) => void)[] = [];
-  const confirm: ActionContext['confirm'] = (record) => records.push(record);
+  const onCommit: ActionContext['onCommit'] = (record) => records.push(record);
   try {
     await device.session.mutate(async (mutationContext) => {
-      const context = { ...mutationContext, random, confirm };
+      const context = { ...mutationContext, random, onCommit };
       if (await chooseMissingLocation(context)) return;
       await action.run(context);
-      confirm(() => simulation.logEvent(name, device.name));
+      onCommit(() => simulation.logEvent(name, device.name));
     });
   } catch (error) {
     if (error instanceof Error && REFUSAL_NAMES.includes(error.name)) return false;

@@ -66,16 +66,25 @@ async function checkOut(context: ActionContext): Promise<void> {
   const id = await payForCart(context, createPayment(context, cart.totalCents));
   const { number } = (await context.db.select().from(sales).where(eq(sales.id, id)).get())!;
   const lines = await context.db.select().from(saleLines).where(eq(saleLines.saleId, id));
-  context.confirm((journal) =>
+  context.onCommit((journal) =>
     journal.sales.push({ id, number, amountCents: cart.totalCents, lines }),
   );
 }
 
 export const SALE_ACTIONS: Record<string, Action> = {
-  sell: { weight: 20, run: (context) => fillCart(context).then(() => checkOut(context)) },
+  createSale: {
+    weight: 20,
+    async run(context) {
+      await fillCart(context);
+      await checkOut(context);
+    },
+  },
   holdCart: {
     weight: 2,
-    run: (context) => fillCart(context).then(() => holdCart(context, createText(context))),
+    async run(context) {
+      await fillCart(context);
+      await holdCart(context, createText(context));
+    },
   },
   sellHeldCart: {
     weight: 2,
@@ -87,7 +96,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
   discardHeldCart: {
     run: async (context) => discardHeldCart(context, await pickId(context, 'heldCarts')),
   },
-  refund: {
+  createRefund: {
     weight: 12,
     async run(context) {
       const line = await pickRow(context, 'saleLines', eq(saleLines.refunded, false));
@@ -98,7 +107,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
         reason: createText(context),
       });
       const amountCents = line.priceCents - line.discountCents;
-      context.confirm(({ refunds }) => refunds.push({ id, amountCents, saleLineIds: [line.id] }));
+      context.onCommit(({ refunds }) => refunds.push({ id, amountCents, saleLineIds: [line.id] }));
     },
   },
   keepSaleLine: {
@@ -106,7 +115,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
     async run(context) {
       const lineId = await pickId(context, 'saleLines', isOpenConflict);
       await keepSaleLine(context, lineId);
-      context.confirm(({ resolvedLineIds }) => resolvedLineIds.add(lineId));
+      context.onCommit(({ resolvedLineIds }) => resolvedLineIds.add(lineId));
     },
   },
   reassignSaleLine: {
@@ -116,7 +125,7 @@ export const SALE_ACTIONS: Record<string, Action> = {
       const lineId = await pickId(context, 'saleLines', or(isOpenConflict, isCustom));
       const itemId = await pickId(context, 'items', isInStock);
       await assignSaleLineItem(context, { lineId, itemId });
-      context.confirm(({ resolvedLineIds }) => resolvedLineIds.add(lineId));
+      context.onCommit(({ resolvedLineIds }) => resolvedLineIds.add(lineId));
     },
   },
   resolveDuplicateRefund: {

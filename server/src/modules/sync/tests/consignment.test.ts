@@ -32,10 +32,10 @@ beforeEach(async () => {
   consignorId = await pushAccepted(owner, buildConsignor());
 });
 
-const pushItem = () => pushAccepted(owner, buildItem(owner, { consignorId }));
+const pushConsignedItem = () => pushAccepted(owner, buildItem(owner, { consignorId }));
 
 async function sellConsignedItem() {
-  const line = buildLine(await pushItem());
+  const line = buildLine(await pushConsignedItem());
   return { line, saleId: await pushAccepted(owner, buildSale(owner, [line])) };
 }
 
@@ -63,7 +63,7 @@ describe('a contract', () => {
     buildContract(consignorId, [itemId], { status: 'signed', signedAt });
 
   it('links its items when it is signed', async () => {
-    const itemId = await pushItem();
+    const itemId = await pushConsignedItem();
     const contractId = await pushAccepted(owner, buildContract(consignorId, [itemId]));
     expect(await pullRows(owner, 'items')).toMatchObject([{ contractId: null }]);
     await pushAccepted(owner, buildUpdate('contract', contractId, { status: 'signed' }));
@@ -71,12 +71,12 @@ describe('a contract', () => {
   });
 
   it('ends its duration after the business date of the signing', async () => {
-    await pushAccepted(owner, buildSigned(await pushItem(), '2027-03-31T22:30:00Z'));
+    await pushAccepted(owner, buildSigned(await pushConsignedItem(), '2027-03-31T22:30:00Z'));
     expect(await pullRows(owner, 'contracts')).toMatchObject([{ endDate: '2027-05-31' }]);
   });
 
   it('changes only its decided items once signed', async () => {
-    const itemId = await pushItem();
+    const itemId = await pushConsignedItem();
     const contractId = await pushAccepted(owner, buildSigned(itemId, '2027-01-01T12:00:00Z'));
     const results = await pushChanges(owner, [
       buildUpdate('contract', contractId, { commissionPct: 10 }),
@@ -94,7 +94,7 @@ describe('a contract', () => {
   });
 
   it('leaves an item on the contract that still runs', async () => {
-    const itemId = await pushItem();
+    const itemId = await pushConsignedItem();
     const contractId = await pushAccepted(owner, buildSigned(itemId, '2027-01-01T12:00:00Z'));
     expect(await pushChange(owner, buildSigned(itemId, '2027-02-01T12:00:00Z'))).toBe(
       'conflict item_on_other_contract',
@@ -103,7 +103,7 @@ describe('a contract', () => {
   });
 
   it('takes an item over from an expired contract', async () => {
-    const itemId = await pushItem();
+    const itemId = await pushConsignedItem();
     await pushAccepted(owner, buildSigned(itemId, '2027-01-01T12:00:00Z'));
     const contractId = await pushAccepted(owner, buildSigned(itemId, '2027-06-01T12:00:00Z'));
     expect(await pullRows(owner, 'items')).toMatchObject([{ contractId }]);

@@ -11,6 +11,7 @@ import {
   buildUpdate,
   withTimeOffset,
 } from '../../../../tests/helpers/changes.js';
+import { pushItem } from '../../../../tests/helpers/sales.js';
 import {
   formatResult,
   pullRow,
@@ -29,7 +30,6 @@ beforeEach(async () => {
   owner = await signUpOwner(server);
 });
 
-const pushItem = (fields = {}) => pushAccepted(owner, buildItem(owner, fields));
 const pullItem = (itemId: string) => pullRow(owner, 'items', itemId);
 const pushCategory = (parentId?: string) =>
   pushAccepted(owner, buildCreate('category', { name: 'Coats', parentId }));
@@ -49,8 +49,8 @@ describe('barcodes', () => {
   });
 
   it("applies the rest of an edit that asks for another item's barcode", async () => {
-    await pushItem({ barcode: 'A' });
-    const itemId = await pushItem({ barcode: 'B' });
+    await pushItem(owner, { barcode: 'A' });
+    const itemId = await pushItem(owner, { barcode: 'B' });
     expect(
       await pushChange(owner, buildUpdate('item', itemId, { barcode: 'A', title: 'Hat' })),
     ).toBe('conflict barcode_taken');
@@ -58,9 +58,9 @@ describe('barcodes', () => {
   });
 
   it('passes the barcode of a sold item to a new copy', async () => {
-    const soldId = await pushItem({ barcode: 'A' });
+    const soldId = await pushItem(owner, { barcode: 'A' });
     await pushAccepted(owner, buildSale(owner, [buildLine(soldId)]));
-    const copyId = await pushItem({ barcode: 'A' });
+    const copyId = await pushItem(owner, { barcode: 'A' });
     expect([await pullItem(soldId), await pullItem(copyId)]).toMatchObject([
       { barcode: null },
       { barcode: 'A' },
@@ -68,7 +68,7 @@ describe('barcodes', () => {
   });
 
   it('frees a barcode within one push', async () => {
-    const release = buildUpdate('item', await pushItem({ barcode: 'A' }), { barcode: null });
+    const release = buildUpdate('item', await pushItem(owner, { barcode: 'A' }), { barcode: null });
     const results = await pushChanges(owner, [release, buildItem(owner, { barcode: 'A' })]);
     expect(results.map(formatResult)).toEqual(['accepted', 'accepted']);
   });
@@ -82,14 +82,14 @@ describe.each([
 ])('a %s', (entity, key, pushRow) => {
   it('is not deleted while it holds an item', async () => {
     const id = await pushRow();
-    await pushItem({ [`${entity}Id`]: id });
+    await pushItem(owner, { [`${entity}Id`]: id });
     expect(await pushChange(owner, buildDelete(entity, id))).toBe('conflict row_in_use');
     expect(await pullRow(owner, key, id)).toMatchObject({ deletedAt: null });
   });
 
   it('is deleted in the push that removes its last item', async () => {
     const id = await pushRow();
-    const itemId = await pushItem({ [`${entity}Id`]: id });
+    const itemId = await pushItem(owner, { [`${entity}Id`]: id });
     await pushChanges(owner, [
       buildUpdate('item', itemId, { status: 'removed' }),
       buildDelete(entity, id),
@@ -99,7 +99,7 @@ describe.each([
 
   it('is restored when an item is put in it', async () => {
     const id = await pushAccepted(owner, buildDelete(entity, await pushRow()));
-    await pushAccepted(owner, buildUpdate('item', await pushItem(), { [`${entity}Id`]: id }));
+    await pushAccepted(owner, buildUpdate('item', await pushItem(owner), { [`${entity}Id`]: id }));
     expect(await pullRow(owner, key, id)).toMatchObject({ deletedAt: null });
   });
 
@@ -113,7 +113,7 @@ describe.each([
 });
 
 it('keeps a deleted item deleted when it is edited', async () => {
-  const itemId = await pushAccepted(owner, buildDelete('item', await pushItem()));
+  const itemId = await pushAccepted(owner, buildDelete('item', await pushItem(owner)));
   expect(await pushChange(owner, buildUpdate('item', itemId, { title: 'Hat' }))).toBe(
     'conflict row_deleted',
   );
@@ -157,14 +157,14 @@ it("moves a deleted category's children to its parent", async () => {
 describe('an item in a container', () => {
   it('moves with the container', async () => {
     const containerId = await pushAccepted(owner, buildContainer(owner));
-    const itemId = await pushItem({ containerId });
+    const itemId = await pushItem(owner, { containerId });
     const locationId = await pushLocation();
     await pushAccepted(owner, buildUpdate('container', containerId, { locationId }));
     expect(await pullItem(itemId)).toMatchObject({ locationId, containerId });
   });
 
   it('leaves the container when it moves alone', async () => {
-    const itemId = await pushItem({
+    const itemId = await pushItem(owner, {
       containerId: await pushAccepted(owner, buildContainer(owner)),
     });
     const locationId = await pushLocation();
@@ -175,12 +175,12 @@ describe('an item in a container', () => {
   it("takes the container's location", async () => {
     const locationId = await pushLocation();
     const containerId = await pushAccepted(owner, buildContainer(owner, { locationId }));
-    expect(await pullItem(await pushItem({ containerId }))).toMatchObject({ locationId });
+    expect(await pullItem(await pushItem(owner, { containerId }))).toMatchObject({ locationId });
   });
 });
 
 it('drops the reason of a removal that lost to a later status', async () => {
-  const itemId = await pushItem();
+  const itemId = await pushItem(owner);
   await pushAccepted(owner, buildUpdate('item', itemId, { status: 'in_stock' }));
   const removal = buildUpdate('item', itemId, { status: 'removed', removalReason: 'lost' });
   await pushAccepted(owner, withTimeOffset(removal, -DAY_MS));
@@ -192,7 +192,7 @@ it('drops the reason of a removal that lost to a later status', async () => {
 });
 
 it('records an event for each tracked field that an edit changes', async () => {
-  const itemId = await pushItem();
+  const itemId = await pushItem(owner);
   await pushAccepted(
     owner,
     buildUpdate('item', itemId, { priceCents: 8000, status: 'in_stock', title: 'Hat' }),
@@ -212,7 +212,7 @@ describe('the currency', () => {
   });
 
   it('is fixed once an item exists', async () => {
-    await pushItem();
+    await pushItem(owner);
     expect(await pushChange(owner, buildCurrencyEdit())).toBe('conflict currency_fixed');
     expect(await pullRows(owner, 'shops')).toMatchObject([
       { currency: 'EUR', fractionDigits: 2, name: 'New' },

@@ -1,12 +1,7 @@
-import { sql } from 'drizzle-orm';
 import type { Client } from 'pg';
-
-import { addCustomSaleLine } from '@/db/mutations/cart';
-import { getDatabaseKeyName } from '@/session/memberDatabase';
 
 import { assertEqualsServer } from '../helpers/assertEqualsServer';
 import { onTestFinished } from '../helpers/cleanup';
-import { payForCart } from '../helpers/sellItems';
 import { startServer, startServerProcess, type TestServer } from '../helpers/startServer';
 import type { TestDevice } from '../helpers/TestDevice';
 import { waitUntil } from '../helpers/waitUntil';
@@ -27,19 +22,19 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 /** Ends every other connection to the test's own database. */
-async function cutConnections(postgres: Client) {
+async function terminateConnections(postgres: Client) {
   await postgres.query(`select pg_terminate_backend(pid, 10000) from pg_stat_activity
     where datname = current_database() and pid <> pg_backend_pid()`);
 }
 
 /**
- * Pushes while a trigger holds up the transaction, after its writes (`immediate`) or inside its
- * COMMIT (`deferred`), and runs `causeFault` at that moment.
+ * Pushes while a trigger blocks the transaction, after its writes (`immediate`) or inside its
+ * COMMIT (`deferred`), and runs `injectFault` at that moment.
  */
 async function interruptPush(
   device: TestDevice,
   timing: 'immediate' | 'deferred',
-  causeFault: (postgres: Client) => Promise<void>,
+  injectFault: (postgres: Client) => Promise<void>,
 ) {
   const postgres = await connectToDatabase(server.databaseUrl);
   await postgres.query(`
@@ -55,7 +50,7 @@ async function interruptPush(
         and database = (select oid from pg_database where datname = current_database())`);
     return rowCount === 1;
   });
-  await causeFault(postgres);
+  await injectFault(postgres);
   // Dropping the trigger waits for the interrupted transaction to end.
   await postgres.query('select pg_advisory_unlock(1); drop trigger wait_for_test on sales');
   await sync;
@@ -78,13 +73,13 @@ describe('a server that is killed', () => {
     ['after the writes of a push', 'immediate', 0],
     ['during the commit of a push', 'deferred', 2],
   ] as const)('%s stores each sale once', async (_name, timing, expectedCountAfterKill) => {
-    const victim = await startServerProcess(server);
-    onTestFinished(() => victim.kill());
-    const { device, itemIds } = await createStockedShop(victim.apiUrl);
+    const killedProcess = await startServerProcess(server);
+    onTestFinished(() => killedProcess.kill());
+    const { device, itemIds } = await createStockedShop(killedProcess.apiUrl);
     await sellItem(device, itemIds[0]);
     await sellItem(device, itemIds[1]);
 
-    await interruptPush(device, timing, () => victim.kill('SIGKILL'));
+    await interruptPush(device, timing, () => killedProcess.kill('SIGKILL'));
     expect(device.status.pendingChangeCount).toBe(2);
     expect(await countStoredSales(device)).toBe(expectedCountAfterKill);
 
@@ -95,7 +90,7 @@ describe('a server that is killed', () => {
   });
 });
 
-describe('database connections that are cut', () => {
+describe('database connections that are terminated', () => {
   it.each([
     ['after the writes of a push', 'immediate'],
     ['during the commit of a push', 'deferred'],
@@ -104,7 +99,7 @@ describe('database connections that are cut', () => {
     await sellItem(device, itemIds[0]);
     await sellItem(device, itemIds[1]);
 
-    await interruptPush(device, timing, cutConnections);
+    await interruptPush(device, timing, terminateConnections);
     expect(device.status).toMatchObject({ pendingChangeCount: 2, hasSyncFailed: true });
 
     await device.sync();
@@ -129,17 +124,23 @@ describe('two server processes', () => {
     return waitUntil(async () => (await device.listRows('sales')).length === saleCount);
   }
 
-  it('pass live events both ways, also after their connections were cut', async () => {
+  it('pass live events in both directions', async () => {
     const { first, second, itemIds } = await startDevicesOnBothProcesses();
     await sellItem(first, itemIds[0]);
     await waitForSaleCount(second, 1);
     await sellItem(second, itemIds[1]);
     await waitForSaleCount(first, 2);
 
-    await cutConnections(await connectToDatabase(server.databaseUrl));
-    await sellItem(first, itemIds[2]);
-    await waitForSaleCount(second, 3);
-    expect(await listSaleNumbers(second)).toEqual(['A-000001', 'A-000002', 'B-000001']);
+    expect(await listSaleNumbers(first)).toEqual(['A-000001', 'B-000001']);
+  });
+
+  it('pass live events after their database connections were terminated', async () => {
+    const { first, second, itemIds } = await startDevicesOnBothProcesses();
+    await terminateConnections(await connectToDatabase(server.databaseUrl));
+    await sellItem(first, itemIds[0]);
+    await waitForSaleCount(second, 1);
+
+    expect(await listSaleNumbers(second)).toEqual(['A-000001']);
   });
 
   it('let one of two simultaneous sales of an item stand', async () => {
@@ -152,69 +153,4 @@ describe('two server processes', () => {
     const lines = await first.listRows('saleLines');
     expect(lines.map(({ conflictStatus }) => conflictStatus).sort()).toEqual([null, 'open']);
   });
-});
-
-describe('a device with a full disk', () => {
-  /** SQLite raises the limit to the file's size, so the next new page gives SQLITE_FULL. */
-  const fillDisk = (device: TestDevice) => device.db.all(sql`pragma max_page_count = 1`);
-  const freeDisk = (device: TestDevice) => device.db.all(sql`pragma max_page_count = 1000000`);
-
-  function sellCustomLine(device: TestDevice) {
-    return device.session.mutate(async (context) => {
-      await addCustomSaleLine(context, { title: 'Belt', priceCents: 500, categoryId: null });
-      return payForCart(context);
-    });
-  }
-
-  it('refuses the sale that does not fit, and leaves no gap in the numbers', async () => {
-    const { device } = await createStockedShop(server.apiUrl);
-    await fillDisk(device);
-    const confirmedIds: string[] = [];
-    const sellUntilRefused = async () => {
-      for (;;) confirmedIds.push(await sellCustomLine(device));
-    };
-    await expect(sellUntilRefused()).rejects.toMatchObject({
-      cause: { message: expect.stringContaining('disk is full') },
-    });
-
-    await freeDisk(device);
-    confirmedIds.push(await sellCustomLine(device));
-    await device.sync();
-    expect((await device.listRows('sales')).map(({ id }) => id)).toEqual(confirmedIds.sort());
-    expect(Number((await listSaleNumbers(device)).at(-1)?.slice(2))).toBe(confirmedIds.length);
-    await assertEqualsServer(device);
-  });
-
-  it('pulls the page that did not fit once there is room', async () => {
-    const { device, credentials } = await createStockedShop(server.apiUrl);
-    const seller = await addDevice(server.apiUrl, credentials);
-    for (let index = 0; index < 40; index++) await sellCustomLine(seller);
-    await seller.sync();
-
-    await fillDisk(device);
-    await device.session.syncNow();
-    expect(device.status.hasSyncFailed).toBe(true);
-    expect(await device.listRows('sales')).toEqual([]);
-
-    await freeDisk(device);
-    await device.sync();
-    expect(await device.listRows('sales')).toHaveLength(40);
-  });
-});
-
-it('starts again from the server under a new register code when the database key is gone', async () => {
-  const { device, itemIds } = await createStockedShop(server.apiUrl);
-  await sellItem(device, itemIds[0]);
-  await device.sync();
-
-  const memberId = device.auth.getState().member!.id;
-  await device.adapters.secureStorage.removeItem(getDatabaseKeyName(memberId));
-  await device.restart();
-  await device.sync();
-  await sellItem(device, itemIds[1]);
-  await device.sync();
-
-  expect(device.status.wasDatabaseReset).toBe(true);
-  expect(await listSaleNumbers(device)).toEqual(['A-000001', 'B-000001']);
-  await assertEqualsServer(device);
 });
