@@ -31,6 +31,7 @@ export function DateField({
         label={label}
         error={error}
         icon="calendar"
+        maxLineCount={2}
         valueLabel={formatDate(pickerProps.value)}
         onPress={() => {
           Keyboard.dismiss();

@@ -63,6 +63,7 @@ interface FieldButtonProps extends Pick<FieldProps, 'label' | 'error'> {
   valueLabel?: string;
   placeholder?: string;
   icon?: IconName;
+  maxLineCount?: number;
   isDisabled?: boolean;
   onPress?: () => void;
 }
@@ -74,6 +75,7 @@ export function FieldButton({
   valueLabel,
   placeholder,
   icon = 'chevron-down',
+  maxLineCount = 1,
   isDisabled,
   onPress,
 }: FieldButtonProps): ReactElement {
@@ -92,7 +94,7 @@ export function FieldButton({
     >
       <Text
         tone={valueLabel ? 'foreground' : 'muted'}
-        numberOfLines={1}
+        numberOfLines={maxLineCount}
         className="flex-1"
         style={{ fontSize: 16 }}
       >

@@ -29,8 +29,9 @@ export function ProgressBar({ ratio, label, tone = 'accent' }: ProgressBarProps)
       aria-valuenow={percentage}
       className="h-1 bg-border"
     >
+      {/* The minimum width keeps progress at 0% from looking like a divider. */}
       <Animated.View style={fillStyle}>
-        <View className={clsx('h-1', tone === 'accent' ? 'bg-accent' : 'bg-primary')} />
+        <View className={clsx('h-1', tone === 'accent' ? 'min-w-1 bg-accent' : 'bg-primary')} />
       </Animated.View>
     </View>
   );

@@ -92,7 +92,7 @@ function SheetModal({
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-start gap-2 pb-1 pl-gutter pr-2 pt-3">
-                <Text role="heading" variant="heading" numberOfLines={3} className="flex-1 py-2">
+                <Text role="heading" variant="heading" numberOfLines={3} className="my-2 flex-1">
                   {title}
                 </Text>
                 <IconButton
