@@ -83,12 +83,20 @@ export function InviteList({ invites }: { invites: Invite[] }): ReactElement {
   const revokeSheet = useTargetSheet<Invite>();
   return (
     <>
-      {invites.length > 0 ? <SectionHeader title={t('team.invite.section')} /> : null}
-      <Section>
-        {invites.map((invite) => (
-          <InviteCard key={invite.id} invite={invite} onRevoke={() => revokeSheet.open(invite)} />
-        ))}
-      </Section>
+      {invites.length > 0 ? (
+        <>
+          <SectionHeader title={t('team.invite.section')} />
+          <Section className="pt-1">
+            {invites.map((invite) => (
+              <InviteCard
+                key={invite.id}
+                invite={invite}
+                onRevoke={() => revokeSheet.open(invite)}
+              />
+            ))}
+          </Section>
+        </>
+      ) : null}
       {revokeSheet.target ? (
         <RequestSheet
           {...revokeSheet.sheetProps}
