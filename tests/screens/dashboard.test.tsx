@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildMember } from '../helpers/builders';
+import { buildMember, buildShop } from '../helpers/builders';
 import { renderApp, renderOffline } from '../helpers/renderApp';
 import { buildSaleConflictRows, buildSaleRows } from '../helpers/saleRows';
 import { SALE } from './salesRows';
@@ -27,6 +27,12 @@ describe('Dashboard', () => {
     await screen.findByText('Add your first item');
     act(() => server.shop.putRows(SALE));
     expect(await screen.findByText('Wool coat + 1 more')).toBeOnTheScreen();
+  });
+
+  it('offers no first steps once the plan has ended', async () => {
+    await renderOffline('/', { shops: [buildShop({ plan: 'expired' })] });
+    await screen.findByText('Today’s revenue');
+    expect(screen.queryByText('Add your first item')).toBeNull();
   });
 
   it('hides payouts due and conflicts from staff', async () => {

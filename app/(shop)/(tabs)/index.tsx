@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttentionChips } from '@/components/dashboard/AttentionChips';
+import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
 import { FirstSteps } from '@/components/dashboard/FirstSteps';
 import { RevenueFigure } from '@/components/dashboard/RevenueFigure';
 import { WeekBars } from '@/components/dashboard/WeekBars';
@@ -124,7 +125,7 @@ export default function DashboardScreen(): ReactElement {
       }
     >
       <ShopNotices />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => <DashboardContent {...dashboard} date={date} />}
       </QueryState>
     </Screen>

@@ -26,25 +26,35 @@ import { useLocations } from '@/hooks/useLocations';
 import { useStatistics } from '@/hooks/useStatistics';
 import { useToday } from '@/hooks/useToday';
 
-function Breakdowns({ statistics }: { statistics: Statistics }): ReactElement {
+function NoSalesNotice({ statistics }: { statistics: Statistics }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { period, totals } = statistics;
-  const isRunning = period.to >= useToday();
-  if (totals.saleCount === 0 && totals.refundsCents === 0) {
-    const action = { label: t('statistics.empty.action'), onPress: () => router.push('/checkout') };
+  const isRunning = statistics.period.to >= useToday();
+  const action = { label: t('statistics.empty.action'), onPress: () => router.push('/checkout') };
+  return (
+    <Section className="pb-4">
+      <Notice
+        title={t('statistics.empty.title')}
+        message={t(isRunning ? 'statistics.empty.message' : 'statistics.empty.pastMessage')}
+        action={isRunning ? action : undefined}
+      />
+    </Section>
+  );
+}
+
+function PeriodFigures({ statistics }: { statistics: Statistics }): ReactElement {
+  const { saleCount, refundsCents } = statistics.totals;
+  if (saleCount === 0 && refundsCents === 0) {
     return (
-      <Section className="pt-2">
-        <Notice
-          title={t('statistics.empty.title')}
-          message={t(isRunning ? 'statistics.empty.message' : 'statistics.empty.pastMessage')}
-          action={isRunning ? action : undefined}
-        />
-      </Section>
+      <>
+        <NoSalesNotice statistics={statistics} />
+        <RevenueOverview statistics={statistics} />
+      </>
     );
   }
   return (
     <>
+      <RevenueOverview statistics={statistics} />
       <RankingSection statistics={statistics} names={['category', 'item']} />
       <EarningsSection statistics={statistics} />
       <MethodSection statistics={statistics} />
@@ -99,8 +109,7 @@ function StatisticsReport(): ReactElement {
       <QueryState query={query} skeleton={<StatisticsSkeleton />}>
         {(statistics) => (
           <>
-            <RevenueOverview statistics={statistics} />
-            <Breakdowns statistics={statistics} />
+            <PeriodFigures statistics={statistics} />
             <StockAgeSection locationId={locationId} />
           </>
         )}

@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow, SectionHeader } from '@/components/ui';
+import { useAccess } from '@/hooks/useAccess';
 
 /** Takes the place of the latest sales until the shop has one. */
-export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement {
+export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
+  const isBlockedByPlan = useAccess().getDenialReason('createSale') !== null;
+  if (isBlockedByPlan) return null;
+
   return (
     <>
       <SectionHeader title={t('dashboard.firstSteps.title')} />

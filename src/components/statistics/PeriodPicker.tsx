@@ -23,6 +23,8 @@ interface PeriodPickerProps {
 function PeriodStepper({ value, onChange }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  // French writes month and weekday names in lowercase.
+  const label = usePeriodLabel(value);
   const previous = shiftPeriod(value, -1);
   const next = shiftPeriod(value, 1);
   return (
@@ -35,7 +37,7 @@ function PeriodStepper({ value, onChange }: PeriodPickerProps): ReactElement {
         onPress={() => onChange(previous)}
       />
       <Text variant="strong" aria-live="polite" className="flex-1 text-center">
-        {usePeriodLabel(value)}
+        {label.charAt(0).toUpperCase() + label.slice(1)}
       </Text>
       <IconButton
         variant="plain"

@@ -18,17 +18,16 @@ const DRAG_THRESHOLD = 8;
 const TOOLTIP_GAP = 10;
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** Stands on the wider side of the point, so that neither covers the other. */
-function Tooltip({
-  point,
-  x,
-  width,
-}: {
+interface TooltipProps {
   point: ChartPoint;
   x: number;
   width: number;
-}): ReactElement {
-  const isLeftOfPoint = x > width / 2;
+  plotLeft: number;
+}
+
+/** Stands on the side of the point where the plot is wider, so that neither covers the other. */
+function Tooltip({ point, x, width, plotLeft }: TooltipProps): ReactElement {
+  const isLeftOfPoint = x > (plotLeft + width) / 2;
   return (
     <View
       pointerEvents="none"
@@ -120,7 +119,12 @@ export function RevenueChart({ statistics }: { statistics: Statistics }): ReactE
         </GestureDetector>
       ) : null}
       {point && selectedIndex !== null ? (
-        <Tooltip point={point} x={layout.getX(selectedIndex)} width={width} />
+        <Tooltip
+          point={point}
+          x={layout.getX(selectedIndex)}
+          width={width}
+          plotLeft={layout.plotLeft}
+        />
       ) : null}
     </View>
   );

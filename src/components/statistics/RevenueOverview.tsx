@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Badge, HeroFigure, Section, StatTile, StatTileRow } from '@/components/ui';
+import { HeroFigure, Section, StatTile, StatTileRow } from '@/components/ui';
 import type { Statistics } from '@/db/statistics';
 import { calculateChangePct } from '@/domain/statistics';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -10,13 +11,14 @@ import { useComparedRevenue } from '@/hooks/useStatistics';
 import { useToday } from '@/hooks/useToday';
 
 import { RevenueChart } from './RevenueChart';
+import { RevenueComparison } from './RevenueComparison';
 import { buildScopeParams } from './scopeParams';
 
 const NO_VALUE = '–';
 
 function RevenueHero({ statistics }: { statistics: Statistics }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatPercentage } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { period, totals } = statistics;
   const isRunning = period.to >= useToday();
   const previousCents = useComparedRevenue(statistics).data?.revenueCents;
@@ -25,19 +27,10 @@ function RevenueHero({ statistics }: { statistics: Statistics }): ReactElement {
     amount: previousCents === undefined ? NO_VALUE : formatMoney(previousCents),
   });
   return (
-    <HeroFigure
-      label={t('statistics.revenue')}
-      value={formatMoney(totals.revenueCents)}
-      caption={comparison}
-      accessory={
-        changePct === null ? null : (
-          <Badge
-            tone={changePct > 0 ? 'success' : 'neutral'}
-            label={(changePct > 0 ? '+' : '') + formatPercentage(changePct, 0)}
-          />
-        )
-      }
-    />
+    <View className="gap-1">
+      <HeroFigure label={t('statistics.revenue')} value={formatMoney(totals.revenueCents)} />
+      <RevenueComparison changePct={changePct} caption={comparison} />
+    </View>
   );
 }
 

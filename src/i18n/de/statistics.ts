@@ -35,8 +35,8 @@ export const statisticsMessages: Translation<'statistics'> = {
   },
   chart: {
     label: 'Umsatzdiagramm',
-    point_one: '{{name}} · {{count, number}} Verkauf',
-    point_other: '{{name}} · {{count, number}} Verkäufe',
+    point_one: '{{name}} · {{count, number}}\u00a0Verkauf',
+    point_other: '{{name}} · {{count, number}}\u00a0Verkäufe',
     refunds: '{{amount}} erstattet',
     previous: 'Zuvor: {{amount}}',
   },

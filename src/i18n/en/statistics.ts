@@ -33,8 +33,8 @@ export const statisticsMessages = {
   },
   chart: {
     label: 'Revenue chart',
-    point_one: '{{name}} · {{count, number}} sale',
-    point_other: '{{name}} · {{count, number}} sales',
+    point_one: '{{name}} · {{count, number}}\u00a0sale',
+    point_other: '{{name}} · {{count, number}}\u00a0sales',
     refunds: '{{amount}} refunded',
     previous: 'Previous: {{amount}}',
   },

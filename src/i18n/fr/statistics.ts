@@ -35,8 +35,8 @@ export const statisticsMessages: Translation<'statistics'> = {
   },
   chart: {
     label: 'Graphique de la recette',
-    point_one: '{{name}} · {{count, number}} vente',
-    point_other: '{{name}} · {{count, number}} ventes',
+    point_one: '{{name}} · {{count, number}}\u00a0vente',
+    point_other: '{{name}} · {{count, number}}\u00a0ventes',
     refunds: 'Remboursé : {{amount}}',
     previous: 'Avant : {{amount}}',
   },
