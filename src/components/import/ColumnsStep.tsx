@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Badge,
   Button,
   ListRow,
   OptionField,
@@ -70,7 +71,7 @@ export function ColumnsStep({
             hasChevron
             title={getTitle(index)}
             caption={joinFacts(...table.listExamples(index))}
-            badge={field && <Text variant="captionStrong">{t(`import.fields.${field}`)}</Text>}
+            badge={field && <Badge icon="arrow-right" label={t(`import.fields.${field}`)} />}
             onPress={() => {
               setEditedIndex(index);
               fieldSheet.open();

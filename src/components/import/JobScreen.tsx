@@ -109,15 +109,15 @@ function UnfinishedJob({ job }: { job: ImportJob }): ReactElement {
         caption={t('import.job.count', { total: recordCount, fileName })}
       />
       <ProgressBar label={label} ratio={Math.min(1, writtenRecordCount / recordCount)} />
-      {isRunning ? (
-        <Text tone="muted">{t('import.job.runningHint')}</Text>
-      ) : (
+      {isRunning ? <Notice icon="shopping-bag" title={t('import.job.runningHint')} /> : null}
+      {!isRunning && hasFailed ? <Text tone="muted">{t('import.job.interruptedHint')}</Text> : null}
+      {!isRunning && !hasFailed ? (
         <Notice
           tone="warning"
           title={t('import.job.interrupted')}
           message={t('import.job.interruptedHint')}
         />
-      )}
+      ) : null}
       <ConfirmSheet
         {...abandonSheet.sheetProps}
         title={t('import.job.abandonTitle')}

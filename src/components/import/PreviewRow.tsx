@@ -25,7 +25,7 @@ export type PreviewEntry =
 const REFERENCE_ICONS = {
   locations: 'map-pin',
   consignors: 'user',
-  categories: 'tag',
+  categories: 'folder',
   containers: 'archive',
 } as const;
 
@@ -86,7 +86,14 @@ export function PreviewRow({ entry }: { entry: PreviewEntry }): ReactElement {
     case 'consignor': {
       const { name, email, phone, adjustmentId, balanceCents } = entry.planned;
       const amount = adjustmentId ? formatMoney(balanceCents) : undefined;
-      return <ListRow title={name ?? ''} caption={joinFacts(email, phone)} amount={amount} />;
+      return (
+        <ListRow
+          title={name ?? ''}
+          caption={joinFacts(email, phone)}
+          amount={amount}
+          amountTone={balanceCents < 0 ? 'danger' : undefined}
+        />
+      );
     }
     case 'reference': {
       const caption = t(`import.preview.newKinds.${entry.kind}`);

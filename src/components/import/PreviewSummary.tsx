@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeroFigure, Notice, TextLink } from '@/components/ui';
+import { HeroFigure, Notice } from '@/components/ui';
 import type { ImportPreview } from '@/db/imports/previewImport';
 import { joinFacts } from '@/domain/joinFacts';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -50,9 +50,8 @@ export function PreviewSummary({
         />
       ) : null}
       {leftOutValueCount > 0 ? (
-        <TextLink
-          icon="alert-circle"
-          label={t('import.preview.leftOutValues', { count: leftOutValueCount })}
+        <Notice
+          title={t('import.preview.leftOutValues', { count: leftOutValueCount })}
           onPress={onShowProblems}
         />
       ) : null}
