@@ -236,6 +236,16 @@ describe('screens that need the server', () => {
 
     expect(adapters.links.openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedPrefix));
   });
+
+  it('offer the address to copy when no mail app is set up', async () => {
+    const config = { supportEmail: 'help@relot.example' };
+    const { pressButton, adapters } = await openRowWithReply(/Contact support/, '/config', config);
+    jest.mocked(adapters.links.openUrl).mockRejectedValue(new Error('No handler for mailto:'));
+
+    await pressButton('Write an email');
+
+    expect(await screen.findByText(/^No mail app is set up/)).toBeOnTheScreen();
+  });
 });
 
 describe('deleting one’s account', () => {

@@ -1,10 +1,11 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { ServerQueryState } from '@/components/settings/ServerQueryState';
-import { KeyValueRow, Notice, Screen, Section, StackHeader, Text } from '@/components/ui';
+import { Button, KeyValueRow, Notice, Screen, Section, StackHeader, Text } from '@/components/ui';
 import { MILLISECONDS_PER_DAY } from '@/domain/period';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useBackupStatus } from '@/hooks/useShopSettings';
@@ -31,6 +32,7 @@ function getBackupState(
 
 function BackupDetails({ status }: { status: BackupStatus }): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const { formatDateTime } = useFormatters();
   const state = getBackupState(status, useCurrentTime());
   const { lastSucceededAt, lastFailedAt, retentionDays } = status;
@@ -58,6 +60,12 @@ function BackupDetails({ status }: { status: BackupStatus }): ReactElement {
         />
       </View>
       <Text variant="caption">{t('settings.backups.explanation')}</Text>
+      <Button
+        variant="secondary"
+        icon="life-buoy"
+        label={t('settings.support.title')}
+        onPress={() => router.push('/settings/support')}
+      />
     </Section>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { usePlatform } from '@/components/providers/PlatformProvider';
 import { ServerQueryState } from '@/components/settings/ServerQueryState';
 import { useCopyText } from '@/components/settings/useCopyText';
-import { Button, EmptyState, Screen, StackHeader, TextLink, useToast } from '@/components/ui';
+import { Button, EmptyState, Screen, StackHeader, TextLink } from '@/components/ui';
 import { buildEmailDraftUrl } from '@/domain/contactLinks';
 import { hasPrioritySupport } from '@/domain/plan';
 import { useAccess } from '@/hooks/useAccess';
@@ -14,11 +15,11 @@ import { useSupportEmail } from '@/hooks/useShopSettings';
 function SupportOptions({ supportEmail }: { supportEmail: string }): ReactElement {
   const { t } = useTranslation();
   const { links } = usePlatform();
-  const showToast = useToast();
   const copyText = useCopyText();
   const shop = useShop();
   const { plan } = useAccess();
   const level = hasPrioritySupport(plan) ? 'priority' : 'standard';
+  const [isMailAppMissing, setIsMailAppMissing] = useState(false);
 
   const writeMail = (): void => {
     const url = buildEmailDraftUrl({
@@ -26,15 +27,25 @@ function SupportOptions({ supportEmail }: { supportEmail: string }): ReactElemen
       subject: t(`settings.support.${level}.subject`, { shopName: shop.name }),
       body: t('settings.support.body', { shopId: shop.id, plan: t(`plan.names.${plan}`) }),
     });
-    links.openUrl(url).catch(() => showToast(t('settings.support.noMailApp'), { isError: true }));
+    links.openUrl(url).catch(() => {
+      setIsMailAppMissing(true);
+      AccessibilityInfo.announceForAccessibility(t('settings.support.noMailApp'));
+    });
   };
 
   return (
     <EmptyState
-      icon="life-buoy"
+      icon={isMailAppMissing ? 'alert-circle' : 'life-buoy'}
+      tone={isMailAppMissing ? 'warning' : 'neutral'}
       title={t(`settings.support.${level}.title`)}
-      message={t(`settings.support.${level}.message`)}
-      actions={<Button icon="mail" label={t('settings.support.write')} onPress={writeMail} />}
+      message={t(
+        isMailAppMissing ? 'settings.support.noMailApp' : `settings.support.${level}.message`,
+      )}
+      actions={
+        isMailAppMissing ? undefined : (
+          <Button icon="mail" label={t('settings.support.write')} onPress={writeMail} />
+        )
+      }
     >
       <TextLink icon="copy" label={supportEmail} onPress={() => copyText(supportEmail)} />
     </EmptyState>

@@ -11,7 +11,9 @@ export function BrandHeader(): ReactElement {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
   return (
-    <View className={isShortWindow ? 'flex-row items-center gap-4 pt-3' : 'gap-5 pb-4 pt-11'}>
+    <View
+      className={isShortWindow ? 'flex-row items-center gap-4 py-2' : 'gap-5 pb-4 pt-11 md:pt-40'}
+    >
       <BrandMark />
       <View className="gap-2">
         <Text role="heading" variant="hero" className="uppercase">

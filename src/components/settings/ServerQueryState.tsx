@@ -23,7 +23,12 @@ export function ServerQueryState<Data>({
   const isOnline = useSyncStatus((status) => status.isOnline);
   if (!isOnline) {
     return (
-      <EmptyState icon="wifi-off" title={t('settings.offlineTitle')} message={offlineMessage} />
+      <EmptyState
+        icon="wifi-off"
+        tone="warning"
+        title={t('settings.offlineTitle')}
+        message={offlineMessage}
+      />
     );
   }
   if (query.data !== undefined) return <>{children(query.data)}</>;

@@ -5,8 +5,8 @@ export const planMessages = {
   acknowledge: 'Got it',
   names: { trial: 'Free trial', single: 'Single store', network: 'Network', expired: 'No plan' },
   trial: {
-    daysLeft_one: 'Free trial · {{count, number}} day left',
-    daysLeft_other: 'Free trial · {{count, number}} days left',
+    daysLeft_one: 'Free trial · {{count, number}}\u00a0day\u00a0left',
+    daysLeft_other: 'Free trial · {{count, number}}\u00a0days\u00a0left',
     progress: 'Trial used',
     endsOn: 'You have everything in Network until {{date}}.',
   },
@@ -16,8 +16,8 @@ export const planMessages = {
     oneMember: 'One person',
     oneLocation: 'One location',
     support: 'Support by email',
-    unlimitedMembers: 'As many people as you need',
-    unlimitedLocations: 'As many locations as you need',
+    unlimitedMembers: 'Unlimited people',
+    unlimitedLocations: 'Unlimited locations',
     prioritySupport: 'Priority support',
   },
   sharedFeatures:

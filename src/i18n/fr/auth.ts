@@ -74,7 +74,7 @@ export const authMessages: Translation<'auth'> = {
     submit: 'Envoyer le code',
   },
   resetPassword: {
-    title: 'Consultez vos e-mails',
+    title: 'Consultez votre messagerie',
     intro:
       'Si un compte existe pour {{email}}, un code est en route. Pensez à regarder dans vos spams.',
     code: 'Code',

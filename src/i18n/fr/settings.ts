@@ -13,7 +13,7 @@ export const settingsMessages: Translation<'settings'> = {
   copied: 'Copié',
   copyFailed: 'Copie impossible. Réessayez.',
   location: 'Point de vente',
-  locationTitle: 'Où cet appareil vend-il ?',
+  locationTitle: 'Point de vente de cet appareil',
   theme: 'Apparence',
   themes: { system: 'Automatique', light: 'Clair', dark: 'Sombre' },
   language: 'Langue',
