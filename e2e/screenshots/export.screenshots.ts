@@ -4,7 +4,7 @@ import { subMonths } from 'date-fns';
 import type { ResponseBody } from '@/api/types';
 
 import { expect, test } from '../support/fixtures';
-import { pressFirstButton, scrollToHeading } from '../support/screenSteps';
+import { pressFirstButton } from '../support/screenSteps';
 
 async function chooseDataSet(page: Page, name: string): Promise<void> {
   await pressFirstButton(page, /^Data/);
@@ -31,8 +31,9 @@ test('demo shop', async ({ openDevice }) => {
   await pressFirstButton(page, 'Previous period');
   await expect(page.getByText(/^\d+ rows$/)).toBeVisible();
   await device.capture('sale-lines');
-  await scrollToHeading(page, 'VAT for the period');
-  await device.capture('vat');
+  await device.capture('vat', {
+    scrollTo: page.getByRole('heading', { name: 'VAT for the period' }),
+  });
   const download = page.waitForEvent('download');
   await pressFirstButton(page, 'Export CSV');
   expect((await download).suggestedFilename()).toMatch(/^relot-sale-lines-\d{4}-\d\d\.csv$/);
@@ -60,8 +61,7 @@ test('empty shop', async ({ apiUrl, openDevice }) => {
   await addStaleDevice(page, apiUrl);
   await device.navigate('/export');
   await pressFirstButton(page, 'Previous period');
-  await page.getByText(/^1 device hasn’t synced/).scrollIntoViewIfNeeded();
-  await device.capture('stale-device');
+  await device.capture('stale-device', { scrollTo: page.getByText(/^1 device hasn’t synced/) });
 
   await device.setOffline(true);
   await expect(page.getByText('Other devices couldn’t be checked')).toBeVisible();

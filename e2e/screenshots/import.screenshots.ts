@@ -9,7 +9,7 @@ const ROWS = [
   `${'Hand-knitted cardigan with horn buttons '.repeat(5).trim()},99999.99,A-3,4.00638E+12,Clothing,,,,,1,Grey`,
   'Silk scarf,ask Maya,A-4,,Accessories,,,,,1,Red',
   'Leather belt,9.00,A-1,,Accessories,,,,,1,Brown',
-  'Enamel mug,6.50,A-5,,Home,Box 12,,,,297,Blue',
+  'Enamel mug,$6.50,A-5,,Home,Box 12,,,,297,Blue',
 ];
 const CONSIGNOR_ROWS = [
   'Name;Email;IBAN;Balance',
@@ -51,13 +51,17 @@ test('items', async ({ openDevice }) => {
   await press('Continue');
   await choose(/^The consignor’s/);
   await choose(/Feb/);
-  await captureWith('Whose share', 'questions');
+  await choose(/^My shop’s currency/);
+  await device.capture('questions', { scrollTo: page.getByRole('radiogroup').first() });
+  await device.capture('questions-end', { scrollTo: page.getByRole('radiogroup').last() });
   await press('Continue');
   await captureWith('Items to import', 'preview');
   await choose(/^Also new/);
   await captureWith('New consignor', 'preview-new');
   await choose(/^Problems/);
-  await captureWith('Still imported', 'preview-problems');
+  await device.capture('preview-problems', {
+    scrollTo: page.getByRole('radio', { name: /^Problems/ }),
+  });
 
   await device.stallQueries(ITEM_INSERT_PATTERN);
   await press('Import 300 items');

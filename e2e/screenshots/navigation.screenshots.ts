@@ -7,8 +7,9 @@ test('more', async ({ openDevice }) => {
   await expect(device.page.getByRole('button', { name: /^Payouts.* due/ })).toBeVisible();
   await expect(device.page.getByRole('button', { name: /^Containers\s*\d/ })).toBeVisible();
   await device.capture('more');
-  await device.page.getByRole('button', { name: 'Settings' }).scrollIntoViewIfNeeded();
-  await device.capture('more-end');
+  await device.capture('more-end', {
+    scrollTo: device.page.getByRole('button', { name: 'Settings' }),
+  });
 });
 
 test('shared states', async ({ openDevice }) => {

@@ -16,8 +16,7 @@ test('settings', async ({ openDevice, apiUrl }) => {
   await device.navigate('/settings');
   await waitForText(page, 'Appearance');
   await device.capture('menu');
-  await page.getByRole('button', { name: 'Delete shop' }).scrollIntoViewIfNeeded();
-  await device.capture('menu-end');
+  await device.capture('menu-end', { scrollTo: page.getByRole('button', { name: 'Delete shop' }) });
 
   for (const [name, rowName] of [
     ['location', /^Location/],
@@ -87,9 +86,9 @@ test('failures', async ({ openDevice, apiUrl }) => {
   await page.evaluate(() => {
     window.relot.links.openUrl = () => Promise.reject(new Error('No handler for mailto:'));
   });
-  await device.capture('support-no-mail-app', {
-    trigger: page.getByRole('button', { name: 'Write an email' }),
-  });
+  await pressLastButton(page, 'Write an email');
+  await waitForText(page, /^No mail app/);
+  await device.capture('support-no-mail-app');
 
   await device.setOffline(true);
   await waitForText(page, 'You’re offline');
@@ -101,5 +100,6 @@ test('failures', async ({ openDevice, apiUrl }) => {
   await fillField(page, 'Commission', '140');
   await device.capture('shop-details-invalid', {
     trigger: page.getByRole('button', { name: 'Save' }),
+    scrollTo: page.getByRole('textbox', { name: 'Tax number' }),
   });
 });

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { LONG_TITLE } from '../support/longTitle';
 import { createStockedShop, sellItem } from '../support/salesSteps';
-import { pressFirstButton, scrollToHeading, waitForText } from '../support/screenSteps';
+import { pressFirstButton, waitForText } from '../support/screenSteps';
 
 test('statistics', async ({ openDevice }) => {
   const device = await openDevice('owner');
@@ -28,11 +28,13 @@ test('statistics', async ({ openDevice }) => {
   await expect(page.getByText(/Previous: /)).toBeVisible();
   await device.capture('month-point');
 
-  await scrollToHeading(page, 'What the shop keeps');
-  await device.capture('earnings-and-methods');
+  await device.capture('earnings-and-methods', {
+    scrollTo: page.getByRole('heading', { name: 'What the shop keeps' }),
+  });
   await pressFirstButton(page, 'Top brands');
-  await scrollToHeading(page, 'Today’s stock by age');
-  await device.capture('brands-and-stock');
+  await device.capture('brands-and-stock', {
+    scrollTo: page.getByRole('heading', { name: 'Today’s stock by age' }),
+  });
 
   for (const [name, buttonName, text] of [
     ['kept-lines', /^Shop keeps/, /^of €/],
@@ -94,8 +96,9 @@ test('largest amount and longest title', async ({ apiUrl, openDevice }) => {
   await pressFirstButton(page, 'Top items');
   await page.getByRole('radio', { name: 'Month' }).scrollIntoViewIfNeeded();
   await device.capture('large');
-  await scrollToHeading(page, 'Top items');
-  await device.capture('large-breakdowns');
+  await device.capture('large-breakdowns', {
+    scrollTo: page.getByRole('heading', { name: 'Top items' }),
+  });
   await pressFirstButton(page, /^Shop keeps/);
   await waitForText(page, /^of €/);
   await device.capture('large-kept-lines');

@@ -10,6 +10,8 @@ test('unreachable server and a discarded change', async ({ openDevice, apiUrl })
   const device = await openDevice(login);
   const { page } = device;
   await page.route(`${apiUrl}/sync/**`, (route) => route.abort());
+  // The device does not learn that the trial ends, so the server rejects the item later.
+  await requestAs(apiUrl, login, { method: 'POST', url: '/dev/trial' });
   await device.navigate('/items/new');
   await fillField(page, 'Title', LONG_TITLE);
   await fillField(page, 'Price', '99999.99');
@@ -19,7 +21,6 @@ test('unreachable server and a discarded change', async ({ openDevice, apiUrl })
   await waitForText(page, 'Everything is saved on this device, and Relot keeps trying.');
   await device.capture('unreachable');
 
-  await requestAs(apiUrl, login, { method: 'POST', url: '/dev/trial' });
   await page.unrouteAll();
   await pressButton(page, 'Sync now');
   await pressButton(page, 'Discard');

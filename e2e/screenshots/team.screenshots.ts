@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import type { ResponseBody } from '@/api/types';
 
 import { createShopAccount } from '../../tests/helpers/createShopAccount';
@@ -62,8 +64,15 @@ test('failed requests and a long name', async ({ openDevice, apiUrl }) => {
   await joinShop(apiUrl, owner);
   const device = await openDevice(owner);
   const { page } = device;
-  await page.route(`${apiUrl}/members`, (route) => route.abort());
+  const membersRoute = new Promise<Route>(
+    (resolve) => void page.route(`${apiUrl}/members`, resolve),
+  );
   await device.navigate('/team');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await device.capture('loading');
+
+  await page.route(`${apiUrl}/members`, (route) => route.abort());
+  await (await membersRoute).abort();
   await waitForText(page, /Can’t reach Relot/);
   await device.capture('load-error');
 
@@ -80,7 +89,7 @@ test('failed requests and a long name', async ({ openDevice, apiUrl }) => {
     trigger: page.getByRole('button', { name: 'Invite someone' }),
   });
 
-  await pressLastButton(page, /Staff$/);
+  await pressLastButton(page, /Staff staff-/);
   await pressLastButton(page, 'Remove from team');
   await waitForText(page, /They lose access at once/);
   await device.capture('long-name-remove');

@@ -14,10 +14,6 @@ export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
-export function scrollToHeading(page: Page, name: string): Promise<void> {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
-
 export async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
