@@ -4,9 +4,10 @@ import { runMutation } from '@/db/mutations/context';
 
 import { buildProblem } from '../../dev/memory-server/MemoryServer';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
-import { buildLocation } from '../helpers/builders';
+import { buildItem, buildLocation } from '../helpers/builders';
 import { renderApp, type RenderedApp } from '../helpers/renderApp';
 import { openSeededDatabase } from '../helpers/seedDevice';
+import { sellItem } from '../sync/fixtures';
 
 async function signIn({ user }: RenderedApp) {
   await user.paste(await screen.findByLabelText('Email'), 'maya@shop.example');
@@ -170,5 +171,47 @@ describe('signing out', () => {
     await waitFor(() =>
       expect(app.server.shop.getRows('categories')).toMatchObject([{ name: 'Coats' }]),
     );
+  });
+});
+
+describe('a removed member with a refused sale', () => {
+  async function removeMemberWithRefusedSale() {
+    const item = buildItem({ title: 'Wool coat' });
+    const app = await renderApp({
+      rows: { items: [item] },
+      async prepare(adapters) {
+        adapters.network.setOnline(false);
+        const database = await openSeededDatabase(adapters, {});
+        await runMutation(database, adapters, (context) => sellItem(context, item.id));
+        await database.close();
+      },
+    });
+    app.server.shop.decideOutcome = () => ({ outcome: 'rejected', code: 'member_removed' });
+    app.server.intercept = ({ path }) =>
+      path === '/sync/push' ? undefined : buildProblem(403, 'member_removed');
+    app.adapters.network.setOnline(true);
+    await screen.findByText('1 payment didn’t reach the shop');
+    return app;
+  }
+
+  it('shares the payment list', async () => {
+    const { user, adapters } = await removeMemberWithRefusedSale();
+
+    await user.press(screen.getByText('Send the list'));
+
+    await waitFor(() =>
+      expect(adapters.sharing.sharedTexts).toEqual([
+        expect.stringMatching(/Sale · A-000001 .* €25.00/),
+      ]),
+    );
+  });
+
+  it('deletes the payment list after a confirmation', async () => {
+    const { user } = await removeMemberWithRefusedSale();
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await user.press(await screen.findByRole('button', { name: 'Delete' }));
+
+    await waitFor(() => expect(screen.queryByText('Send the list')).not.toBeOnTheScreen());
   });
 });

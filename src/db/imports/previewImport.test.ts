@@ -36,6 +36,7 @@ describe('columns', () => {
 describe('questions', () => {
   it.each([
     ['decimalSeparator', 'Title;Price\nCoat;1.234'],
+    ['currencySign', 'Title,Price\nCoat,$40'],
     ['dateOrder', 'Title,Date\nCoat,01/02/2024'],
     ['split', 'Title,Consignor,Split\nCoat,Anna,60%'],
     ['percentScale', 'Title,Consignor,Commission\nCoat,Anna,0.4'],
@@ -45,6 +46,18 @@ describe('questions', () => {
     ['unknownLocations', 'Title,Location\nCoat,Attic'],
   ])('asks for %s', async (id, content) => {
     expect((await previewFile(content)).questionIds).toEqual([id]);
+  });
+
+  it("asks nothing about the shop's own currency sign", async () => {
+    expect((await previewFile('Title,Price\nCoat,€40')).questionIds).toEqual([]);
+  });
+
+  it.each([
+    ['shopCurrency', ['Coat', 'Hat']],
+    ['otherCurrency', ['Hat']],
+  ])('with currencySign %s, imports %j', async (currencySign, expectedTitles) => {
+    const { items } = await previewFile('Title,Price\nCoat,$40\nHat,12', { currencySign });
+    expect(items.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
   it('asks nothing when another cell proves the decimal separator', async () => {
