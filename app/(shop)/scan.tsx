@@ -44,6 +44,7 @@ export default function ScannerScreen(): ReactElement {
 
   return (
     <Screen
+      isFullWidth
       layout="fixed"
       header={<StackHeader variant="close" backLabel={t('scanner.title')} />}
       actions={
@@ -70,7 +71,7 @@ export default function ScannerScreen(): ReactElement {
         </View>
       }
     >
-      <ScanArea className="flex-1" hint={t('scanner.hint')} onScan={openCode} />
+      <ScanArea hint={t('scanner.hint')} onScan={openCode} />
     </Screen>
   );
 }

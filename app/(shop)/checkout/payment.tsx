@@ -56,16 +56,11 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
   const { mutate, isPending, isSuccess, error } = useCreateSale();
 
   const total = formatMoney(totalCents);
-  const header = (
-    <StackHeader
-      backLabel={isShortWindow ? undefined : t('checkout.cart.title', { count: lines.length })}
-      actions={isShortWindow ? <Text variant="heading">{total}</Text> : null}
-    />
-  );
+  const cartTitle = t('checkout.cart.title', { count: lines.length });
   const hasCartChanged = currentCart.totalCents !== totalCents || !isCartPayable(currentCart);
   if (hasCartChanged || error instanceof CartChangedError) {
     return (
-      <Screen header={header}>
+      <Screen header={<StackHeader backLabel={cartTitle} />}>
         <CartChangedState />
       </Screen>
     );
@@ -86,7 +81,12 @@ function CartPayment({ chargedCart }: { chargedCart: Cart }): ReactElement {
   return (
     <Screen
       layout="form"
-      header={header}
+      header={
+        <StackHeader
+          backLabel={isShortWindow ? undefined : cartTitle}
+          actions={isShortWindow ? <Text variant="heading">{total}</Text> : null}
+        />
+      }
       error={error ? getErrorMessage(error, t('checkout.payment.failed')) : undefined}
       actions={
         <Button

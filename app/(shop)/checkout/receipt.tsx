@@ -5,7 +5,15 @@ import { View } from 'react-native';
 
 import { ReceiptCard } from '@/components/checkout/ReceiptCard';
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
-import { Button, ButtonRow, HeroFigure, IconTile, QueryState, Screen } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  HeroFigure,
+  IconTile,
+  QueryState,
+  Screen,
+  useIsShortWindow,
+} from '@/components/ui';
 import type { Receipt } from '@/db/queries/receipt';
 import { calculateChangeCents } from '@/domain/payment';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,6 +23,7 @@ function SaleConfirmation({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const document = useReceiptDocument(receipt);
+  const isShortWindow = useIsShortWindow();
   const { sale } = receipt;
   const changeCents = calculateChangeCents(sale);
   const hasChange = changeCents > 0;
@@ -35,13 +44,16 @@ function SaleConfirmation({ receipt }: { receipt: Receipt }): ReactElement {
 
   return (
     <>
-      <View className="items-start pt-6">
-        <IconTile isRound icon="check" size="medium" tone="success" />
-      </View>
+      {isShortWindow ? null : (
+        <View className="items-start pt-6">
+          <IconTile isRound icon="check" size="medium" tone="success" />
+        </View>
+      )}
       <HeroFigure
         label={t(hasChange ? 'checkout.confirmation.giveChange' : 'checkout.confirmation.paid')}
         value={formatMoney(hasChange ? changeCents : sale.totalCents)}
         caption={describePayment()}
+        accessory={isShortWindow ? <IconTile isRound icon="check" tone="success" /> : null}
       />
       <ReceiptCard receipt={receipt} />
       <ButtonRow>

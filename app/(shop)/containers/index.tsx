@@ -18,16 +18,21 @@ export default function ContainersScreen(): ReactElement {
   const { t } = useTranslation();
   const { guardAction } = useUpgradePrompt();
   const router = useRouter();
-  const query = useContainers();
-  const { data: locations } = useLocations();
+  const containers = useContainers();
+  const locations = useLocations();
+  const query = {
+    data: locations.data && containers.data,
+    isError: locations.isError || containers.isError,
+    refetch: () => Promise.all([locations.refetch(), containers.refetch()]),
+  };
   const itemCounts = useActiveItemCounts('containerId').data;
   const locationId = useDefaultLocationId();
   const menu = useTargetSheet<Container>();
   const newSheet = useTargetSheet<ContainerDraft>();
   const openContainer = (id: string): void => router.push(`/containers/${id}`);
   const menuContainer = menu.target;
-  const rows = locations?.flatMap((location) =>
-    (query.data ?? [])
+  const rows = locations.data?.flatMap((location) =>
+    (containers.data ?? [])
       .filter((container) => container.locationId === location.id)
       .map((container, index) => ({ container, heading: index === 0 ? location.name : null })),
   );
@@ -47,14 +52,14 @@ export default function ContainersScreen(): ReactElement {
       }
     >
       <PagedList
-        query={{ ...query, data: locations && query.data }}
+        query={query}
         rows={rows}
         keyExtractor={({ container }) => container.id}
         renderRow={({ container, heading }) => (
           <>
             {heading ? <SectionHeader title={heading} /> : null}
             <CatalogRow
-              icon="box"
+              icon="archive"
               title={container.name}
               caption={container.code}
               itemCount={itemCounts && (itemCounts[container.id] ?? 0)}
@@ -65,7 +70,7 @@ export default function ContainersScreen(): ReactElement {
         )}
         empty={
           <EmptyState
-            icon="box"
+            icon="archive"
             title={t('catalog.containers.emptyTitle')}
             message={t('catalog.containers.emptyMessage')}
           />

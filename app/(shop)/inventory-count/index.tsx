@@ -12,6 +12,7 @@ import {
   Screen,
   StackHeader,
   useDisclosure,
+  useIsNarrowWindow,
 } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useInventoryCounts } from '@/hooks/useInventoryCounts';
@@ -22,6 +23,7 @@ export default function InventoryCountsScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const query = useInventoryCounts();
   const scopeSheet = useDisclosure();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Screen
       layout="fixed"
@@ -34,8 +36,8 @@ export default function InventoryCountsScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderRow={({ id, containerId, scopeName, createdAt, completedAt, scanCount }) => (
           <ListRow
-            hasChevron
-            icon={containerId ? 'box' : 'map-pin'}
+            hasChevron={!isNarrow}
+            icon={containerId ? 'archive' : 'map-pin'}
             title={scopeName}
             caption={t('inventoryCount.listCaption', { date: formatDate(createdAt), scanCount })}
             badge={

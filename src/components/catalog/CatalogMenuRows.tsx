@@ -30,7 +30,7 @@ export function CatalogMenuRows(): ReactElement {
         />
       ) : null}
       <MenuRow
-        icon="box"
+        icon="archive"
         title={t('catalog.containers.title')}
         detail={containerCountText}
         onPress={() => router.push('/containers')}

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListRow } from '@/components/ui';
+import { IconButton, ListRow, useIsNarrowWindow } from '@/components/ui';
 
 type CatalogRowProps = Pick<
   ComponentProps<typeof ListRow>,
@@ -12,13 +12,20 @@ type CatalogRowProps = Pick<
   onOpenMenu: () => void;
 };
 
-export function CatalogRow({ itemCount, onOpenMenu, ...rowProps }: CatalogRowProps): ReactElement {
+export function CatalogRow({
+  icon,
+  itemCount,
+  onOpenMenu,
+  ...rowProps
+}: CatalogRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const describeCount = (count: number): string =>
     count === 0 ? t('catalog.empty') : t('catalog.itemCount', { count });
   return (
     <ListRow
       {...rowProps}
+      icon={isNarrow ? undefined : icon}
       detail={itemCount === undefined ? undefined : describeCount(itemCount)}
       trailing={
         <IconButton

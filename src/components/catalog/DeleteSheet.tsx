@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
 import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
 import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { shortenName } from '@/domain/shortenName';
 import { RowInUseError } from '@/hooks/useCatalog';
 
 interface DeleteSheetProps extends SheetControlProps {
@@ -18,7 +19,7 @@ interface DeleteSheetProps extends SheetControlProps {
 
 /** Asks before a category, location or container is deleted, or says which items prevent it. */
 export function DeleteSheet({
-  row: { id, name },
+  row,
   itemCount,
   message,
   mutation,
@@ -29,6 +30,8 @@ export function DeleteSheet({
   const showToast = useToast();
   const getErrorMessage = useSaveErrorMessage();
   const { deferAction, runDeferredAction } = useDeferredAction();
+  const { id } = row;
+  const name = shortenName(row.name);
   const error = mutation.variables === id ? mutation.error : null;
 
   if (itemCount > 0) {

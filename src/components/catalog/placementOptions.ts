@@ -23,7 +23,7 @@ export function listPlacementOptions(
         value: id,
         label: name,
         caption: locationName,
-        icon: 'box' as const,
+        icon: 'archive' as const,
         placement: { locationId, containerId: id },
       })),
   ]);

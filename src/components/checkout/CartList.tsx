@@ -36,13 +36,20 @@ function EmptyCart(): ReactElement {
 }
 
 interface CartListProps {
+  /** False while a notice takes the hint's room. */
+  hasEmptyHint: boolean;
   /** `lineId` is null for the cart's own discount. */
   onEditDiscount: (lineId: string | null) => void;
   onTakeOver: (itemId: string) => void;
   onClear: () => void;
 }
 
-export function CartList({ onEditDiscount, onTakeOver, onClear }: CartListProps): ReactElement {
+export function CartList({
+  hasEmptyHint,
+  onEditDiscount,
+  onTakeOver,
+  onClear,
+}: CartListProps): ReactElement {
   const { t } = useTranslation();
   const query = useCart();
   const cart = query.data;
@@ -92,7 +99,7 @@ export function CartList({ onEditDiscount, onTakeOver, onClear }: CartListProps)
         ListFooterComponent={
           cart && <CartSummary cart={cart} onEditDiscount={() => onEditDiscount(null)} />
         }
-        empty={<EmptyCart />}
+        empty={hasEmptyHint ? <EmptyCart /> : null}
       />
     </View>
   );

@@ -50,6 +50,7 @@ export function CheckoutView(): ReactElement {
   const cartActions = <CartActions onHold={holdSheet.open} />;
   const cartList = (
     <CartList
+      hasEmptyHint={isWide || !entry.refusal}
       onEditDiscount={discountSheet.open}
       onTakeOver={(itemId) => void entry.addItem({ itemId, isTakeOver: true })}
       onClear={clearSheet.open}
@@ -66,14 +67,14 @@ export function CheckoutView(): ReactElement {
     >
       <View className="flex-1 flex-row">
         <View className="flex-1">
-          {/* Collapsed and not unmounted, so that the camera need not restart after a search. */}
           <ScanArea
-            className={isSearching && !isWide ? 'hidden' : cameraHeightClass}
+            className={cameraHeightClass}
+            isHidden={isSearching && !isWide}
             isPaused={isSheetOpen || isSearching}
             onScan={entry.addScannedCode}
           />
           <Section className="pb-1 pt-3">
-            <View className="flex-row items-center gap-2">
+            <View className="flex-row gap-2">
               <View className="flex-1">
                 <SearchField
                   label={t('checkout.search.placeholder')}
@@ -83,11 +84,14 @@ export function CheckoutView(): ReactElement {
                   onSubmitEditing={entry.submitSearchText}
                 />
               </View>
-              <IconButton
-                icon="plus"
-                label={t('checkout.customLine.title')}
-                onPress={customLineSheet.open}
-              />
+              <View className="w-12 items-center justify-center rounded-control bg-surface">
+                <IconButton
+                  variant="plain"
+                  icon="plus"
+                  label={t('checkout.customLine.title')}
+                  onPress={customLineSheet.open}
+                />
+              </View>
             </View>
             {entry.refusal && !isSearching ? (
               <RefusalNotice refusal={entry.refusal} entry={entry} />

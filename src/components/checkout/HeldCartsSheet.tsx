@@ -38,7 +38,6 @@ function HeldCartRow({ heldCart, onResume, onDiscard }: HeldCartRowProps): React
   const time = isToday ? formatTime(createdAt) : formatDateTime(createdAt);
   return (
     <ListRow
-      icon="pause"
       title={getName(heldCart)}
       caption={t('checkout.held.caption', { count: lines.length, time })}
       amount={formatMoney(calculateCartTotals(lines, cartDiscount).totalCents)}

@@ -36,6 +36,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
         <KeyValueRow
           key={line.id}
           label={line.titleSnapshot}
+          maxLabelLineCount={2}
           value={formatMoney(line.priceCents)}
         />
       ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
+import { shortenName } from '@/domain/shortenName';
 
 import { UnavailableItemNotice } from './UnavailableItemNotice';
 import type { CartEntry, Refusal } from './useCartEntry';
@@ -31,7 +32,9 @@ export function RefusalNotice({
     case 'container':
       return (
         <Notice
-          title={t('checkout.answers.containerTitle', { name: refusal.container.name })}
+          title={t('checkout.answers.containerTitle', {
+            name: shortenName(refusal.container.name),
+          })}
           message={t('checkout.answers.containerMessage')}
           onDismiss={entry.reset}
         />

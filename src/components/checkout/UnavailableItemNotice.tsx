@@ -3,24 +3,17 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { shortenName } from '@/domain/shortenName';
 import { useItemClaim } from '@/hooks/useCart';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { ItemRefusal } from './useCartEntry';
-
-const MAX_TITLE_LENGTH = 40;
 
 interface UnavailableItemNoticeProps extends Omit<ItemRefusal, 'kind'> {
   onTakeOver: () => void;
   /** For an item in the cart, where removing it is the next step. */
   onRemove?: () => void;
   onDismiss?: () => void;
-}
-
-function shortenTitle(title: string): string {
-  const characters = [...title];
-  if (characters.length <= MAX_TITLE_LENGTH) return title;
-  return `${characters.slice(0, MAX_TITLE_LENGTH).join('').trim()}…`;
 }
 
 /** Says why an item cannot be sold, and offers the next step. */
@@ -88,7 +81,7 @@ export function UnavailableItemNotice({
   return (
     <Notice
       {...details}
-      title={t(`checkout.answers.titles.${outcome}`, { title: shortenTitle(title) })}
+      title={t(`checkout.answers.titles.${outcome}`, { title: shortenName(title) })}
       action={outcome === 'reserved' ? details.action : (removeAction ?? details.action)}
       onDismiss={onDismiss}
     />

@@ -62,7 +62,7 @@ export function CompleteCountSheet({
       {canRemove ? (
         <CheckboxRow
           label={t('inventoryCount.removeMissing', { count: missing.entryCount })}
-          caption={missingCaption.filter(Boolean).join(' ')}
+          caption={missingCaption.filter(Boolean).join('\n')}
           value={isRemoveChecked}
           onChange={setIsRemoveChecked}
         />

@@ -6,7 +6,7 @@ import type { ItemEntry } from '@/db/queries/itemEntries';
 import { useItemSearch } from '@/hooks/useItemSearch';
 
 import { CodeSearchField } from './CodeSearchField';
-import { hasFilters, NO_FILTERS } from './criteriaParams';
+import { countFilters, NO_FILTERS } from './criteriaParams';
 import { ItemFilters } from './ItemFilters';
 import { ListToolbar } from './ListToolbar';
 import { useCriteriaParams } from './useCriteriaParams';
@@ -33,7 +33,7 @@ export function ItemBrowser({
   const [params, setParams] = useCriteriaParams();
   const criteria = { ...params, text, isActiveOnly };
   const search = useItemSearch(criteria);
-  const isFiltered = hasFilters(params);
+  const isFiltered = countFilters(params) > 0;
 
   const showAllItems = (): void => {
     onChangeText('');

@@ -8,7 +8,7 @@ import { useConsignor } from '@/hooks/useConsignors';
 import { useContainers } from '@/hooks/useContainers';
 import { useLocations } from '@/hooks/useLocations';
 
-import { ITEM_STATUSES } from './criteriaParams';
+import { countFilters, ITEM_STATUSES, NO_FILTERS } from './criteriaParams';
 import { useCriteriaParams } from './useCriteriaParams';
 
 /** Reads and writes the current route's parameters, so typing a search does not render it. */
@@ -24,6 +24,7 @@ export const ItemFilters = memo(function ItemFilters({
   const { data: containers = [] } = useContainers();
   const { data: consignor } = useConsignor(params.consignorId ?? null);
 
+  const filterCount = countFilters(params);
   const statusOptions = ITEM_STATUSES.filter(
     (status) => !isActiveOnly || isActiveStatus(status),
   ).map((status) => ({ value: status, label: t(`inventory.statuses.${status}`) }));
@@ -40,6 +41,15 @@ export const ItemFilters = memo(function ItemFilters({
 
   return (
     <ChipRow>
+      {/* First, since the chips that it counts can be scrolled out of view. */}
+      {filterCount > 0 ? (
+        <Chip
+          icon="x"
+          label={String(filterCount)}
+          accessibilityLabel={t('inventory.noResults.clearFilters')}
+          onPress={() => setParams(NO_FILTERS)}
+        />
+      ) : null}
       {params.consignorId ? (
         <Chip
           isSelected

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { OptionSheet, TextLink, useDisclosure } from '@/components/ui';
 
-import { hasFilters, ITEM_SORTS, NO_FILTERS } from './criteriaParams';
+import { ITEM_SORTS } from './criteriaParams';
 import { useCriteriaParams } from './useCriteriaParams';
 
-/** The sort, a way to clear filters that are scrolled out of view, and the list's own `action`. */
+/** The sort and the list's own `action`. */
 export function ListToolbar({ action }: { action: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [params, setParams] = useCriteriaParams();
@@ -22,12 +22,6 @@ export function ListToolbar({ action }: { action: ReactNode }): ReactElement {
         onPress={sortSheet.open}
         className="mr-auto shrink"
       />
-      {hasFilters(params) ? (
-        <TextLink
-          label={t('inventory.noResults.clearFilters')}
-          onPress={() => setParams(NO_FILTERS)}
-        />
-      ) : null}
       {action}
       <OptionSheet
         {...sortSheet.sheetProps}

@@ -1,9 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '@/components/catalog/ChoiceChips';
 import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
-import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
+import {
+  ConfirmSheet,
+  Field,
+  SegmentedControl,
+  useToast,
+  type SheetControlProps,
+} from '@/components/ui';
 import type { RemovalReason } from '@/db/mutations/items';
 import { useRemoveItems } from '@/hooks/useItemMutations';
 
@@ -46,7 +51,6 @@ export function RemoveSheet({
     removal.reset();
   }
 
-  const saveError = removal.error ? getErrorMessage(removal.error) : undefined;
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -55,16 +59,24 @@ export function RemoveSheet({
       message={message}
       confirmLabel={t('inventory.remove.confirm')}
       isLoading={removal.isPending}
-      error={wasSubmitted && reason === null ? t('inventory.remove.reasonRequired') : saveError}
+      error={removal.error ? getErrorMessage(removal.error) : undefined}
       onConfirm={removeItem}
       onClosed={resetForm}
     >
-      <ChoiceChips
+      <Field
         label={t('inventory.remove.reason')}
-        options={REASONS.map((value) => ({ value, label: t(`inventory.remove.reasons.${value}`) }))}
-        value={reason}
-        onChange={setReason}
-      />
+        error={wasSubmitted && reason === null ? t('inventory.remove.reasonRequired') : undefined}
+      >
+        <SegmentedControl
+          label={t('inventory.remove.reason')}
+          options={REASONS.map((value) => ({
+            value,
+            label: t(`inventory.remove.reasons.${value}`),
+          }))}
+          value={reason}
+          onChange={setReason}
+        />
+      </Field>
     </ConfirmSheet>
   );
 }

@@ -45,6 +45,7 @@ export function parseCriteriaParams(params: unknown): CriteriaParams {
   return paramsSchema.parse(params);
 }
 
-export function hasFilters(params: CriteriaParams): boolean {
-  return Object.entries(params).some(([name, value]) => name in NO_FILTERS && value !== undefined);
+export function countFilters(params: CriteriaParams): number {
+  return Object.entries(params).filter(([name, value]) => name in NO_FILTERS && value !== undefined)
+    .length;
 }

@@ -12,6 +12,7 @@ import { ActionSheet, IconButton, useDisclosure } from '@/components/ui';
 import type { RemovalReason } from '@/db/mutations/items';
 import type { ItemDetail } from '@/db/queries/itemDetail';
 import { isActiveStatus } from '@/domain/itemStatus';
+import { shortenName } from '@/domain/shortenName';
 import { useAccess } from '@/hooks/useAccess';
 import { useRestockItems } from '@/hooks/useItemMutations';
 
@@ -97,7 +98,7 @@ export function ItemMenu({ detail }: { detail: ItemDetail }): ReactElement {
       <RemoveSheet
         {...removeSheet.sheetProps}
         itemIds={[item.id]}
-        message={t('inventory.remove.message', { title: item.title })}
+        message={t('inventory.remove.message', { title: shortenName(item.title) })}
         onRemoved={offerAdjustment}
       />
       {adjustmentSheet.target && item.consignorId !== null ? (

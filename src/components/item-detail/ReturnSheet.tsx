@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
 import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
 import type { ItemDetail } from '@/db/queries/itemDetail';
+import { shortenName } from '@/domain/shortenName';
 import { useReturnItems } from '@/hooks/useItemMutations';
 
 export function ReturnSheet({
@@ -14,7 +15,7 @@ export function ReturnSheet({
   const showToast = useToast();
   const getErrorMessage = useSaveErrorMessage();
   const { mutate, reset, isPending, error } = useReturnItems();
-  const name = detail.consignorName ?? '';
+  const name = shortenName(detail.consignorName ?? '');
 
   const onSuccess = (): void => {
     sheetProps.onClose();
@@ -25,7 +26,7 @@ export function ReturnSheet({
     <ConfirmSheet
       {...sheetProps}
       title={t('inventory.return.title', { name })}
-      message={t('inventory.return.message', { title: detail.item.title })}
+      message={t('inventory.return.message', { title: shortenName(detail.item.title) })}
       confirmLabel={t('inventory.return.confirm')}
       isLoading={isPending}
       error={error ? getErrorMessage(error) : undefined}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ScanArea } from '@/components/scanner/ScanArea';
-import { FormTextField, IconButton, Sheet, Text, useDisclosure } from '@/components/ui';
+import { FormTextField, IconButton, Sheet, useDisclosure } from '@/components/ui';
 import { normalizeBarcode } from '@/domain/barcode';
 import type { HapticFeedback } from '@/platform/haptics';
 
@@ -41,9 +41,13 @@ export function BarcodeField({ form, hint }: { form: ItemFormState; hint?: strin
           />
         }
       />
-      <Sheet {...sheet.sheetProps} title={t('itemEditor.scanBarcode')}>
-        <ScanArea className="h-64" isPaused={!sheet.sheetProps.isOpen} onScan={fillBarcode} />
-        <Text variant="caption">{t('itemEditor.scanHint')}</Text>
+      <Sheet {...sheet.sheetProps} layout="scroll" title={t('itemEditor.scanBarcode')}>
+        <ScanArea
+          className="h-72"
+          hint={t('itemEditor.scanHint')}
+          isPaused={!sheet.sheetProps.isOpen}
+          onScan={fillBarcode}
+        />
       </Sheet>
     </>
   );

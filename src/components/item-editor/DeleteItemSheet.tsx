@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, useToast, type SheetControlProps } from '@/components/ui';
 import type { Item } from '@/db/schema';
+import { shortenName } from '@/domain/shortenName';
 import { useDeleteItem } from '@/hooks/useItemMutations';
 
 import { useSaveErrorMessage } from './useSaveErrorMessage';
@@ -36,7 +37,7 @@ export function DeleteItemSheet({
     <ConfirmSheet
       {...sheetProps}
       isDestructive
-      title={t('itemEditor.deleteTitle', { title: item.title })}
+      title={t('itemEditor.deleteTitle', { title: shortenName(item.title) })}
       message={t('itemEditor.deleteMessage')}
       confirmLabel={t('common.actions.delete')}
       isLoading={isPending}

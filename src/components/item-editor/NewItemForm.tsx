@@ -78,7 +78,7 @@ function SingleItemForm({
       actions={
         isIntake ? (
           <>
-            <Button variant="secondary" {...finishButtonProps} />
+            <Button variant="secondary" collapsedIcon="check" {...finishButtonProps} />
             <Button {...nextButtonProps} />
           </>
         ) : (

@@ -22,7 +22,7 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center rounded-control bg-surface">
       <IconButton
         {...decrease}
         isDisabled={value <= range.min}

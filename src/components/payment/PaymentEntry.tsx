@@ -3,17 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Notice,
-  SegmentedControl,
-  Text,
-  useIsNarrowWindow,
-  useIsShortWindow,
-} from '@/components/ui';
+import { SegmentedControl, Text, useIsNarrowWindow, useIsShortWindow } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { CardReferenceField } from './CardReferenceField';
 import { CashPanel } from './CashPanel';
+import { PaymentInstruction } from './PaymentInstruction';
 import { SplitPanel } from './SplitPanel';
 import type { PaymentForm } from './usePaymentDraft';
 
@@ -36,9 +31,11 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
   const amount = useFormatters().formatMoney(totalCents);
   const { draft, updateDraft } = form;
   const hasIcons = !useIsNarrowWindow();
-  const isDense = useIsShortWindow() || draft.method === 'split';
+  const isShortWindow = useIsShortWindow();
+  const isDense = draft.method === 'split' || (draft.method === 'cash' && isShortWindow);
+  const hasKeypad = draft.method === 'cash' || draft.method === 'split';
   return (
-    <View className={clsx('-mb-8 grow', isDense ? 'gap-2' : 'gap-4')}>
+    <View className={clsx('grow', hasKeypad ? '-mb-8' : '-mb-6', isDense ? 'gap-2' : 'gap-4')}>
       <SegmentedControl
         label={t('checkout.payment.method')}
         options={METHODS.map(({ value, icon }) => ({
@@ -71,7 +68,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
       ) : null}
       {draft.method === 'card' ? (
         <>
-          <Notice
+          <PaymentInstruction
             icon="credit-card"
             title={t('checkout.payment.cardTitle', { amount })}
             message={t('checkout.payment.cardMessage')}
@@ -80,7 +77,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
         </>
       ) : null}
       {draft.method === 'other' ? (
-        <Notice
+        <PaymentInstruction
           icon="gift"
           title={t('checkout.payment.otherTitle', { amount })}
           message={t('checkout.payment.otherMessage')}

@@ -2,14 +2,15 @@ import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import { Button, Icon, IconButton, Text, ThemeScope, useToast } from '@/components/ui';
+import { IconButton, Text, ThemeScope, useToast } from '@/components/ui';
 import { createScanFilter } from '@/domain/scanFilter';
 import type { HapticFeedback } from '@/platform/haptics';
 import type { ScannedCode } from '@/platform/scanner';
 
+import { CameraDenied } from './CameraDenied';
 import { useCameraPermission } from './useCameraPermission';
 
 const CORNER_CLASSES = [
@@ -19,18 +20,23 @@ const CORNER_CLASSES = [
   'bottom-0 right-0 border-b-[3px] border-r-[3px]',
 ];
 
-interface ScanAreaProps {
+interface CameraProps {
   /** Called once each time a code comes into view. Returns the haptic feedback for the outcome. */
   onScan: (code: string) => HapticFeedback | Promise<HapticFeedback>;
   /** Keeps the image but ignores codes, for example while a sheet is open. */
   isPaused?: boolean;
-  /** Shown below the frame. */
+  /** Shown at the bottom of the image. */
   hint?: string;
-  /** Sets the height, such as `h-48` or `flex-1`. */
-  className: string;
 }
 
-function Camera({ onScan, isPaused, hint }: Omit<ScanAreaProps, 'className'>): ReactElement {
+interface ScanAreaProps extends CameraProps {
+  /** Sets the height, such as `h-48`. Without it, the camera fills the screen. */
+  className?: string;
+  /** Collapses the camera without unmounting it, so that it need not restart. */
+  isHidden?: boolean;
+}
+
+function Camera({ onScan, isPaused, hint }: CameraProps): ReactElement {
   const { t } = useTranslation();
   const { scanner, haptics, clock } = usePlatform();
   const showToast = useToast();
@@ -52,7 +58,7 @@ function Camera({ onScan, isPaused, hint }: Omit<ScanAreaProps, 'className'>): R
     <>
       <scanner.View isTorchOn={isTorchOn} onScan={(code) => void handleScan(code)} />
       <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
-        <View className="h-3/5 max-h-60 w-3/5 max-w-72">
+        <View className={clsx('max-h-60 w-3/5 max-w-72', hint ? 'h-2/5' : 'h-3/5')}>
           {CORNER_CLASSES.map((cornerClass) => (
             <View
               key={cornerClass}
@@ -61,7 +67,9 @@ function Camera({ onScan, isPaused, hint }: Omit<ScanAreaProps, 'className'>): R
           ))}
         </View>
         {hint ? (
-          <Text className="mx-gutter mt-6 max-w-72 bg-surface px-3 py-2 text-center">{hint}</Text>
+          <Text className="absolute bottom-4 max-w-72 bg-surface px-3 py-2 text-center">
+            {hint}
+          </Text>
         ) : null}
       </View>
       <View className="absolute right-3 top-3">
@@ -76,41 +84,21 @@ function Camera({ onScan, isPaused, hint }: Omit<ScanAreaProps, 'className'>): R
   );
 }
 
-function CameraDenied(): ReactElement {
-  const { t } = useTranslation();
-  const { links } = usePlatform();
-  return (
-    <ScrollView contentContainerClassName="grow items-center justify-center gap-3 px-gutter py-3">
-      <View className="flex-row items-center gap-2">
-        <Icon name="camera-off" />
-        <Text role="heading" variant="strong" className="shrink">
-          {t('scanner.denied.title')}
-        </Text>
-      </View>
-      <Text variant="caption" className="max-w-80 text-center">
-        {t('scanner.denied.message')}
-      </Text>
-      <Button
-        isCompact
-        label={t('scanner.denied.action')}
-        onPress={() => void links.openSettings()}
-      />
-    </ScrollView>
-  );
-}
-
 /** The camera with its torch and permission states. It runs only while its screen has the focus. */
-export function ScanArea({ className, ...cameraProps }: ScanAreaProps): ReactElement {
+export function ScanArea({
+  className,
+  isHidden,
+  ...cameraProps
+}: ScanAreaProps): ReactElement | null {
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
+  if (permission === 'denied') {
+    return isHidden ? null : <CameraDenied isFullScreen={className === undefined} />;
+  }
   return (
-    <ThemeScope
-      colorScheme="dark"
-      className={clsx(className, permission === 'denied' && 'min-h-48')}
-    >
+    <ThemeScope colorScheme="dark" className={isHidden ? 'hidden' : (className ?? 'flex-1')}>
       <View className="flex-1 overflow-hidden bg-surface">
         {permission === 'granted' && isFocused ? <Camera {...cameraProps} /> : null}
-        {permission === 'denied' ? <CameraDenied /> : null}
       </View>
     </ThemeScope>
   );

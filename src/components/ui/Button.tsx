@@ -53,7 +53,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'max-w-full justify-center rounded-control border py-2 active:opacity-70',
-        isCollapsed ? 'w-[52px]' : 'px-4',
+        isCollapsed ? 'w-11' : 'px-4',
         isCompact ? 'min-h-11' : 'min-h-[52px]',
         isInRow && !isCollapsed && (amount ? 'grow-[6]' : 'grow'),
         isDisabled && 'opacity-40',

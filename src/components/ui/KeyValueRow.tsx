@@ -8,6 +8,8 @@ import type { TextTone } from './tones';
 
 interface KeyValueRowProps {
   label: string;
+  /** For a label that is the user's own text, such as an item's title. */
+  maxLabelLineCount?: number;
   value: string;
   valueTone?: TextTone;
   /** The emphasized last row of a sum, without a rule below it. */
@@ -18,6 +20,7 @@ interface KeyValueRowProps {
 /** Has no gutter: group these rows in a `View` inside a `Section` or `Card`. */
 export function KeyValueRow({
   label,
+  maxLabelLineCount,
   value,
   valueTone,
   isTotal,
@@ -34,6 +37,7 @@ export function KeyValueRow({
       <Text
         variant={isTotal ? 'amount' : 'body'}
         tone={isTotal ? 'foreground' : 'muted'}
+        numberOfLines={maxLabelLineCount}
         className={clsx('max-w-[60%]', isTotal && 'uppercase')}
       >
         {label}

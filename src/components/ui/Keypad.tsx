@@ -37,7 +37,7 @@ export function Keypad({ value, onChange, fractionDigits }: KeypadProps): ReactE
   };
 
   return (
-    <View className="max-h-80 grow">
+    <View className="grow">
       {rows.map((keys, rowIndex) => (
         <View
           key={rowIndex}

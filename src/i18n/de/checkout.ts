@@ -133,8 +133,7 @@ export const checkoutMessages: Translation<'checkout'> = {
     cartChangedMessage:
       'Ein Artikel wurde an einer anderen Kasse verkauft, übernommen oder im Preis geändert. Hier wurde nichts verkauft.',
     reviewCart: 'Warenkorb prüfen',
-    failed:
-      'Der Verkauf wurde nicht gespeichert. Der Warenkorb ist noch da, versuchen Sie es erneut.',
+    failed: 'Verkauf nicht gespeichert. Versuchen Sie es erneut.',
   },
   confirmation: {
     giveChange: 'Rückgeld',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const commonMessages: Translation<'common'> = {
   appName: 'Relot',
   actions: {
-    add: 'Hinzufügen',
+    add: 'Anlegen',
     back: 'Zurück',
     cancel: 'Abbrechen',
     clear: 'Leeren',

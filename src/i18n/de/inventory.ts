@@ -22,8 +22,7 @@ export const inventoryMessages: Translation<'inventory'> = {
   },
   empty: {
     title: 'Noch keine Artikel',
-    message:
-      'Scannen Sie einen Barcode, um den ersten Artikel anzulegen, oder geben Sie Titel und Preis ein.',
+    message: 'Scannen Sie einen Barcode oder geben Sie Titel und Preis ein.',
   },
   noResults: {
     title: 'Keine Artikel gefunden',
@@ -34,8 +33,8 @@ export const inventoryMessages: Translation<'inventory'> = {
   },
   detail: {
     skuAndAge_zero: '{{sku}} · Heute neu',
-    skuAndAge_one: '{{sku}} · {{count, number}} Tag im Bestand',
-    skuAndAge_other: '{{sku}} · {{count, number}} Tage im Bestand',
+    skuAndAge_one: '{{sku}} · {{count, number}} Tag hier',
+    skuAndAge_other: '{{sku}} · {{count, number}} Tage hier',
     noPrice: 'Ohne Preis',
     brand: 'Marke',
     size: 'Größe',
@@ -102,7 +101,7 @@ export const inventoryMessages: Translation<'inventory'> = {
       '{{count, number}} Artikel lässt sich danach nicht mehr verkaufen. Der Verlauf bleibt erhalten.',
     bulkMessage_other:
       '{{count, number}} Artikel lassen sich danach nicht mehr verkaufen. Der Verlauf bleibt erhalten.',
-    reasons: { damaged: 'Schaden', lost: 'Verlust', donated: 'Spende', other: 'Sonstiges' },
+    reasons: { damaged: 'Schaden', lost: 'Verlust', donated: 'Spende', other: 'Anderes' },
     confirm: 'Ausbuchen',
     done: 'Ausgebucht',
     adjust: 'Saldo des Einlieferers anpassen',

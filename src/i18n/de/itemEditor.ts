@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const itemEditorMessages: Translation<'itemEditor'> = {
   newTitle: 'Neuer Artikel',
-  editTitle: 'Artikel bearbeiten',
+  editTitle: 'Bearbeiten',
   copyTitle: 'Weiteres Exemplar',
   title: 'Titel',
   titlePlaceholder: 'Was ist es?',
@@ -24,7 +24,7 @@ export const itemEditorMessages: Translation<'itemEditor'> = {
   size: 'Größe',
   notes: 'Notizen',
   notesPlaceholder: 'Mängel, Maße, Herkunft',
-  saveAndAddNext: 'Speichern, weiter',
+  saveAndAddNext: 'Nächster',
   saveDraft: 'Als Entwurf',
   saved: 'Gespeichert als {{sku}}',
   draftSaved: 'Entwurf gespeichert als {{sku}}',

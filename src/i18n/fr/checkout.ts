@@ -108,7 +108,7 @@ export const checkoutMessages: Translation<'checkout'> = {
     method: 'Moyen de paiement',
     exact: 'Appoint',
     received: 'Reçu',
-    cashReceived: 'Espèces reçues',
+    cashReceived: 'Reçu',
     changeDue: 'À rendre',
     stillDue: 'Reste dû',
     cashPart: 'En espèces',
@@ -133,7 +133,7 @@ export const checkoutMessages: Translation<'checkout'> = {
     cartChangedMessage:
       'Un article a été vendu, récupéré ou a changé de prix à une autre caisse. Rien n’a été vendu ici.',
     reviewCart: 'Revoir le panier',
-    failed: 'La vente n’a pas été enregistrée. Le panier est conservé : réessayez.',
+    failed: 'Vente non enregistrée. Réessayez.',
   },
   confirmation: {
     giveChange: 'Monnaie à rendre',

@@ -33,7 +33,7 @@ export const inventoryMessages: Translation<'inventory'> = {
     showAll: 'Voir tous les articles',
   },
   detail: {
-    skuAndAge_zero: '{{sku}} · Arrivé aujourd’hui',
+    skuAndAge_zero: '{{sku}} · Nouveau',
     skuAndAge_one: '{{sku}} · {{count, number}} jour en stock',
     skuAndAge_other: '{{sku}} · {{count, number}} jours en stock',
     noPrice: 'Sans prix',
@@ -47,7 +47,7 @@ export const inventoryMessages: Translation<'inventory'> = {
     intakeDate: 'Entré le',
     removalReason: 'Motif du retrait',
     notes: 'Notes',
-    commission: 'Déposant · commission de {{percentage}}',
+    commission: 'Déposant · commission {{percentage}}',
     share: '{{name}} reçoit {{amount}}',
     inCart: 'Dans votre panier',
     reservedElsewhere: 'Dans le panier de la caisse {{register}} jusqu’à {{time}}',

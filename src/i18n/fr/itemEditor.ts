@@ -15,7 +15,7 @@ export const itemEditorMessages: Translation<'itemEditor'> = {
   commission: 'Commission',
   shareHint: '{{name}} reçoit {{consignorShare}}, la boutique garde {{shopShare}}.',
   barcode: 'Code-barres',
-  scanBarcode: 'Scanner le code-barres',
+  scanBarcode: 'Scanner le code',
   scanHint: 'Placez le code-barres dans le cadre.',
   barcodeTaken: '« {{title}} » ({{sku}}) a déjà ce code-barres.',
   barcodeStays:
@@ -24,7 +24,7 @@ export const itemEditorMessages: Translation<'itemEditor'> = {
   size: 'Taille',
   notes: 'Notes',
   notesPlaceholder: 'Défauts, mesures, provenance',
-  saveAndAddNext: 'Valider, suivant',
+  saveAndAddNext: 'Suivant',
   saveDraft: 'Brouillon',
   saved: 'Enregistré sous {{sku}}',
   draftSaved: 'Brouillon enregistré sous {{sku}}',

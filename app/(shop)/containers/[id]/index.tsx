@@ -39,6 +39,7 @@ function ContainerContents({
           <Button
             variant="secondary"
             icon="printer"
+            collapsedIcon="printer"
             label={t('catalog.containers.showLabel')}
             onPress={() => router.push(`/containers/${container.id}/label`)}
           />
@@ -65,7 +66,7 @@ function ContainerContents({
         )}
         empty={
           <EmptyState
-            icon="box"
+            icon="archive"
             title={t('catalog.containers.noItemsTitle')}
             message={t('catalog.containers.noItemsMessage')}
           />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ConsignorCard } from '@/components/item-detail/ConsignorCard';
 import { HistoryList } from '@/components/item-detail/HistoryList';
 import { ItemActions } from '@/components/item-detail/ItemActions';
+import { ItemDetailSkeleton } from '@/components/item-detail/ItemDetailSkeleton';
 import { MainFacts, RecordFacts } from '@/components/item-detail/ItemFacts';
 import { ItemMenu } from '@/components/item-detail/ItemMenu';
 import { ItemSummary } from '@/components/item-detail/ItemSummary';
@@ -39,6 +40,7 @@ export default function ItemDetailScreen(): ReactElement {
     >
       <QueryState
         query={query}
+        skeleton={<ItemDetailSkeleton />}
         deleted={
           <DeletedState
             title={t('inventory.detail.deletedTitle')}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { usePlatform } from '@/components/providers/PlatformProvider';
+import { Button, EmptyState, Notice, Section } from '@/components/ui';
+
+/** Takes the camera's place: the whole screen, or a notice that leaves its room to a list. */
+export function CameraDenied({ isFullScreen }: { isFullScreen: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { links } = usePlatform();
+  const content = {
+    icon: 'camera-off',
+    tone: 'warning',
+    title: t('scanner.denied.title'),
+    message: t('scanner.denied.message'),
+  } as const;
+  const action = { label: t('scanner.denied.action'), onPress: () => void links.openSettings() };
+
+  if (isFullScreen) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        <EmptyState {...content} actions={<Button {...action} />} />
+      </ScrollView>
+    );
+  }
+  return (
+    <Section className="pt-2">
+      <Notice {...content} action={action} />
+    </Section>
+  );
+}
