@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type ElementHandle, type Locator, type Page } from '@playwright/test';
 
 import type { Language } from '@/i18n/languages';
 
+import { findAccessibilityViolations } from './findAccessibilityViolations';
 import { findClippedMessages } from './findClippedMessages';
 import { emulateScreen } from './safeArea';
 
@@ -49,17 +49,6 @@ const ALL_VARIANTS: Variant[] = [
 // The text that a phone scales to at least 130%: all but the hero figure and the tab labels.
 const SCALABLE_TEXT_SELECTOR =
   ':is(.font-body, .font-strong, .font-display):not(.text-hero, [role="tab"] *)';
-const AXE_RULES = [
-  'aria-command-name',
-  'aria-input-field-name',
-  'aria-tab-name',
-  'aria-toggle-field-name',
-  'button-name',
-  'color-contrast',
-  'label',
-  'link-name',
-  'select-name',
-];
 // Layout callbacks and list measurement take several frames after a resize.
 const LAYOUT_DELAY_MS = 300;
 
@@ -68,17 +57,6 @@ function selectVariants(): Variant[] {
   const names = process.env.VARIANTS?.split(',') ?? validNames;
   expect(validNames, 'VARIANTS').toEqual(expect.arrayContaining(names));
   return ALL_VARIANTS.filter((variant) => names.includes(variant.name));
-}
-
-async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withRules(AXE_RULES)
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.any[0]?.message ?? ''} ${node.html.slice(0, 300)}`),
-  );
 }
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
