@@ -4,8 +4,13 @@ import { createItem } from '@/db/mutations/items';
 import { payOut } from '../../tests/helpers/payOut';
 import { sellItems } from '../../tests/helpers/sellItems';
 import { TestDevice } from '../../tests/helpers/TestDevice';
+import { captureQueryStates } from '../support/captureQueryStates';
+import { createReadOnlyOwner } from '../support/createReadOnlyOwner';
 import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
+import { getControls } from '../support/getControls';
+import { LONG_NAME } from '../support/longName';
+import { LONG_TITLE } from '../support/longTitle';
 
 function getButton({ page }: Device, name: string | RegExp) {
   return page.getByRole('button', { name }).last();
@@ -75,62 +80,38 @@ test('payouts of the demo shop', async ({ openDevice }) => {
   await page.getByRole('radio', { name: 'Deduct' }).click();
   await getButton(device, 'Save adjustment').click();
   await expect(page.getByText('Enter an amount above zero.')).toBeVisible();
-  await device.capture('adjustment-errors');
+  await device.capture('adjustment-errors', { trigger: getButton(device, 'Save adjustment') });
   await saveAdjustment(device, '99999.99', 'Advance on the estate, '.repeat(8));
   await expect(page.getByText('Nothing to pay')).toBeVisible();
   await device.capture('record-negative');
-
-  await device.navigate('/payouts/bank');
-  await page.getByRole('checkbox').nth(1).click();
-  await device.capture('bank');
-  await page.mouse.wheel(0, 5000);
-  await expect(page.getByText(/^Not in the file/)).toBeInViewport();
-  await device.capture('bank-excluded');
-  await getButton(device, /^Record \d+ payouts/).click();
-  await expect(page.getByText(/^Record \d+ payouts\?/)).toBeVisible();
-  await device.capture('bank-confirm');
-  await getButton(device, 'Record payouts').click();
-  await expect(getButton(device, 'Share file')).toBeVisible();
-  await device.capture('transfer-file');
-
-  await getButton(device, /· Transfer/).click();
-  await getButton(device, 'More actions').click();
-  await getButton(device, /^Void payout/).click();
-  await expect(page.getByText('Void this payout?')).toBeVisible();
-  await getButton(device, 'Void payout').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await getButton(device, 'Back').click();
-  await expect(page.getByText(/can’t be shared any more/)).toBeVisible();
-  await page.getByText(/can’t be shared any more/).scrollIntoViewIfNeeded();
-  await device.capture('transfer-file-withheld');
-  await getButton(device, 'Void all').click();
-  await expect(page.getByText('Void every payout in this file?')).toBeVisible();
-  await device.capture('transfer-file-void');
-  await getButton(device, 'Void payouts').click();
-  await expect(getButton(device, 'Make a new file')).toBeVisible();
-  await expect(page.getByText('Payouts voided')).toBeHidden();
-  await device.capture('transfer-file-voided');
 });
 
 test('payouts of a new shop', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
-  const { page } = device;
-  await device.failQueries(/"consignor_balances"/);
+  const { choose, capture } = getControls(device);
+  await captureQueryStates(device, 'record', '/payouts/new?consignorId=unknown');
+  await capture('record-deleted', 'No longer here');
+  await captureQueryStates(device, 'due', '/payouts');
+  await capture('due-empty', 'Nothing due');
+  await choose('Paid');
+  await capture('paid-empty', 'No payouts yet');
+});
+
+test('payouts of a read-only owner', async ({ apiUrl, openDevice }) => {
+  const owner = new TestDevice(apiUrl);
+  const login = await owner.createShop();
+  const consignorId = await owner.mutate(createConsignor, { name: LONG_NAME });
+  const fields = { title: 'Grand piano', priceCents: 9_999_999, consignorId, commissionPct: 0 };
+  await owner.mutate(sellItems, [(await owner.mutate(createItem, fields)).id]);
+  await owner.sync();
+  await owner.dispose();
+
+  const device = await openDevice(await createReadOnlyOwner(apiUrl, login));
+  const { press, capture } = getControls(device);
   await device.navigate('/payouts');
-  await expect(getButton(device, 'Try again')).toBeVisible();
-  await device.capture('load-error');
-  await device.restoreQueries();
-  await getButton(device, 'Try again').click();
-  await expect(page.getByText('Nothing due')).toBeVisible();
-  await device.capture('empty');
-  await device.navigate('/payouts/bank');
-  await expect(page.getByText('Pay everyone at once')).toBeVisible();
-  await device.capture('bank-setup');
-  await getButton(device, 'Add your IBAN').click();
-  await page.getByRole('textbox', { name: 'IBAN' }).fill('DE89 3704 0044 0532 0130 01');
-  await getButton(device, 'Save').click();
-  await expect(page.getByText(/isn’t a valid IBAN/)).toBeVisible();
-  await device.capture('bank-account-error');
+  await capture('due-large', 'No IBAN');
+  await press(/Maximiliane/);
+  await capture('record-blocked-by-plan', 'You can only view');
 });
 
 test('payouts of a shop in Swiss francs', async ({ apiUrl, openDevice }) => {
@@ -142,8 +123,7 @@ test('payouts of a shop in Swiss francs', async ({ apiUrl, openDevice }) => {
   );
   const consignor = { name: 'Regula Aeschlimann', iban: 'CH9300762011623852957' };
   const consignorId = await register.mutate(createConsignor, consignor);
-  const title = 'Longcase clock with a painted dial, '.repeat(6).slice(0, 200);
-  const fields = { title, priceCents: 9_999_999, consignorId, commissionPct: 12.5 };
+  const fields = { title: LONG_TITLE, priceCents: 9_999_999, consignorId, commissionPct: 12.5 };
   await register.mutate(sellItems, [(await register.mutate(createItem, fields)).id]);
   await register.sync();
   await register.dispose();
