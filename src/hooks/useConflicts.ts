@@ -19,6 +19,9 @@ import { useLocalQuery } from './useLocalQuery';
 
 export { canAssignItem } from '@/db/mutations/saleLines';
 
+/** A decision that needs no further input, unlike a refund or a reassignment. */
+export type Resolution = 'keepSale' | 'keepRefund' | 'voidRefund';
+
 /** Has no data for staff. */
 export function useOpenConflicts(): UseQueryResult<OpenConflicts> {
   return useLocalQuery({
@@ -45,10 +48,6 @@ export function useRefundConflict(lineId: string): UseQueryResult<RefundConflict
   });
 }
 
-export function useKeepSaleLine(): UseMutationResult<void, Error, string> {
-  return useLocalMutation(keepSaleLine);
-}
-
 export function useAssignSaleLineItem(): UseMutationResult<
   void,
   Error,
@@ -57,10 +56,16 @@ export function useAssignSaleLineItem(): UseMutationResult<
   return useLocalMutation(assignSaleLineItem);
 }
 
-export function useResolveDuplicateRefund(): UseMutationResult<
-  void,
-  Error,
-  Parameters<typeof resolveDuplicateRefund>[1]
-> {
-  return useLocalMutation(resolveDuplicateRefund);
+/** `lineId` is a sale line for `keepSale`, and a refund line otherwise. */
+export function useResolveConflict(lineId: string): UseMutationResult<void, Error, Resolution> {
+  return useLocalMutation((context, resolution: Resolution) => {
+    switch (resolution) {
+      case 'keepSale':
+        return keepSaleLine(context, lineId);
+      case 'keepRefund':
+        return resolveDuplicateRefund(context, { lineId, resolution: 'keep' });
+      case 'voidRefund':
+        return resolveDuplicateRefund(context, { lineId, resolution: 'void' });
+    }
+  });
 }

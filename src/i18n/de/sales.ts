@@ -124,7 +124,6 @@ export const salesMessages: Translation<'sales'> = {
       'Zwei Geräte haben diesen Artikel vor dem Synchronisieren verkauft. Der zweite Verkauf zählt zum Umsatz, bringt aber bis zu Ihrer Entscheidung keinem Einlieferer einen Anteil.',
     saleTitle: 'Konflikt',
     thisSale: 'Dieser Verkauf',
-    keepConfirm: 'Verkauf behalten',
     unmatchedExplanation:
       'Dieser Artikel war beim Synchronisieren nicht im Bestand. Der Verkauf zählt zum Umsatz, bringt aber bis zu Ihrer Entscheidung keinem Einlieferer einen Anteil.',
     firstSale: 'Erster Verkauf',
@@ -134,19 +133,22 @@ export const salesMessages: Translation<'sales'> = {
     refundHint: 'Er hat {{amount}} bezahlt und ist ohne den Artikel gegangen.',
     reassignAction: 'Anderen Artikel zuordnen',
     reassignHint: 'Der Kunde hat einen anderen Artikel mitgenommen.',
-    keepAction: 'Verkauf behalten',
-    keepHint: 'Das Geld bleibt, ohne Artikel und ohne Einlieferer.',
-    keepTitle: 'Diesen Verkauf behalten?',
-    keepMessage:
-      '{{amount}} bleiben in Ihrem Umsatz. Kein Einlieferer erhält einen Anteil, und später lässt sich kein Artikel mehr zuordnen.',
-    kept: 'Verkauf behalten',
     refundExplanation:
       'Zwei Geräte haben diesen Artikel vor dem Synchronisieren erstattet. Beide Erstattungen zählen in Kasse und Umsatz, bis Sie eine stornieren.',
     firstRefund: 'Erste Erstattung',
     secondRefund: 'Zweite Erstattung',
     stands: 'Gilt',
-    duplicate: {
-      void: {
+    resolutions: {
+      keepSale: {
+        action: 'Verkauf behalten',
+        confirm: 'Verkauf behalten',
+        hint: 'Das Geld bleibt, ohne Artikel und ohne Einlieferer.',
+        title: 'Diesen Verkauf behalten?',
+        message:
+          '{{amount}} bleiben in Ihrem Umsatz. Kein Einlieferer erhält einen Anteil, und später lässt sich kein Artikel mehr zuordnen.',
+        done: 'Verkauf behalten',
+      },
+      voidRefund: {
         action: 'Zweite Erstattung stornieren',
         confirm: 'Stornieren',
         hint: 'Der Kunde bekam sein Geld nur einmal zurück.',
@@ -154,7 +156,7 @@ export const salesMessages: Translation<'sales'> = {
         message: '{{amount}} zählen wieder zu Ihrem Umsatz und zum Soll-Bestand der Kasse.',
         done: 'Erstattung storniert',
       },
-      keep: {
+      keepRefund: {
         action: 'Beide Erstattungen behalten',
         confirm: 'Beide behalten',
         hint: 'Das Geld wurde wirklich zweimal ausgezahlt.',

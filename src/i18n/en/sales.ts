@@ -120,7 +120,6 @@ export const salesMessages = {
       'Two devices sold this item before they could sync. The second sale counts as revenue, but earns no consignor share until you decide.',
     saleTitle: 'Sale conflict',
     thisSale: 'This sale',
-    keepConfirm: 'Keep sale',
     unmatchedExplanation:
       'This item wasn’t in stock when the sale synced. The sale counts as revenue, but earns no consignor share until you decide.',
     firstSale: 'First sale',
@@ -130,19 +129,22 @@ export const salesMessages = {
     refundHint: 'They paid {{amount}} and left without it.',
     reassignAction: 'Reassign to another item',
     reassignHint: 'They took a different item. Its consignor gets the share.',
-    keepAction: 'Keep the sale',
-    keepHint: 'The money stays, with no item and no consignor.',
-    keepTitle: 'Keep this sale?',
-    keepMessage:
-      '{{amount}} stays in your revenue. No consignor gets a share, and it can’t be linked to an item later.',
-    kept: 'Sale kept',
     refundExplanation:
       'Two devices refunded this item before they could sync. Both refunds count in cash and revenue until you void one.',
     firstRefund: 'First refund',
     secondRefund: 'Second refund',
     stands: 'Stands',
-    duplicate: {
-      void: {
+    resolutions: {
+      keepSale: {
+        action: 'Keep the sale',
+        confirm: 'Keep sale',
+        hint: 'The money stays, with no item and no consignor.',
+        title: 'Keep this sale?',
+        message:
+          '{{amount}} stays in your revenue. No consignor gets a share, and it can’t be linked to an item later.',
+        done: 'Sale kept',
+      },
+      voidRefund: {
         action: 'Void the second refund',
         confirm: 'Void refund',
         hint: 'The customer was paid back only once.',
@@ -150,7 +152,7 @@ export const salesMessages = {
         message: '{{amount}} goes back into your revenue and your expected cash.',
         done: 'Refund voided',
       },
-      keep: {
+      keepRefund: {
         action: 'Keep both refunds',
         confirm: 'Keep both',
         hint: 'The money really went out twice.',

@@ -125,7 +125,6 @@ export const salesMessages: Translation<'sales'> = {
       'Deux appareils ont vendu cet article avant de se synchroniser. La seconde vente compte dans la recette, mais sans part déposant tant que vous n’avez pas tranché.',
     saleTitle: 'Conflit de vente',
     thisSale: 'Cette vente',
-    keepConfirm: 'Conserver la vente',
     unmatchedExplanation:
       'Cet article n’était pas en stock lors de la synchronisation. La vente compte dans la recette, mais sans part déposant tant que vous n’avez pas tranché.',
     firstSale: 'Première vente',
@@ -135,19 +134,22 @@ export const salesMessages: Translation<'sales'> = {
     refundHint: 'Il a payé {{amount}} et est reparti sans l’article.',
     reassignAction: 'Choisir un autre article',
     reassignHint: 'Il a pris un autre article, dont le déposant reçoit sa part.',
-    keepAction: 'Conserver la vente',
-    keepHint: 'La somme reste acquise, sans article ni déposant.',
-    keepTitle: 'Conserver cette vente ?',
-    keepMessage:
-      'La somme de {{amount}} reste dans votre recette. Aucun déposant n’en reçoit de part, et aucun article ne pourra y être associé.',
-    kept: 'Vente conservée',
     refundExplanation:
       'Deux appareils ont remboursé cet article avant de se synchroniser. Les deux remboursements comptent dans la caisse et la recette tant que vous n’en annulez pas un.',
     firstRefund: 'Premier remboursement',
     secondRefund: 'Second remboursement',
     stands: 'Maintenu',
-    duplicate: {
-      void: {
+    resolutions: {
+      keepSale: {
+        action: 'Conserver la vente',
+        confirm: 'Conserver la vente',
+        hint: 'La somme reste acquise, sans article ni déposant.',
+        title: 'Conserver cette vente ?',
+        message:
+          'La somme de {{amount}} reste dans votre recette. Aucun déposant n’en reçoit de part, et aucun article ne pourra y être associé.',
+        done: 'Vente conservée',
+      },
+      voidRefund: {
         action: 'Annuler le second',
         confirm: 'Annuler le remboursement',
         hint: 'Le client n’a été remboursé qu’une fois.',
@@ -155,7 +157,7 @@ export const salesMessages: Translation<'sales'> = {
         message: 'La somme de {{amount}} revient dans votre recette et vos espèces attendues.',
         done: 'Remboursement annulé',
       },
-      keep: {
+      keepRefund: {
         action: 'Conserver les deux',
         confirm: 'Conserver les deux',
         hint: 'L’argent est bien sorti deux fois.',
