@@ -45,6 +45,12 @@ function getSelectionError(itemCount: number): string | undefined {
   return itemCount > limit ? translate('contracts.form.tooManyItems', { limit }) : undefined;
 }
 
+function countDeviatingItems(items: readonly PricedItem[], commissionPct: number): number {
+  return items.filter(
+    (item) => item.status !== 'sold' && (item.commissionPct ?? commissionPct) !== commissionPct,
+  ).length;
+}
+
 function NoEligibleItems({ consignor }: { consignor: Consignor }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
@@ -80,7 +86,9 @@ export function ContractForm({
       commissionPct: formatPercentageInput(initialValues.commissionPct),
       durationDays: String(initialValues.durationDays),
       unsoldRule: initialValues.unsoldRule,
-      overridesItemCommissions: false,
+      // Items follow a changed commission, unless one of them was given a rate of its own.
+      overridesItemCommissions:
+        countDeviatingItems(eligibleItems, initialValues.commissionPct) === 0,
     },
   });
   const { discardSheet, allowLeaving } = useLeaveGuard(formState.isDirty || selection.isChanged);
@@ -88,9 +96,7 @@ export function ContractForm({
   const { field: override } = useController({ control, name: 'overridesItemCommissions' });
   const commissionPct =
     parsePercentage(useWatch({ control, name: 'commissionPct' })) ?? initialValues.commissionPct;
-  const deviatingCount = selection.selectedItems.filter(
-    (item) => item.status !== 'sold' && (item.commissionPct ?? commissionPct) !== commissionPct,
-  ).length;
+  const deviatingCount = countDeviatingItems(selection.selectedItems, commissionPct);
   const selectionError = getSelectionError(selection.selectedItems.length);
   const errorMessage = useContractErrorMessage(error);
 
