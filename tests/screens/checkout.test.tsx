@@ -121,6 +121,15 @@ describe('a scan that adds nothing', () => {
     expect(await screen.findByDisplayValue('4006381333931')).toBeOnTheScreen();
   });
 
+  it('returns to the cart with the new item in it', async () => {
+    const { pressButton, scanCodes, fillFields } = await openCheckout();
+    await scanCodes('4006381333931');
+    await pressButton('Add it as a new item');
+    await fillFields({ Title: 'Paperback', Price: '4' });
+    await pressButton('Save and add to cart');
+    expect(await findButton('Charge €4.00')).toBeOnTheScreen();
+  });
+
   it('names who holds a reserved item and takes it over', async () => {
     const device = buildDevice();
     const lease = { reservedByDeviceId: device.id, reservedUntil: '2027-03-15T10:10:00.000Z' };

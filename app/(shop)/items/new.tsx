@@ -11,12 +11,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNewItemDefaults } from '@/hooks/useItemEditor';
 
 type Params = Partial<
-  Record<'barcode' | 'consignorId' | 'containerId' | 'copyOf' | 'intake', string>
+  Record<'barcode' | 'consignorId' | 'containerId' | 'copyOf' | 'intake' | 'cart', string>
 >;
 
 function NewItem(): ReactElement {
   const { t } = useTranslation();
-  const { intake, ...source } = useLocalSearchParams<Params>();
+  const { intake, cart, ...source } = useLocalSearchParams<Params>();
   const formatters = useFormatters();
   const locationId = useDefaultLocationId();
   const query = useNewItemDefaults(source);
@@ -29,6 +29,7 @@ function NewItem(): ReactElement {
           title={title}
           initialValues={createFormValues({ locationId, ...fields }, formatters)}
           isIntake={intake === '1'}
+          isForCart={cart === '1'}
           barcodeHint={isBarcodeTaken ? t('itemEditor.barcodeStays') : undefined}
         />
       )}

@@ -41,7 +41,7 @@ export function RefusalNotice({
       );
     case 'unknown': {
       const { barcode } = refusal;
-      const params = barcode.length <= LIMITS.maxBarcodeLength ? { barcode } : {};
+      const params = { cart: '1', ...(barcode.length <= LIMITS.maxBarcodeLength && { barcode }) };
       return (
         <Notice
           tone="warning"

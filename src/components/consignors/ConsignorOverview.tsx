@@ -9,10 +9,13 @@ import type { ConsignorDetail } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePaidCents } from '@/hooks/usePayouts';
 
+import { useStartIntake } from './useStartIntake';
+
 function ContactLines({ detail }: { detail: ConsignorDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { id, address, phone, email, deletedAt } = detail.consignor;
+  const startIntake = useStartIntake(id);
   // With nothing to pay out, the screen's main action starts the intake instead.
   const isIntakeShown = !deletedAt && detail.balanceCents > 0;
   return (
@@ -34,11 +37,7 @@ function ContactLines({ detail }: { detail: ConsignorDetail }): ReactElement {
         )}
       </View>
       {isIntakeShown ? (
-        <Chip
-          icon="plus"
-          label={t('consignors.intake.title')}
-          onPress={() => router.push(`/consignors/${id}/intake`)}
-        />
+        <Chip icon="plus" label={t('consignors.intake.title')} onPress={startIntake} />
       ) : null}
     </View>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, Screen, StackHeader, TextLink, useGoBack, useToast } from '@/components/ui';
+import { useAddItemToCart, useShowCartError } from '@/hooks/useCart';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveItem } from '@/hooks/useSaveItem';
 
@@ -13,8 +14,10 @@ import { useItemForm } from './useItemForm';
 interface NewItemFormProps {
   initialValues: ItemFormValues;
   title: string;
-  /** One consignor's items are added in a row, and finishing returns to the previous screen. */
+  /** One consignor's items are added in a row, and finishing opens the intake's list. */
   isIntake: boolean;
+  /** The item is about to be sold: saving adds it to the cart and returns there. */
+  isForCart: boolean;
   barcodeHint?: string;
 }
 
@@ -27,6 +30,7 @@ function SingleItemForm({
   initialValues,
   title,
   isIntake,
+  isForCart,
   barcodeHint,
   addedCount,
   onNext,
@@ -37,6 +41,14 @@ function SingleItemForm({
   const showToast = useToast();
   const formatters = useFormatters();
   const { saveNewItem } = useSaveItem();
+  const { mutateAsync: addItemToCart } = useAddItemToCart();
+  const showCartError = useShowCartError();
+
+  function finishIntake(): void {
+    const { consignorId } = initialValues;
+    if (consignorId) router.dismissTo(`/consignors/${consignorId}/intake`);
+    else goBack();
+  }
 
   const controller = useItemForm(initialValues, async (submission) => {
     const { fields, photos, intent, typedValues, allowLeaving } = submission;
@@ -47,15 +59,34 @@ function SingleItemForm({
       onNext(createNextFormValues(typedValues, formatters));
       return;
     }
+    if (isForCart && !isDraft) await addItemToCart({ itemId: item.id }).catch(showCartError);
     allowLeaving();
-    if (isIntake) goBack();
+    if (isIntake) finishIntake();
+    else if (isForCart) goBack();
     else router.replace(`/items/${item.id}`);
   });
   const { form, getButtonProps } = controller;
   const nextButtonProps = { ...getButtonProps('next'), label: t('itemEditor.saveAndAddNext') };
   const finishButtonProps = form.formState.isDirty
     ? { ...getButtonProps('save'), label: t('itemEditor.saveAndFinish') }
-    : { onPress: goBack, label: t('common.actions.done') };
+    : { onPress: finishIntake, label: t('common.actions.done') };
+
+  function renderActions(): ReactElement {
+    if (isForCart) {
+      return <Button {...getButtonProps('save')} label={t('itemEditor.saveAndAddToCart')} />;
+    }
+    return isIntake ? (
+      <>
+        <Button variant="secondary" collapsedIcon="check" {...finishButtonProps} />
+        <Button {...nextButtonProps} />
+      </>
+    ) : (
+      <>
+        <Button variant="secondary" {...nextButtonProps} />
+        <Button {...getButtonProps('save')} label={t('common.actions.save')} />
+      </>
+    );
+  }
 
   return (
     <Screen
@@ -75,19 +106,7 @@ function SingleItemForm({
         />
       }
       error={controller.saveError}
-      actions={
-        isIntake ? (
-          <>
-            <Button variant="secondary" collapsedIcon="check" {...finishButtonProps} />
-            <Button {...nextButtonProps} />
-          </>
-        ) : (
-          <>
-            <Button variant="secondary" {...nextButtonProps} />
-            <Button {...getButtonProps('save')} label={t('common.actions.save')} />
-          </>
-        )
-      }
+      actions={renderActions()}
     >
       {addedCount > 0 ? (
         <Badge

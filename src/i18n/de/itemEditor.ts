@@ -31,6 +31,7 @@ export const itemEditorMessages: Translation<'itemEditor'> = {
   changesSaved: 'Änderungen gespeichert',
   addedCount_one: '{{count, number}} erfasst',
   addedCount_other: '{{count, number}} erfasst',
+  saveAndAddToCart: 'In den Warenkorb',
   saveAndFinish: 'Speichern, fertig',
   soldTitle: 'Dieser Artikel ist verkauft',
   soldMessage:

@@ -29,6 +29,7 @@ export const itemEditorMessages = {
   changesSaved: 'Changes saved',
   addedCount_one: '{{count, number}} added',
   addedCount_other: '{{count, number}} added',
+  saveAndAddToCart: 'Save and add to cart',
   saveAndFinish: 'Save, finish',
   soldTitle: 'This item is sold',
   soldMessage: 'Changes here don’t alter the sale or the consignor’s share.',

@@ -31,6 +31,7 @@ export const itemEditorMessages: Translation<'itemEditor'> = {
   changesSaved: 'Modifications enregistrées',
   addedCount_one: '{{count, number}} ajouté',
   addedCount_other: '{{count, number}} ajoutés',
+  saveAndAddToCart: 'Ajouter au panier',
   saveAndFinish: 'Valider, finir',
   soldTitle: 'Cet article est vendu',
   soldMessage: 'Les modifications ne changent ni la vente ni la part du déposant.',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConsignorHeader } from '@/components/consignors/ConsignorHeader';
 import { ConsignorRoute } from '@/components/consignors/ConsignorRoute';
 import { ConsignorTabs } from '@/components/consignors/ConsignorTabs';
+import { useStartIntake } from '@/components/consignors/useStartIntake';
 import { Button, Screen } from '@/components/ui';
 import type { ConsignorDetail } from '@/hooks/useConsignors';
 
@@ -12,6 +13,7 @@ function ConsignorScreen({ detail }: { detail: ConsignorDetail }): ReactElement 
   const { t } = useTranslation();
   const router = useRouter();
   const { consignor, balanceCents } = detail;
+  const startIntake = useStartIntake(consignor.id);
   return (
     <Screen
       layout="fixed"
@@ -31,10 +33,7 @@ function ConsignorScreen({ detail }: { detail: ConsignorDetail }): ReactElement 
               onPress={() => router.push(`/payouts/new?consignorId=${consignor.id}`)}
             />
           ) : (
-            <Button
-              label={t('consignors.intake.start')}
-              onPress={() => router.push(`/consignors/${consignor.id}/intake`)}
-            />
+            <Button label={t('consignors.intake.start')} onPress={startIntake} />
           )}
         </>
       }
