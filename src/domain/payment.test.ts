@@ -66,6 +66,7 @@ describe('suggestCashAmounts', () => {
     [4250, 2, [4500, 5000, 10_000]],
     [350, 2, [400, 500, 1000]],
     [1200, 2, [1500, 2000, 5000]],
+    [12_850, 2, [13_000, 15_000, 20_000]],
     [5000, 2, [10_000, 20_000]],
     [2380, 0, [2500, 3000, 5000]],
   ])('for %i with %i fraction digits suggests %j', (dueCents, fractionDigits, expectedCents) => {

@@ -77,10 +77,11 @@ export function findPaymentProblem(totalCents: number, payment: Payment): Paymen
 export function suggestCashAmounts(dueCents: number, fractionDigits: number): number[] {
   const minorUnitsPerMajor = 10 ** fractionDigits;
   const dueMajorUnits = dueCents / minorUnitsPerMajor;
-  // Nobody rounds 42.50 up to 43, or pays it with 500.
-  const steps = ROUNDING_STEPS.filter(
-    (step) => step >= dueMajorUnits / 10 && step <= dueMajorUnits,
-  );
+  // Nobody rounds 42.50 up to 43, or pays it with 500, but 128.50 is rounded up to 130.
+  const steps = ROUNDING_STEPS.filter((step) => {
+    const maxStepCount = step < 10 ? 10 : 20;
+    return step <= dueMajorUnits && dueMajorUnits <= step * maxStepCount;
+  });
   const banknotes = BANKNOTES.filter((value) => value <= Math.max(20, dueMajorUnits * 5));
   const roundedAmounts = steps.map((step) => Math.ceil(dueMajorUnits / step) * step);
   return [...new Set([...roundedAmounts, ...banknotes])]
