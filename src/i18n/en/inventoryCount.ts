@@ -56,7 +56,7 @@ export const inventoryCountMessages = {
   applyMessage: 'Choose what to correct. The report stays on this device.',
   finishMessage: 'Nothing needs correcting. The report stays on this device.',
   staffMessage:
-    'The stock stays as it is. Share the report with the owner, who corrects the stock from it.',
+    'Choose what to correct. The owner sees each correction in the item’s history, and can undo it.',
   moveMisplaced_one: 'Move {{count, number}} misplaced item here',
   moveMisplaced_other: 'Move {{count, number}} misplaced items here',
   removeMissing_one: 'Remove {{count, number}} missing item as lost',
