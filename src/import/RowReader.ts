@@ -46,6 +46,8 @@ export type ProblemCause =
 
 export interface Problem {
   rowNumber: number;
+  /** The row's title or name; empty when it has none. */
+  rowName: string;
   /** The header; empty when the problem concerns the whole row. */
   column: string;
   value: string;
@@ -80,11 +82,13 @@ export class RowReader {
   }
 
   report(field: ImportField | null, cause: ProblemCause, detail?: string | number): null {
-    const text = field ? this.context.table.getText(this.row, field) : '';
+    const { table } = this.context;
+    const text = field ? table.getText(this.row, field) : '';
     const isTruncated = text.length > MAX_QUOTED_VALUE_LENGTH;
     this.problems.push({
       rowNumber: this.row.rowNumber,
-      column: field ? this.context.table.getHeader(field) : '',
+      rowName: table.getText(this.row, 'title') || table.getText(this.row, 'name'),
+      column: field ? table.getHeader(field) : '',
       value: isTruncated ? `${text.slice(0, MAX_QUOTED_VALUE_LENGTH)}…` : text,
       cause,
       detail,

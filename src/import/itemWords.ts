@@ -22,7 +22,7 @@ export const matchCondition = createWordMatcher({
 
 export const matchStatus = createWordMatcher({
   in_stock:
-    'in stock|active|available|for sale|reserved|en stock|en vente|disponible|auf lager|verfugbar|aktiv',
+    'in stock|active|available|for sale|reserved|on hold|en stock|en vente|disponible|reserve|auf lager|verfugbar|reserviert|aktiv',
   draft: 'draft|archived|inactive|unlisted|brouillon|entwurf',
   sold: 'sold|paid|vendu|vendue|verkauft',
   returned_to_consignor: 'returned to consignor|returned|rendu|restitue|zuruckgegeben|abgeholt',

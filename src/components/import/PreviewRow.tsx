@@ -46,19 +46,19 @@ export function listPreviewEntries(preview: ImportPreview, tab: PreviewTab): Pre
 
 function ProblemRow({ problem }: { problem: Problem }): ReactElement {
   const { t } = useTranslation();
-  const { rowNumber, column, isLeftOut } = problem;
+  const { rowNumber, rowName, column, isLeftOut } = problem;
   return (
     <View className="gap-1 border-b border-border px-gutter py-3">
       <View className="flex-row items-center gap-3">
         <Text variant="strong" className="flex-1" numberOfLines={2}>
-          {joinFacts(t('import.preview.row', { rowNumber }), column)}
+          {joinFacts(t('import.preview.row', { rowNumber }), rowName)}
         </Text>
         <Badge
           tone={isLeftOut ? 'danger' : 'warning'}
           label={t(isLeftOut ? 'import.preview.leftOutBadge' : 'import.preview.importedBadge')}
         />
       </View>
-      <Text variant="caption">{describeProblem(problem)}</Text>
+      <Text variant="caption">{joinFacts(column, describeProblem(problem))}</Text>
     </View>
   );
 }

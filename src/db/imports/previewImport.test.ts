@@ -22,6 +22,21 @@ describe('columns', () => {
     expect((await previewFile(content)).items).toMatchObject([{ priceCents: 4000 }]);
   });
 
+  it('reads Dept as the category and Our cost as the cost', async () => {
+    const { items } = await previewFile('Title,Dept,Our cost\nCoat,Coats,9');
+    expect(items).toMatchObject([{ categoryPath: ['Coats'], costCents: 900 }]);
+  });
+
+  it('imports an item that is on hold as in stock', async () => {
+    const { items } = await previewFile('Title,Price,Status\nCoat,40,On hold');
+    expect(items).toMatchObject([{ status: 'in_stock' }]);
+  });
+
+  it('names the item whose row has a problem', async () => {
+    const { problems } = await previewFile('Title,Price\nCoat,TBD');
+    expect(problems).toMatchObject([{ rowName: 'Coat', cause: 'invalidAmount' }]);
+  });
+
   it('leaves out the rows that a Sold column marks', async () => {
     const { items } = await previewFile('Title,Sold\nCoat,yes\nHat,no\nMug,\nBelt,x\nLamp,0');
     expect(items.map(({ title }) => title)).toEqual(['Hat', 'Mug', 'Lamp']);
