@@ -56,7 +56,7 @@ function DashboardContent({ date, ...dashboard }: Dashboard & { date: PlainDate 
       <Section>
         <RevenueFigure
           {...dashboard}
-          isCompared={hasSales}
+          isCompared={dashboard.lastWeekRevenueCents !== 0}
           weekday={formatDate(date, 'weekdayLong')}
         />
         {hasSales ? <WeekBars days={days} /> : null}

@@ -9,7 +9,8 @@ import { useAccess } from '@/hooks/useAccess';
 export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const isBlockedByPlan = useAccess().getDenialReason('createSale') !== null;
+  const { getDenialReason, isAllowedForRole } = useAccess();
+  const isBlockedByPlan = getDenialReason('createSale') !== null;
   if (isBlockedByPlan) return null;
 
   return (
@@ -27,6 +28,22 @@ export function FirstSteps({ hasItems }: { hasItems: boolean }): ReactElement | 
         caption={t('dashboard.firstSteps.scanHint')}
         onPress={() => router.push('/scan')}
       />
+      {isAllowedForRole('importItems') && !hasItems ? (
+        <MenuRow
+          icon="upload"
+          title={t('import.entry')}
+          caption={t('dashboard.firstSteps.importHint')}
+          onPress={() => router.push('/import')}
+        />
+      ) : null}
+      {isAllowedForRole('manageConsignors') ? (
+        <MenuRow
+          icon="user-plus"
+          title={t('dashboard.firstSteps.addConsignor')}
+          caption={t('dashboard.firstSteps.addConsignorHint')}
+          onPress={() => router.push('/consignors/new')}
+        />
+      ) : null}
       <MenuRow
         icon="shopping-bag"
         title={t('dashboard.firstSteps.sell')}
