@@ -4,18 +4,28 @@ import { useTranslation } from 'react-i18next';
 import {
   createRegisterClosing,
   openRegister,
+  openRegisterRetroactively,
   recordCashMovement,
   RegisterStateError,
 } from '@/db/mutations/register';
 import { getClosingDetail, listClosings } from '@/db/queries/registerClosings';
 import type { ClosingCursor, ClosingDetail, ClosingSummary } from '@/db/queries/registerClosings';
-import { findOpenDay, REGISTER_TABLES, type OpenDay } from '@/db/queries/registerDay';
-import { locations, saleLines } from '@/db/schema';
+import {
+  findLastClosing,
+  findOpenDay,
+  findUncountedRecords,
+  REGISTER_TABLES,
+  type OpenDay,
+  type UncountedRecords,
+} from '@/db/queries/registerDay';
+import { locations, registerClosings, saleLines } from '@/db/schema';
+import type { PlainDate } from '@/domain/period';
 
 import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 import { useDeviceLocationId } from './useLocations';
 import { useMutationErrorMessage } from './useMutationErrorMessage';
+import { useToday } from './useToday';
 
 /** The day at this device's location. `day` is null while it is closed. */
 export function useOpenDay(): UseQueryResult<{ day: OpenDay | null }> {
@@ -24,6 +34,26 @@ export function useOpenDay(): UseQueryResult<{ day: OpenDay | null }> {
     key: ['openDay', locationId],
     tables: REGISTER_TABLES,
     query: async (db) => ({ day: locationId === null ? null : await findOpenDay(db, locationId) }),
+  });
+}
+
+/** The business date of the latest close at this device's location. */
+export function useLastClosingDate(): UseQueryResult<PlainDate | null> {
+  const locationId = useDeviceLocationId() ?? '';
+  return useLocalQuery({
+    key: ['lastClosingDate', locationId],
+    tables: [registerClosings],
+    query: async (db) => (await findLastClosing(db, locationId))?.businessDate ?? null,
+  });
+}
+
+export function useUncountedRecords(): UseQueryResult<UncountedRecords | null> {
+  const locationId = useDeviceLocationId() ?? '';
+  const today = useToday();
+  return useLocalQuery({
+    key: ['uncountedRecords', locationId, today],
+    tables: REGISTER_TABLES,
+    query: (db) => findUncountedRecords(db, locationId, today),
   });
 }
 
@@ -44,8 +74,8 @@ export function useClosingDetail(closingId: string): UseQueryResult<ClosingDetai
   });
 }
 
-export function useOpenRegister(): LocalMutationResult<typeof openRegister> {
-  return useLocalMutation(openRegister);
+export function useOpenRegister(isRetroactive: boolean): LocalMutationResult<typeof openRegister> {
+  return useLocalMutation(isRetroactive ? openRegisterRetroactively : openRegister);
 }
 
 export function useRecordCashMovement(): LocalMutationResult<typeof recordCashMovement> {

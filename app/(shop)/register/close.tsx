@@ -10,6 +10,7 @@ import {
   EmptyState,
   FormMoneyField,
   FormTextField,
+  Notice,
   QueryState,
   Screen,
   StackHeader,
@@ -23,6 +24,7 @@ import { LIMITS } from '@/constants/limits';
 import { getDifferenceCents } from '@/domain/registerClosing';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCreateRegisterClosing, useOpenDay, useRegisterErrorMessage } from '@/hooks/useRegister';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 interface CountTilesProps {
   expectedCashCents: number;
@@ -57,6 +59,7 @@ export default function RegisterClosingScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const formatters = useFormatters();
+  const isOnline = useSyncStatus((status) => status.isOnline);
   const openDay = useOpenDay();
   const createClosing = useCreateRegisterClosing();
   const error = useRegisterErrorMessage(createClosing.error);
@@ -117,6 +120,13 @@ export default function RegisterClosingScreen(): ReactElement {
                 expectedCashCents={day.totals.expectedCashCents}
                 countedCashCents={formatters.parseMoney(countedText)}
               />
+              {isOnline ? null : (
+                <Notice
+                  icon="wifi-off"
+                  title={t('register.close.offlineTitle')}
+                  message={t('register.close.offlineMessage')}
+                />
+              )}
               <FormTextField
                 multiline
                 control={control}

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
   Button,
+  CheckboxRow,
   FormMoneyField,
   Notice,
   Sheet,
@@ -14,7 +15,7 @@ import {
 } from '@/components/ui';
 import { createMoneySchema } from '@/components/ui/fieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRegisterErrorMessage, useOpenRegister } from '@/hooks/useRegister';
+import { useOpenRegister, useRegisterErrorMessage, useUncountedRecords } from '@/hooks/useRegister';
 
 export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +24,10 @@ export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
     amount: createMoneySchema(useFormatters(), t('register.open.required')),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
-  const startDay = useOpenRegister();
+  const saleCount = useUncountedRecords().data?.saleCount ?? 0;
+  const [includesSales, setIncludesSales] = useState(true);
+  const isRetroactive = saleCount > 0 && includesSales;
+  const startDay = useOpenRegister(isRetroactive);
   const error = useRegisterErrorMessage(startDay.error);
 
   const submit = (): void =>
@@ -50,12 +54,19 @@ export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
         <Button label={t('register.open.submit')} isLoading={startDay.isPending} onPress={submit} />
       }
     >
+      {saleCount > 0 ? (
+        <CheckboxRow
+          label={t('register.open.includeSales', { count: saleCount })}
+          value={includesSales}
+          onChange={setIncludesSales}
+        />
+      ) : null}
       <FormMoneyField
         autoFocus
         control={form.control}
         name="amount"
         label={t('register.open.amount')}
-        hint={t('register.open.hint')}
+        hint={t(isRetroactive ? 'register.open.retroactiveHint' : 'register.open.hint')}
         onSubmit={submit}
       />
       {error ? <Notice tone="danger" title={error} /> : null}

@@ -1,6 +1,12 @@
 import type { Sale } from '@/db/schema';
+import type { SyncedRows } from '@/db/syncedTables';
 
-import { buildCashMovement, buildMember, LOCATION_ID } from '../../../tests/helpers/builders';
+import {
+  buildCashMovement,
+  buildMember,
+  buildRegisterClosing,
+  LOCATION_ID,
+} from '../../../tests/helpers/builders';
 import { buildRefundConflictRows, buildSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { getClosingDetail, listClosings, listClosingsInPeriod } from '../queries/registerClosings';
@@ -9,6 +15,7 @@ import { resolveDuplicateRefund } from './refunds';
 import {
   createRegisterClosing,
   openRegister,
+  openRegisterRetroactively,
   recordCashMovement,
   RegisterStateError,
 } from './register';
@@ -100,6 +107,32 @@ describe('the open day', () => {
   it('cannot be opened again', async () => {
     const { mutate } = await startDay();
     await expect(mutate(openRegister, 5000)).rejects.toThrow(RegisterStateError);
+  });
+});
+
+describe('openRegisterRetroactively', () => {
+  async function getExpectedCashCents(rows: SyncedRows) {
+    const { adapters, mutate, db } = await createTestDatabase(rows);
+    adapters.clock.setTime(getInstant('18:00'));
+    await mutate(openRegisterRetroactively, 10000);
+    return (await findOpenDay(db, LOCATION_ID))?.totals.expectedCashCents;
+  }
+
+  it('counts a cash payout that preceded the first sale', async () => {
+    const payout = { kind: 'payout', amountCents: -600, createdAt: getInstant('08:30') } as const;
+    const rows = mergeRows(buildSaleAt('09:00'), { cashMovements: [buildCashMovement(payout)] });
+    expect(await getExpectedCashCents(rows)).toBe(11900);
+  });
+
+  it('leaves out the sales of an earlier date', async () => {
+    const earlierSale = buildSaleAt('09:00', { businessDate: '2027-03-14' });
+    expect(await getExpectedCashCents(mergeRows(earlierSale, buildSaleAt('09:00')))).toBe(12500);
+  });
+
+  it('leaves out the sales before the last close', async () => {
+    const registerClosings = [buildRegisterClosing({ createdAt: getInstant('12:00') })];
+    const rows = mergeRows(buildSaleAt('09:00'), buildSaleAt('13:00'), { registerClosings });
+    expect(await getExpectedCashCents(rows)).toBe(12500);
   });
 });
 

@@ -1,4 +1,4 @@
-import { findOpenDay, findOpening } from '../queries/registerDay';
+import { findOpenDay, findOpening, findUncountedRecords } from '../queries/registerDay';
 import type { CashMovement } from '../schema';
 import { assertWithinLimit, type MutationContext } from './context';
 
@@ -35,6 +35,7 @@ function assertAmount(amountCents: number): void {
 async function createMovement(
   context: MutationContext,
   fields: Pick<CashMovement, 'amountCents' | 'reason'> & { kind: 'opening' | 'in' | 'out' },
+  createdAt = context.now,
 ): Promise<void> {
   context.assertAllowed('manageCash');
   assertWithinLimit('maxNotesLength', fields.reason.length);
@@ -48,7 +49,7 @@ async function createMovement(
     locationId,
     memberId: context.member.id,
     businessDate: context.businessDate,
-    createdAt: context.now,
+    createdAt,
   });
 }
 
@@ -58,6 +59,21 @@ export async function openRegister(
 ): Promise<void> {
   assertAmount(openingCashCents);
   await createMovement(context, { kind: 'opening', amountCents: openingCashCents, reason: '' });
+}
+
+/** Opens the day as of today's first record since the last close, so that the close counts it. */
+export async function openRegisterRetroactively(
+  context: MutationContext,
+  openingCashCents: number,
+): Promise<void> {
+  assertAmount(openingCashCents);
+  const locationId = await context.getLocationId();
+  const records = await findUncountedRecords(context.db, locationId, context.businessDate);
+  await createMovement(
+    context,
+    { kind: 'opening', amountCents: openingCashCents, reason: '' },
+    records?.firstCreatedAt,
+  );
 }
 
 export async function recordCashMovement(

@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, gt, gte, type SQL } from 'drizzle-orm';
 
+import type { PlainDate } from '@/domain/period';
 import {
   calculateRegisterTotals,
   type RegisterRecords,
@@ -8,7 +9,7 @@ import {
 
 import type { Db } from '../localDatabase';
 import { cashMovements, members, refundLines, refunds, registerClosings, sales } from '../schema';
-import type { CashMovement } from '../schema';
+import type { CashMovement, RegisterClosing } from '../schema';
 import { countedRefundParts } from './revenue';
 
 export type RecordTable = typeof sales | typeof refunds | typeof cashMovements;
@@ -30,6 +31,12 @@ export interface DayRecords extends RegisterRecords {
 export interface OpenDay extends DayRecords {
   opening: CashMovement;
   totals: RegisterTotals;
+}
+
+/** What a location recorded on one date while its day was closed. */
+export interface UncountedRecords {
+  saleCount: number;
+  firstCreatedAt: string;
 }
 
 export const REGISTER_TABLES = [
@@ -75,18 +82,47 @@ export async function listDayRecords(
   return { sales: saleRows, refunds: refundRows, movements };
 }
 
-/**
- * The first opening since the location's last closing; null while the day is closed. When two
- * devices opened the day offline, both counted the same drawer, so the later count is ignored.
- */
-export async function findOpening(db: Db, locationId: string): Promise<CashMovement | null> {
-  const lastClosing = await db
-    .select({ createdAt: registerClosings.createdAt })
+export async function findLastClosing(
+  db: Db,
+  locationId: string,
+): Promise<Pick<RegisterClosing, 'createdAt' | 'businessDate'> | null> {
+  const closing = await db
+    .select({ createdAt: registerClosings.createdAt, businessDate: registerClosings.businessDate })
     .from(registerClosings)
     .where(eq(registerClosings.locationId, locationId))
     .orderBy(desc(registerClosings.createdAt))
     .limit(1)
     .get();
+  return closing ?? null;
+}
+
+/** Covers `businessDate` since the last close. Resolves to null when that holds no sale. */
+export async function findUncountedRecords(
+  db: Db,
+  locationId: string,
+  businessDate: PlainDate,
+): Promise<UncountedRecords | null> {
+  const lastClosing = await findLastClosing(db, locationId);
+  const records = await listDayRecords(db, (table) =>
+    and(
+      eq(table.locationId, locationId),
+      eq(table.businessDate, businessDate),
+      lastClosing ? gt(table.createdAt, lastClosing.createdAt) : undefined,
+    ),
+  );
+  if (records.sales.length === 0) return null;
+  const firstCreatedAt = [...records.sales, ...records.refunds, ...records.movements]
+    .map(({ createdAt }) => createdAt)
+    .reduce((earliest, createdAt) => (createdAt < earliest ? createdAt : earliest));
+  return { saleCount: records.sales.length, firstCreatedAt };
+}
+
+/**
+ * The first opening since the location's last closing; null while the day is closed. When two
+ * devices opened the day offline, both counted the same drawer, so the later count is ignored.
+ */
+export async function findOpening(db: Db, locationId: string): Promise<CashMovement | null> {
+  const lastClosing = await findLastClosing(db, locationId);
   const opening = await db
     .select()
     .from(cashMovements)
@@ -94,7 +130,7 @@ export async function findOpening(db: Db, locationId: string): Promise<CashMovem
       and(
         eq(cashMovements.locationId, locationId),
         eq(cashMovements.kind, 'opening'),
-        lastClosing && gt(cashMovements.createdAt, lastClosing.createdAt),
+        lastClosing ? gt(cashMovements.createdAt, lastClosing.createdAt) : undefined,
       ),
     )
     .orderBy(asc(cashMovements.createdAt))
