@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMember, buildRegisterClosing } from '../helpers/builders';
+import {
+  buildConsignor,
+  buildMember,
+  buildPayout,
+  buildRegisterClosing,
+} from '../helpers/builders';
 import { renderOffline } from '../helpers/renderApp';
 import { buildRefundConflictRows, buildSaleConflictRows, buildSaleRows } from '../helpers/saleRows';
 import { OPEN_DAY, SALE } from './salesRows';
@@ -32,6 +37,11 @@ describe('Sale', () => {
     );
   });
 
+  it('tells staff who can refund', async () => {
+    await renderOffline('/sales/sale', STAFF, SALE);
+    expect(await screen.findByText(/^Only an owner can refund/)).toBeOnTheScreen();
+  });
+
   it('links a custom line to an item', async () => {
     const { pressButton } = await renderOffline('/sales/sale', SALE);
     await pressButton(/Untagged item/);
@@ -61,6 +71,17 @@ describe('Refund', () => {
     await pressButton('Confirm refund');
     await pressButton('Adjust their balance');
     expect(await screen.findByDisplayValue('15.00')).toBeOnTheScreen();
+  });
+
+  it('names the share that a consignor has already been paid', async () => {
+    const consignor = buildConsignor({ name: 'Anna Weber' });
+    const line = { id: 'line', consignorId: consignor.id, consignorShareCents: 1500 };
+    const payout = buildPayout({ consignorId: consignor.id, amountCents: 1500, lineIds: ['line'] });
+    await renderOffline('/sales/sale/refund', buildSaleRows({ id: 'sale' }, [line]), {
+      consignors: [consignor],
+      payouts: [payout],
+    });
+    expect(await screen.findByText('€15.00 comes off their next payout.')).toBeOnTheScreen();
   });
 
   it('asks for a line when none is chosen', async () => {
@@ -130,6 +151,31 @@ describe('Register closing', () => {
     await user.paste(screen.getByLabelText('Reason'), 'Change');
     await pressButton('Save');
     expect(await screen.findByText('€120.50')).toBeOnTheScreen();
+  });
+
+  it('includes the sales that were made before the day was opened', async () => {
+    const { pressButton, fillFields } = await renderOffline('/register', SALE);
+    await screen.findByText('The day isn’t open');
+    await pressButton('Open the day');
+    await screen.findByRole('checkbox', { name: 'Include today’s 1 sale', checked: true });
+    await fillFields({ 'Opening cash': '100' });
+    await pressButton('Open day');
+    expect(await screen.findByText('€175.00')).toBeOnTheScreen();
+  });
+
+  it('opens the day from the dashboard on the day after a close', async () => {
+    const yesterday = { businessDate: '2027-03-14', createdAt: '2027-03-14T18:00:00.000Z' };
+    const rows = { registerClosings: [buildRegisterClosing(yesterday)] };
+    const { pressButton, fillFields } = await renderOffline('/', rows);
+    await pressButton('Open the day');
+    await fillFields({ 'Opening cash': '100' });
+    await pressButton('Open day');
+    expect(await screen.findByText('Day open · €100.00 in cash')).toBeOnTheScreen();
+  });
+
+  it('warns offline that sales from other devices may be missing', async () => {
+    await renderOffline('/register/close', OPEN_DAY);
+    expect(await screen.findByText(/^Sales from other devices may be missing/)).toBeOnTheScreen();
   });
 
   it('needs a reason for cash out', async () => {

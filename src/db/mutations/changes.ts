@@ -5,7 +5,7 @@ import type { Entity } from '@/api/types';
 import { appendChanges, deleteChanges } from '../changeQueue';
 import { RowNotFoundError } from '../errors';
 import { namesRows } from '../queries/changes';
-import { pendingChanges, type PendingChange } from '../schema';
+import { pendingChanges, saleLines, type PendingChange } from '../schema';
 import { getEntityTable, TABLE_KEY_BY_ENTITY } from '../syncedTables';
 import type { MutationContext } from './context';
 
@@ -77,4 +77,17 @@ export async function dismissConflicts(
     .update(pendingChanges)
     .set({ status: 'accepted' })
     .where(and(inArray(pendingChanges.id, changeIds), eq(pendingChanges.status, 'conflict')));
+}
+
+/** Dismisses this device's notice about a sale, once none of the sale's lines is in conflict. */
+export async function dismissResolvedSaleConflict(
+  { db }: MutationContext,
+  saleId: string,
+): Promise<void> {
+  const isOpenLine = and(eq(saleLines.saleId, saleId), eq(saleLines.conflictStatus, 'open'));
+  if ((await db.$count(saleLines, isOpenLine)) > 0) return;
+  await db
+    .update(pendingChanges)
+    .set({ status: 'accepted' })
+    .where(and(eq(pendingChanges.entityId, saleId), eq(pendingChanges.status, 'conflict')));
 }

@@ -7,6 +7,7 @@ import { inList, insertRows } from '../bulk';
 import { RowNotFoundError } from '../errors';
 import { getSaleDetail } from '../queries/saleDetail';
 import { items, refundLines, refunds, saleLines, sales, type Refund } from '../schema';
+import { dismissResolvedSaleConflict } from './changes';
 import { assertWithinLimit, type MutationContext } from './context';
 
 export interface RefundInput {
@@ -127,6 +128,7 @@ export async function createRefund(context: MutationContext, input: RefundInput)
       items: [...restockedIds, ...removedIds],
     },
   });
+  await dismissResolvedSaleConflict(context, saleId);
   return id;
 }
 

@@ -1,14 +1,22 @@
 import { eq } from 'drizzle-orm';
 
-import { buildConsignor, buildItem, buildMember, TEST_DATE } from '../../../tests/helpers/builders';
+import {
+  buildConsignor,
+  buildItem,
+  buildMember,
+  TEST_DATE,
+  TEST_INSTANT,
+} from '../../../tests/helpers/builders';
 import { buildSaleConflictRows, buildSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { AccessDeniedError } from '../errors';
 import { getBalanceCents } from '../queries/balances';
+import { countChanges } from '../queries/changes';
 import { findSaleLine, getSaleConflict } from '../queries/conflicts';
 import { getRevenueTotals } from '../queries/revenue';
-import { items } from '../schema';
-import { LineSettledError } from './refunds';
+import { items, pendingChanges } from '../schema';
+import type { MutationContext } from './context';
+import { createRefund, LineSettledError } from './refunds';
 import { assignSaleLineItem, ItemUnavailableError, keepSaleLine } from './saleLines';
 
 const REASSIGNMENT = { lineId: 'second-line', itemId: 'clock' };
@@ -54,6 +62,35 @@ describe('an open conflict', () => {
       original: { sale: { number: 'A-000001' } },
       conflicting: { sale: { number: 'B-000001' } },
     });
+  });
+});
+
+describe('the sync notice about a conflicting sale', () => {
+  const lines = [{ saleLineId: 'second-line', removeItem: false }];
+
+  it.each<[string, (context: MutationContext, saleId: string) => Promise<unknown>]>([
+    ['kept', (context) => keepSaleLine(context, 'second-line')],
+    ['reassigned', (context) => assignSaleLineItem(context, REASSIGNMENT)],
+    [
+      'refunded',
+      (context, saleId) => createRefund(context, { saleId, lines, method: 'cash', reason: '' }),
+    ],
+  ])('is dismissed when the line is %s', async (_, resolveConflict) => {
+    const { db, mutate } = await startWithConflict();
+    const { saleId } = (await findSaleLine(db, 'second-line'))!;
+    await db.insert(pendingChanges).values({
+      id: 'change',
+      entity: 'sale',
+      entityId: saleId,
+      op: 'create',
+      payload: {},
+      relatedRows: {},
+      byteCount: 2,
+      createdAt: TEST_INSTANT,
+      status: 'conflict',
+    });
+    await mutate(resolveConflict, saleId);
+    expect(await countChanges(db)).toMatchObject({ conflictCount: 0 });
   });
 });
 

@@ -6,6 +6,7 @@ import { RowNotFoundError } from '../errors';
 import { findSaleLine } from '../queries/conflicts';
 import { getItemSnapshot } from '../queries/itemSnapshot';
 import { items, saleLines, type SaleLine } from '../schema';
+import { dismissResolvedSaleConflict } from './changes';
 import type { MutationContext } from './context';
 import { LineSettledError } from './refunds';
 
@@ -45,6 +46,7 @@ export async function keepSaleLine(context: MutationContext, lineId: string): Pr
     op: 'update',
     payload: { resolution: 'keep', vatCents: amounts.vatCents },
   });
+  await dismissResolvedSaleConflict(context, line.saleId);
 }
 
 /**
@@ -95,4 +97,5 @@ export async function assignSaleLineItem(
     payload: { ...fields, resolution: 'reassign' },
     relatedRows: { items: [itemId] },
   });
+  await dismissResolvedSaleConflict(context, line.saleId);
 }

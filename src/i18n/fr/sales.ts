@@ -54,6 +54,7 @@ export const salesMessages: Translation<'sales'> = {
     payment: 'Paiement',
     discounts: 'Remises accordées',
     refunds: 'Remboursements',
+    ownerRefunds: 'Seul un propriétaire peut rembourser. Donnez-lui le numéro {{number}}.',
     shareReceipt: 'Partager le ticket',
     printReceipt: 'Imprimer le ticket',
     refund: 'Rembourser',
@@ -78,6 +79,8 @@ export const salesMessages: Translation<'sales'> = {
     noLines: 'Choisissez au moins un article à rembourser.',
     submit: 'Rembourser',
     confirmTitle: 'Rembourser {{amount}} ?',
+    paidShareTitle: '{{name}} a déjà reçu sa part',
+    paidShareMessage: 'Son prochain reversement sera réduit de {{amount}}.',
     confirmMessage_one: '{{count, number}} article · {{method}}. Un remboursement est définitif.',
     confirmMessage_other:
       '{{count, number}} articles · {{method}}. Un remboursement est définitif.',

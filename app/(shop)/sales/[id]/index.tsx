@@ -18,6 +18,7 @@ import {
   Section,
   SectionHeader,
   StackHeader,
+  Text,
 } from '@/components/ui';
 import type { RefundDetail, SaleDetail } from '@/db/queries/saleDetail';
 import { listPaymentRows, listVatRows } from '@/documents/receipt';
@@ -89,7 +90,8 @@ function SaleContent(detail: SaleDetail): ReactElement {
   const { data: items } = useItemEntries(lines.flatMap((line) => line.itemId ?? []));
   const receipt = useReceiptDocument(detail);
   const { sharePdf, print, isSharing, isPrinting } = useDocumentActions();
-  const canRefund = useAccess().isAllowedForRole('refundSale') && sale.status !== 'refunded';
+  const isRefundable = sale.status !== 'refunded';
+  const canRefund = useAccess().isAllowedForRole('refundSale');
 
   return (
     <Screen
@@ -107,7 +109,7 @@ function SaleContent(detail: SaleDetail): ReactElement {
       }
       actions={
         <>
-          {canRefund ? (
+          {isRefundable && canRefund ? (
             <Button
               variant="secondary"
               icon="corner-up-left"
@@ -148,6 +150,11 @@ function SaleContent(detail: SaleDetail): ReactElement {
       {refunds.map((refund) => (
         <RefundRow key={refund.id} refund={refund} />
       ))}
+      {isRefundable && !canRefund ? (
+        <Text variant="caption" className="px-gutter pt-4">
+          {t('sales.detail.ownerRefunds', { number: sale.number })}
+        </Text>
+      ) : null}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { PaidShareNotices } from '@/components/sales/PaidShareNotices';
 import { RefundLinePicker } from '@/components/sales/RefundLinePicker';
 import { RefundMethodField } from '@/components/sales/RefundMethodField';
 import { SaleLoader } from '@/components/sales/SaleLoader';
@@ -119,6 +120,7 @@ function RefundForm(detail: SaleDetail): ReactElement {
     >
       <RefundLinePicker lines={openLines} value={entries} onChange={setSelection} />
       <Section className="pt-5">
+        <PaidShareNotices lineIds={selectedLines.map(({ id }) => id)} />
         <RefundMethodField
           paidParts={sale}
           unrefundedParts={unrefundedParts}
