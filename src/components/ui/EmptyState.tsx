@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +9,15 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { StatusTone } from './tones';
 import { useGoBack } from './useGoBack';
+import { useIsShortWindow } from './windowSize';
 
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
   tone?: StatusTone;
+  /** Omits the icon, below content that fills most of the screen. */
+  isCompact?: boolean;
   /** Buttons that offer the next step. */
   actions?: ReactNode;
   /** Rendered below the buttons, such as a `TextLink`. */
@@ -25,13 +29,26 @@ export function EmptyState({
   title,
   message,
   tone,
+  isCompact,
   actions,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View className="grow items-center justify-center px-gutter py-10">
-      <IconTile icon={icon} size="large" tone={tone} />
-      <Text role="heading" variant="heading" className="mt-5 max-w-full text-center">
+    <View
+      className={clsx(
+        'grow items-center justify-center px-gutter',
+        isCompact || isShortWindow ? 'py-5' : 'py-10',
+      )}
+    >
+      {isCompact ? null : (
+        <IconTile icon={icon} size={isShortWindow ? 'medium' : 'large'} tone={tone} />
+      )}
+      <Text
+        role="heading"
+        variant="heading"
+        className={clsx('max-w-full text-center', !isCompact && 'mt-5')}
+      >
         {title}
       </Text>
       {message ? (

@@ -14,6 +14,8 @@ interface KeyValueRowProps {
   valueTone?: TextTone;
   /** The emphasized last row of a sum, without a rule below it. */
   isTotal?: boolean;
+  /** Omits the rule, for the row that ends a `Card`. */
+  isLast?: boolean;
   onPress?: () => void;
 }
 
@@ -24,6 +26,7 @@ export function KeyValueRow({
   value,
   valueTone,
   isTotal,
+  isLast,
   onPress,
 }: KeyValueRowProps): ReactElement {
   return (
@@ -31,7 +34,7 @@ export function KeyValueRow({
       onPress={onPress}
       className={clsx(
         'min-h-11 flex-row items-center gap-3 py-2.5',
-        !isTotal && 'border-b border-border',
+        !isTotal && !isLast && 'border-b border-border',
       )}
     >
       <Text

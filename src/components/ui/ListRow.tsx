@@ -61,6 +61,7 @@ export function ListRow({
   onLongPress,
 }: ListRowProps): ReactElement {
   const isSelectable = isSelected !== undefined;
+  const hasSummary = [amount, previousAmount, detail, badge].some(Boolean);
   // Between an icon and a chevron, `detail` wraps so that a long word in `title` does not break.
   const isMenuDetail = Boolean(icon && hasChevron && detail && !amount && !badge);
   return (
@@ -91,6 +92,7 @@ export function ListRow({
         <View
           className={clsx(
             'gap-y-0.5',
+            !hasSummary && 'hidden',
             canWrapAmount && 'ml-auto',
             isMenuDetail ? 'max-w-[30%]' : 'max-w-[50%]',
             isBadgeInline ? 'flex-row-reverse flex-wrap items-center gap-x-2' : 'items-end',

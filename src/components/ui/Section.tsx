@@ -28,7 +28,7 @@ export function SectionHeader({ title, value, action, isFlush }: SectionHeaderPr
         !isFlush && 'px-gutter',
       )}
     >
-      <Text role="heading" variant="label" className="flex-1">
+      <Text role="heading" variant="label" className={clsx('flex-1', action && 'my-3')}>
         {title}
       </Text>
       {value ? (
