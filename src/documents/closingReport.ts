@@ -2,6 +2,7 @@ import type { ClosingDetail } from '@/db/queries/registerClosings';
 import type { MovementEntry } from '@/db/queries/registerDay';
 import type { HistoryEntry } from '@/db/queries/saleHistory';
 import type { Formatter } from '@/domain/format';
+import { attachSign } from '@/domain/attachSign';
 import { joinFacts } from '@/domain/joinFacts';
 import { sumCents } from '@/domain/money';
 import { PAYMENT_METHODS } from '@/domain/refund';
@@ -23,7 +24,7 @@ interface ReportEntry {
 export function describeLateCash({ closing, late }: ClosingDetail, formatter: Formatter): string {
   if (late.cashCents === 0) return t('register.late.withoutCash');
   const amount = formatter.formatSignedMoney(getDifferenceCents(closing) - late.cashCents);
-  return t('register.late.withCash', { amount });
+  return t('register.late.withCash', { amount: attachSign(amount) });
 }
 
 function describeMovement({ kind, reason, createdAt, amountCents }: MovementEntry): ReportEntry {

@@ -125,7 +125,7 @@ export default function SalesScreen(): ReactElement {
         query={history}
         rows={rows}
         keyExtractor={(row) => row.id}
-        header={<ConflictNotice />}
+        header={rows?.length ? <ConflictNotice /> : undefined}
         empty={empty}
         renderRow={({ dayTotals, ...entry }, index) => (
           <>

@@ -13,7 +13,7 @@ import {
   ChipRow,
   Notice,
   PagedList,
-  QueryState,
+  QueryScreen,
   Screen,
   Section,
   SectionHeader,
@@ -21,17 +21,21 @@ import {
   Text,
   useDisclosure,
 } from '@/components/ui';
+import type { OpenDay } from '@/db/queries/registerDay';
 import { useDeviceLocationId, useLocations } from '@/hooks/useLocations';
 import { useClosings, useOpenDay } from '@/hooks/useRegister';
 
-export default function RegisterScreen(): ReactElement {
+interface RegisterScreenProps {
+  day: OpenDay | null;
+}
+
+function RegisterScreen({ day }: RegisterScreenProps): ReactElement {
   const { t } = useTranslation();
   const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const { data: locations = [] } = useLocations();
   const deviceLocationId = useDeviceLocationId() ?? '';
   const [listedLocationId, setListedLocationId] = useState(deviceLocationId);
-  const openDay = useOpenDay();
   const closings = useClosings(listedLocationId);
   const openSheet = useDisclosure();
   const cashInSheet = useDisclosure();
@@ -39,25 +43,21 @@ export default function RegisterScreen(): ReactElement {
 
   const listHeader = (
     <>
-      <QueryState query={openDay}>
-        {({ day }) =>
-          day ? (
-            <OpenDaySummary
-              day={day}
-              onCashIn={guardAction('manageCash', cashInSheet.open)}
-              onCashOut={guardAction('manageCash', cashOutSheet.open)}
-            />
-          ) : (
-            <Section>
-              <Notice
-                icon="inbox"
-                title={t('register.closed.title')}
-                message={t('register.closed.message')}
-              />
-            </Section>
-          )
-        }
-      </QueryState>
+      {day ? (
+        <OpenDaySummary
+          day={day}
+          onCashIn={guardAction('manageCash', cashInSheet.open)}
+          onCashOut={guardAction('manageCash', cashOutSheet.open)}
+        />
+      ) : (
+        <Section>
+          <Notice
+            icon="inbox"
+            title={t('register.closed.title')}
+            message={t('register.closed.message')}
+          />
+        </Section>
+      )}
       <SectionHeader title={t('register.history.title')} />
       {locations.length > 1 ? (
         <ChipRow>
@@ -75,17 +75,13 @@ export default function RegisterScreen(): ReactElement {
     </>
   );
 
-  const mainAction = openDay.data?.day ? (
+  const mainAction = day ? (
     <Button
       label={t('register.close.action')}
       onPress={guardAction('manageCash', () => router.push('/register/close'))}
     />
   ) : (
-    <Button
-      label={t('register.open.action')}
-      isDisabled={!openDay.data}
-      onPress={guardAction('manageCash', openSheet.open)}
-    />
+    <Button label={t('register.open.action')} onPress={guardAction('manageCash', openSheet.open)} />
   );
 
   return (
@@ -120,5 +116,14 @@ export default function RegisterScreen(): ReactElement {
       <CashMovementSheet kind="in" {...cashInSheet.sheetProps} />
       <CashMovementSheet kind="out" {...cashOutSheet.sheetProps} />
     </Screen>
+  );
+}
+
+export default function RegisterRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen query={useOpenDay()} header={<StackHeader title={t('register.title')} />}>
+      {({ day }) => <RegisterScreen day={day} />}
+    </QueryScreen>
   );
 }

@@ -112,6 +112,7 @@ export function ConflictView({
         {...confirmSheet.sheetProps}
         title={t(`sales.conflicts.resolutions.${resolution}.title`)}
         message={t(`sales.conflicts.resolutions.${resolution}.message`, { amount })}
+        cancelLabel={t('common.actions.goBack')}
         confirmLabel={t(`sales.conflicts.resolutions.${resolution}.confirm`)}
         isLoading={resolveConflict.isPending}
         error={error}

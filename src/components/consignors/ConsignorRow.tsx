@@ -33,6 +33,7 @@ export const ConsignorRow = memoByValue(function ConsignorRow({
       }
       title={name}
       caption={phone ?? email ?? undefined}
+      maxCaptionLineCount={1}
       amount={balanceCents === 0 ? undefined : formatMoney(balanceCents)}
       amountTone={isNegative ? 'danger' : undefined}
       detail={balanceCents === 0 ? t('consignors.list.settled') : undefined}

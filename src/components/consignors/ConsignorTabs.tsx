@@ -39,6 +39,7 @@ function ConsignorItemList({ consignorId, header }: TabProps): ReactElement {
       header={header}
       empty={
         <EmptyState
+          isCompact
           icon="package"
           title={t('consignors.detail.noItemsTitle')}
           message={t('consignors.detail.noItemsMessage')}

@@ -83,6 +83,7 @@ export function IntakeScreen({ consignor }: { consignor: Consignor }): ReactElem
           <Button
             variant={hasItems ? 'secondary' : 'primary'}
             icon="plus"
+            collapsedIcon={hasItems ? 'plus' : undefined}
             label={t(hasItems ? 'consignors.intake.addItem' : 'consignors.intake.addFirstItem')}
             onPress={() => router.push(`/items/new?consignorId=${consignor.id}&intake=1`)}
           />

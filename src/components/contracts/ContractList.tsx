@@ -53,6 +53,7 @@ export function ContractList({
       header={header}
       empty={
         <EmptyState
+          isCompact={consignorId !== undefined}
           icon={filter === 'attention' ? 'check' : 'file-text'}
           title={t(`contracts.list.empty.${filter}.title`)}
           message={t(`contracts.list.empty.${filter}.message`)}

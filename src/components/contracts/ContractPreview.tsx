@@ -43,8 +43,8 @@ function ContractFacts({ detail }: { detail: ContractDetail }): ReactElement {
           </View>
         ))}
       </View>
-      {listTermFacts(detail, formatter).map((fact) => (
-        <KeyValueRow key={fact.label} {...fact} />
+      {listTermFacts(detail, formatter).map((fact, index, facts) => (
+        <KeyValueRow key={fact.label} {...fact} isLast={index === facts.length - 1} />
       ))}
     </Card>
   );
@@ -71,7 +71,11 @@ function ContractClauses({ detail }: { detail: ContractDetail }): ReactElement {
         title={t('contracts.document.terms')}
         action={contract.status === 'draft' ? editTerms : undefined}
       />
-      <Text>{content.terms}</Text>
+      <View className="gap-2">
+        {content.terms.split(/\n+/).map((paragraph, index) => (
+          <Text key={index}>{paragraph}</Text>
+        ))}
+      </View>
     </View>
   );
 }

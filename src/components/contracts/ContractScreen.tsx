@@ -94,6 +94,7 @@ export function ContractScreen({ detail }: { detail: ContractDetail }): ReactEle
           <Button
             variant="secondary"
             icon="share"
+            collapsedIcon={nextStepButton ? 'share' : undefined}
             label={t('documents.sharePdf')}
             isDisabled={!hasItems}
             isLoading={isSharing}

@@ -47,7 +47,7 @@ export function ItemSelectionList<Row extends Item>({
       )}
       ListHeaderComponent={
         <>
-          <Section className="py-1">{children}</Section>
+          <Section className="gap-y-4 py-1">{children}</Section>
           <SectionHeader
             title={t('contracts.selection.count', {
               selectedCount: selectedItems.length,

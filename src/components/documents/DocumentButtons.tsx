@@ -20,6 +20,7 @@ export function DocumentButtons(source: DocumentSource): ReactElement {
       <Button
         variant="secondary"
         icon="printer"
+        collapsedIcon="printer"
         label={t('documents.print')}
         isLoading={isPrinting}
         onPress={() => print(source)}

@@ -12,10 +12,13 @@ import {
   Notice,
   SegmentedControl,
   Sheet,
+  Text,
   useToast,
   type SheetControlProps,
 } from '@/components/ui';
 import { createMoneySchema, createNameSchema } from '@/components/ui/fieldSchemas';
+import { attachSign } from '@/domain/attachSign';
+import { useConsignor } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useAddAdjustment } from '@/hooks/usePayouts';
@@ -41,6 +44,7 @@ export function AdjustmentSheet({
   const { random } = usePlatform();
   const formatters = useFormatters();
   const showToast = useToast();
+  const { data: consignor } = useConsignor(consignorId);
   const addAdjustment = useAddAdjustment();
   const [adjustmentId, setAdjustmentId] = useState(() => random.createUuid());
 
@@ -61,7 +65,7 @@ export function AdjustmentSheet({
     const amountCents = direction === 'add' ? amount : -amount;
     const onSuccess = (): void => {
       sheetProps.onClose();
-      const signedAmount = formatters.formatSignedMoney(amountCents);
+      const signedAmount = attachSign(formatters.formatSignedMoney(amountCents));
       showToast(t('payouts.adjustment.saved', { amount: signedAmount }));
     };
     addAdjustment.mutate({ adjustmentId, consignorId, itemId, amountCents, reason }, { onSuccess });
@@ -89,6 +93,9 @@ export function AdjustmentSheet({
         />
       }
     >
+      <Text tone="muted" numberOfLines={1}>
+        {consignor?.name}
+      </Text>
       <Controller
         control={form.control}
         name="direction"

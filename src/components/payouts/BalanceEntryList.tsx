@@ -24,6 +24,7 @@ export function BalanceEntryList({ consignorId, header }: BalanceEntryListProps)
       header={header}
       empty={
         <EmptyState
+          isCompact
           icon="check"
           title={t('payouts.balance.emptyTitle')}
           message={t('payouts.balance.emptyMessage')}

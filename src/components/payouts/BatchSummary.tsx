@@ -59,6 +59,7 @@ export function BatchSummary({ payouts }: { payouts: BatchPayout[] }): ReactElem
   const [firstPayout] = payouts;
   if (!firstPayout) return null;
   const { businessDate, batch } = firstPayout;
+  const problem = findBatchProblem(payouts);
   return (
     <>
       <Section className="pb-2 pt-1">
@@ -68,7 +69,7 @@ export function BatchSummary({ payouts }: { payouts: BatchPayout[] }): ReactElem
             date: formatDate(businessDate),
           })}
           value={formatMoney(sumAmounts(payouts))}
-          tone={findBatchProblem(payouts) === 'voided' ? 'muted' : undefined}
+          tone={problem === 'voided' || problem === 'incomplete' ? 'muted' : undefined}
         />
         <BatchNotice payouts={payouts} />
       </Section>

@@ -27,6 +27,7 @@ export function ConsignorPayoutList({
       header={header}
       empty={
         <EmptyState
+          isCompact={consignorId !== undefined}
           icon="send"
           title={t('payouts.list.nonePaidTitle')}
           message={t('payouts.list.nonePaidMessage')}

@@ -67,7 +67,7 @@ export function PayoutForm({
 
   return (
     <>
-      <Section className="pt-1">
+      <Section className="gap-y-4 pt-1">
         <HeroFigure
           label={isPayable ? t('payouts.record.payTo', { name: consignor.name }) : consignor.name}
           value={formatMoney(amountCents)}

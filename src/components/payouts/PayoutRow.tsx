@@ -18,10 +18,9 @@ export function PayoutRow({ payout, showsConsignor }: PayoutRowProps): ReactElem
   const router = useRouter();
   const { formatDate, formatMoney } = useFormatters();
   const date = formatDate(payout.businessDate);
-  const period = t('payouts.period', {
-    from: formatDate(payout.periodFrom, 'dayMonth'),
-    to: formatDate(payout.periodTo, 'dayMonth'),
-  });
+  const from = formatDate(payout.periodFrom, 'dayMonth');
+  const to = formatDate(payout.periodTo, 'dayMonth');
+  const period = payout.periodFrom === payout.periodTo ? to : t('payouts.period', { from, to });
   return (
     <ListRow
       title={showsConsignor ? payout.consignorName : date}

@@ -24,6 +24,7 @@ export function VoidBatchSheet({
       isDestructive
       title={t('payouts.bank.voidAllTitle')}
       message={t('payouts.bank.voidAllMessage')}
+      cancelLabel={t('common.actions.goBack')}
       confirmLabel={t('payouts.bank.voidAllConfirm')}
       isLoading={voidPayouts.isPending}
       error={errorMessage}

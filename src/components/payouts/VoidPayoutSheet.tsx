@@ -37,6 +37,7 @@ export function VoidPayoutSheet({
       isDestructive
       title={t('payouts.void.title')}
       message={`${effect} ${t(`payouts.void.${payout.method}Message`)}`}
+      cancelLabel={t('common.actions.goBack')}
       confirmLabel={t('payouts.void.action')}
       isLoading={voidPayout.isPending}
       error={errorMessage}

@@ -57,7 +57,7 @@ export const SaleRow = memoByValue(function SaleRow({
         entry.memberName,
       )}
       amount={formatMoney(isRefund ? -amountCents : amountCents)}
-      amountTone={isRefund ? 'danger' : undefined}
+      amountTone={isRefund ? (entry.isVoided ? 'muted' : 'danger') : undefined}
       detail={isPart ? t('sales.partOf', { amount: formatMoney(totalCents) }) : undefined}
       isBadgeInline={!isPart}
       badge={<EntryBadge entry={entry} />}

@@ -1,8 +1,8 @@
 import type { Translation } from '../translation';
 
 export const salesMessages: Translation<'sales'> = {
-  titleWithMore_one: '{{title}} + {{count, number}} weiterer',
-  titleWithMore_other: '{{title}} + {{count, number}} weitere',
+  titleWithMore_one: '{{title}} +\u00a0{{count, number}}\u00a0weiterer',
+  titleWithMore_other: '{{title}} +\u00a0{{count, number}}\u00a0weitere',
   refundOf: 'Erstattung: {{title}}',
   partOf: 'von {{amount}}',
   badges: {

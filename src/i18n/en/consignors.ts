@@ -79,7 +79,7 @@ export const consignorsMessages = {
     drafts_one: '{{count, number}} item is still a draft',
     drafts_other: '{{count, number}} items are still drafts',
     draftsHint: 'Only items that are saved with a price go on the contract.',
-    steps: { items: 'Add items', contract: 'Sign contract', labels: 'Print labels' },
+    steps: { items: 'Items', contract: 'Contract', labels: 'Labels' },
     step: '{{number}} · {{name}}',
   },
 } as const;

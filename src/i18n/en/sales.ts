@@ -1,6 +1,6 @@
 export const salesMessages = {
-  titleWithMore_one: '{{title}} + {{count, number}} more',
-  titleWithMore_other: '{{title}} + {{count, number}} more',
+  titleWithMore_one: '{{title}} +\u00a0{{count, number}}\u00a0more',
+  titleWithMore_other: '{{title}} +\u00a0{{count, number}}\u00a0more',
   refundOf: 'Refund: {{title}}',
   partOf: 'of {{amount}}',
   badges: {
@@ -134,8 +134,8 @@ export const salesMessages = {
     reassignHint: 'They took a different item. Its consignor gets the share.',
     refundExplanation:
       'Two devices refunded this item before they could sync. Both refunds count in cash and revenue until you void one.',
-    firstRefund: 'First refund',
-    secondRefund: 'Second refund',
+    firstRefund: '1st refund',
+    secondRefund: '2nd refund',
     stands: 'Stands',
     resolutions: {
       keepSale: {

@@ -134,7 +134,7 @@ export const payoutsMessages: Translation<'payouts'> = {
     kept: 'Les deux reversements sont conservés',
   },
   bank: {
-    title: 'Virements groupés',
+    title: 'Virements SEPA',
     open: 'Virements groupés',
     euroOnlyTitle: 'Pour les boutiques en euros',
     euroOnlyMessage:
@@ -171,7 +171,7 @@ export const payoutsMessages: Translation<'payouts'> = {
     confirmMessage:
       'La somme de {{amount}} est enregistrée comme réglée par virement. L’argent ne part qu’une fois le fichier transmis à votre banque.',
     confirm: 'Enregistrer',
-    fileTitle: 'Fichier de virements',
+    fileTitle: 'Fichier SEPA',
     transferCount_one: '{{count, number}} virement · {{date}}',
     transferCount_other: '{{count, number}} virements · {{date}}',
     uploadTitle: 'Transmettez ce fichier une seule fois à votre banque',

@@ -1,8 +1,8 @@
 import type { Translation } from '../translation';
 
 export const salesMessages: Translation<'sales'> = {
-  titleWithMore_one: '{{title}} + {{count, number}} autre',
-  titleWithMore_other: '{{title}} + {{count, number}} autres',
+  titleWithMore_one: '{{title}} +\u00a0{{count, number}}\u00a0autre',
+  titleWithMore_other: '{{title}} +\u00a0{{count, number}}\u00a0autres',
   refundOf: 'Remboursement : {{title}}',
   partOf: 'sur {{amount}}',
   badges: {
@@ -139,8 +139,8 @@ export const salesMessages: Translation<'sales'> = {
     reassignHint: 'Il a pris un autre article, dont le déposant reçoit sa part.',
     refundExplanation:
       'Deux appareils ont remboursé cet article avant de se synchroniser. Les deux remboursements comptent dans la caisse et la recette tant que vous n’en annulez pas un.',
-    firstRefund: 'Premier remboursement',
-    secondRefund: 'Second remboursement',
+    firstRefund: 'Le premier',
+    secondRefund: 'Le second',
     stands: 'Maintenu',
     resolutions: {
       keepSale: {

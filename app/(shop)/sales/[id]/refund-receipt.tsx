@@ -48,6 +48,11 @@ function RefundReceipt({ sale, refund }: { sale: Sale; refund: RefundDetail }): 
           refund.reason && t('sales.refundReceipt.reason', { reason: refund.reason }),
         )}
       />
+      {lines
+        .filter((line) => line.removeItem)
+        .map(({ id, saleLine }) => (
+          <DamageAdjustmentOffer key={id} line={saleLine} />
+        ))}
       <Card>
         <Text role="heading" variant="strong">
           {title}
@@ -58,7 +63,8 @@ function RefundReceipt({ sale, refund }: { sale: Sale; refund: RefundDetail }): 
         {lines.map(({ id, saleLine, amountCents, removeItem }) => (
           <KeyValueRow
             key={id}
-            label={joinFacts(saleLine.titleSnapshot, removeItem && t('sales.refund.damaged'))}
+            label={joinFacts(removeItem && t('sales.refund.damaged'), saleLine.titleSnapshot)}
+            maxLabelLineCount={2}
             value={formatMoney(amountCents)}
           />
         ))}
@@ -70,11 +76,6 @@ function RefundReceipt({ sale, refund }: { sale: Sale; refund: RefundDetail }): 
           render={() => renderRefundReceipt({ sale, refund }, shop, formatters)}
         />
       </ButtonRow>
-      {lines
-        .filter((line) => line.removeItem)
-        .map(({ id, saleLine }) => (
-          <DamageAdjustmentOffer key={id} line={saleLine} />
-        ))}
     </Screen>
   );
 }
