@@ -17,15 +17,14 @@ const SHOP_IBAN = 'DE89370400440532013000';
 // Stays offline, so that the shared demo shop keeps its balances.
 test('demo shop', async ({ openDevice }) => {
   const device = await openDevice('owner');
-  const { page, press, waitForText, capture } = getControls(device);
+  const { page, press, waitForText, capture, captureFrom } = getControls(device);
   await device.setOffline(true);
 
   await captureQueryStates(device, 'candidates', '/payouts/bank');
   await page.getByRole('checkbox').nth(1).click();
   await device.capture('candidates');
   await page.mouse.wheel(0, 5000);
-  await expect(page.getByText(/^Not in the file/)).toBeInViewport();
-  await device.capture('candidates-excluded');
+  await captureFrom('candidates-excluded', /^Not in the file/);
   await press(/^Record \d+ payouts/);
   await capture('confirm', /^Record \d+ payouts\?/);
   await press('Record payouts');
@@ -37,20 +36,17 @@ test('demo shop', async ({ openDevice }) => {
   await waitForText('Void this payout?');
   await submitSheet(page, 'Void payout');
   await press('Back');
-  await page.getByText(/can’t be shared any more/).scrollIntoViewIfNeeded();
-  await device.capture('file-withheld');
+  await capture('file-withheld', /can’t be shared any more/);
   await press('Void all');
   await capture('file-void', 'Void every payout in this file?');
   await press('Void payouts');
-  await waitForText('Make a new file');
-  await expect(page.getByText('Payouts voided')).toBeHidden();
-  await device.capture('file-voided');
+  await capture('file-voided', 'Make a new file');
 });
 
 test('new shop', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
   const { page, press, fill, capture, captureErrors } = getControls(device);
-  await device.navigate('/payouts/batches/unknown');
+  await captureQueryStates(device, 'file', '/payouts/batches/unknown');
   await capture('file-unknown', 'No longer here');
   await device.navigate('/payouts/bank');
   await capture('setup', 'Pay everyone at once');

@@ -40,7 +40,7 @@ test('two devices', async ({ openDevice, apiUrl }) => {
   ]);
   const first = await openDevice(login);
   const second = await openDevice(login);
-  const { page, press, capture } = getControls(first);
+  const { page, press, capture, captureFrom } = getControls(first);
   const secondControls = getControls(second);
   await sellItem(first, 'VIN-A0001');
   await secondControls.waitForText('Table radio');
@@ -62,10 +62,10 @@ test('two devices', async ({ openDevice, apiUrl }) => {
   await capture('list', 'Refunded twice');
   await press(/Sold twice$/);
   await capture('sale-large', 'Has the item');
-  await page.getByText('Keep the sale').scrollIntoViewIfNeeded();
+  await captureFrom('sale-decisions', 'What happened?');
   await press(/^Keep the sale/);
   await capture('sale-confirm', 'Keep this sale?');
-  await submitSheet(page, 'Cancel');
+  await submitSheet(page, 'Go back');
   await press('Back');
   await press(/Refunded twice$/);
   await capture('refund', 'Stands');

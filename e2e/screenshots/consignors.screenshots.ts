@@ -12,7 +12,8 @@ import { LONG_TITLE } from '../support/longTitle';
 
 test('demo shop', async ({ openDevice }) => {
   const device = await openDevice('owner');
-  const { page, press, choose, fill, capture, captureErrors } = getControls(device);
+  const { page, press, choose, fill, waitForText, capture, captureFrom, captureErrors } =
+    getControls(device);
 
   await device.navigate('/consignors');
   await capture('list', 'Anna Weber');
@@ -22,13 +23,16 @@ test('demo shop', async ({ openDevice }) => {
   await press(/\d\s*€[\d,.]+$/);
   await capture('detail-balance', /items? sold/);
   await choose('Payouts');
-  await capture('detail-payouts', /· (Transfer|Cash)$/);
+  await waitForText(/· (Transfer|Cash)$/);
+  await captureFrom('detail-payouts', /^Paid$/);
   await press('Back');
   await press(/Anna Weber/);
   await choose('Items');
-  await capture('detail-items', 'Camel wool coat');
+  await waitForText('Camel wool coat');
+  await captureFrom('detail-items', /^Paid$/);
   await choose('Contracts');
-  await capture('detail-contracts', /^C-A/);
+  await waitForText(/^C-A/);
+  await captureFrom('detail-contracts', /^Paid$/);
   await press('Edit consignor');
   await capture('editor', 'Postal address');
   await press('Delete consignor');

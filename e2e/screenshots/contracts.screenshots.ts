@@ -1,8 +1,7 @@
 import { createConsignor } from '@/db/mutations/consignors';
 import { createContract } from '@/db/mutations/contracts';
-import { createItem } from '@/db/mutations/items';
+import { createItem, deleteItem } from '@/db/mutations/items';
 
-import { sellItems } from '../../tests/helpers/sellItems';
 import { TestDevice } from '../../tests/helpers/TestDevice';
 import { captureQueryStates } from '../support/captureQueryStates';
 import { createReadOnlyOwner } from '../support/createReadOnlyOwner';
@@ -26,13 +25,13 @@ test('demo shop', async ({ openDevice }) => {
   await press('Back');
   await choose('Needs attention');
   await capture('list-attention', 'Expired');
-  // Offline, so that the shared demo shop keeps its expired contract.
-  await device.setOffline(true);
   await press(/Expired/);
   await capture('expired', /unsold$/);
   await press('Decide items');
   await choose('Reduce price');
   await capture('unsold-reduce', 'Reduce by');
+  // Offline, so that the shared demo shop keeps its expired contract.
+  await device.setOffline(true);
   await choose('Return');
   await press(/^Return \d/);
   await capture('unsold-confirm', /leaves your stock/);
@@ -64,7 +63,7 @@ test('first intake', async ({ apiUrl, openDevice }) => {
   await owner.dispose();
 
   const device = await openDevice(login);
-  const { page, press, fill, waitForText, capture } = getControls(device);
+  const { press, fill, waitForText, capture, captureFrom, captureErrors } = getControls(device);
   await device.navigate(`/consignors/${consignorId}`);
   await press('New contract');
   await capture('editor-no-items', 'No items for a contract');
@@ -83,12 +82,14 @@ test('first intake', async ({ apiUrl, openDevice }) => {
   await press('Make contract');
   await fill('Commission', '35');
   await capture('editor', 'Use 35% for every item');
+  await captureFrom('editor-items', '2 of 2 selected');
+  await fill('Duration in days', '0');
+  await captureErrors('editor-errors', 'Save and preview', /^Enter whole days/);
+  await fill('Duration in days', '90');
   await press('Save and preview');
   await capture('draft', 'Ends, if signed today');
-  await page.getByText('Price of 2 items').scrollIntoViewIfNeeded();
-  await capture('draft-items', 'Price of 2 items');
-  await page.getByText('The consignor may collect').last().scrollIntoViewIfNeeded();
-  await capture('draft-terms', 'The consignor may collect');
+  await captureFrom('draft-items', 'Camel wool coat');
+  await captureFrom('draft-terms', /^Terms$/);
   await device.setOffline(true);
   await press('Mark signed');
   await capture('sign', /It runs from today/);
@@ -101,16 +102,16 @@ test('outdated draft, seen by a read-only owner', async ({ apiUrl, openDevice })
   const login = await owner.createShop();
   const consignorId = await owner.mutate(createConsignor, { name: LONG_NAME });
   const fields = { title: 'Table radio', priceCents: 4500, consignorId, commissionPct: 40 };
-  const { id: soldItemId } = await owner.mutate(createItem, fields);
+  const { id: deletedItemId } = await owner.mutate(createItem, fields);
   const { id: itemId } = await owner.mutate(createItem, fields);
   await owner.mutate(createContract, {
     consignorId,
-    itemIds: [soldItemId, itemId],
+    itemIds: [deletedItemId, itemId],
     commissionPct: 40,
     durationDays: 90,
     unsoldRule: 'return',
   });
-  await owner.mutate(sellItems, [soldItemId]);
+  await owner.mutate(deleteItem, deletedItemId);
   await owner.sync();
   await owner.dispose();
 

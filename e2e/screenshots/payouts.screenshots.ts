@@ -95,6 +95,8 @@ test('payouts of a new shop', async ({ openDevice }) => {
   await capture('due-empty', 'Nothing due');
   await choose('Paid');
   await capture('paid-empty', 'No payouts yet');
+  await device.navigate('/payouts/unknown');
+  await capture('statement-deleted', 'No longer here');
 });
 
 test('payouts of a read-only owner', async ({ apiUrl, openDevice }) => {
@@ -112,6 +114,9 @@ test('payouts of a read-only owner', async ({ apiUrl, openDevice }) => {
   await capture('due-large', 'No IBAN');
   await press(/Maximiliane/);
   await capture('record-blocked-by-plan', 'You can only view');
+  await press('Back');
+  await press('Pay by bank file');
+  await capture('bank-blocked-by-plan', 'You can only view');
 });
 
 test('payouts of a shop in Swiss francs', async ({ apiUrl, openDevice }) => {

@@ -41,10 +41,9 @@ test('staff', async ({ openDevice }) => {
 test('new shop', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
   const { capture } = getControls(device);
-  await device.navigate('/sales');
+  await captureQueryStates(device, 'history', '/sales');
   await capture('history-empty', 'No sales yet');
-  await captureQueryStates(device, 'history', '/sales?from=2027-01-01&to=2027-01-31');
-  await device.navigate('/sales/unknown');
+  await captureQueryStates(device, 'sale', '/sales/unknown');
   await capture('sale-not-found', 'Sale not found');
 });
 
@@ -53,7 +52,7 @@ test('large sale, refunded as damaged', async ({ apiUrl, openDevice }) => {
     { title: LONG_TITLE, priceCents: 9_999_999, isConsigned: true },
   ]);
   const device = await openDevice(login);
-  const { page, press, fill, capture } = getControls(device);
+  const { page, press, fill, capture, captureFrom } = getControls(device);
   await device.setOffline(true);
   await sellItem(device, 'VIN-A0001', 'Other');
   await device.navigate('/sales');
@@ -73,8 +72,7 @@ test('large sale, refunded as damaged', async ({ apiUrl, openDevice }) => {
   await device.restoreQueries();
   await press('Confirm refund');
   await capture('refund-receipt', 'Refunded in cash');
-  await page.getByText('Adjust their balance').scrollIntoViewIfNeeded();
-  await device.capture('refund-receipt-damage');
+  await captureFrom('refund-receipt-lines', /^Refund for sale/);
   await press('Done');
   await capture('sale-refunded', 'Refunds');
   await press('Back');

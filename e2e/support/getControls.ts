@@ -1,6 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Device } from './Device';
+import { waitForText } from './screenSteps';
 
 interface Controls {
   page: Page;
@@ -11,6 +12,8 @@ interface Controls {
   waitForText: (text: string | RegExp) => Promise<void>;
   /** Captures the screen once it shows `text`. */
   capture: (name: string, text: string | RegExp) => Promise<void>;
+  /** Captures the screen with `text` scrolled to the top. */
+  captureFrom: (name: string, text: string | RegExp) => Promise<void>;
   /** Captures the errors that the button `buttonName` causes, in each variant's language. */
   captureErrors: (name: string, buttonName: string, text: string | RegExp) => Promise<void>;
 }
@@ -18,8 +21,6 @@ interface Controls {
 /** The common steps of a screenshot test, bound to `device`. */
 export function getControls(device: Device): Controls {
   const { page } = device;
-  const waitForText: Controls['waitForText'] = (text) =>
-    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   const getButton = (name: string | RegExp): Locator =>
     page.getByRole('button', { name, exact: true }).filter({ visible: true }).first();
   return {
@@ -27,15 +28,17 @@ export function getControls(device: Device): Controls {
     press: (name) => getButton(name).click(),
     choose: (name) => page.getByRole('radio', { name }).click(),
     fill: (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text),
-    waitForText,
+    waitForText: (text) => waitForText(page, text),
     async capture(name, text) {
-      await waitForText(text);
+      await waitForText(page, text);
       await device.capture(name);
     },
+    captureFrom: (name, text) =>
+      device.capture(name, { scrollTo: page.getByText(text).filter({ visible: true }).first() }),
     async captureErrors(name, buttonName, text) {
       const trigger = getButton(buttonName);
       await trigger.click();
-      await waitForText(text);
+      await waitForText(page, text);
       await device.capture(name, { trigger });
     },
   };
