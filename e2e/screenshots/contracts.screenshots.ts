@@ -67,7 +67,7 @@ test('first intake', async ({ apiUrl, openDevice }) => {
   await device.navigate(`/consignors/${consignorId}`);
   await press('New contract');
   await capture('editor-no-items', 'No items for a contract');
-  await press('Start drop-off');
+  await device.navigate(`/consignors/${consignorId}/intake`);
   await capture('intake-empty', 'What did they bring?');
 
   await press('Add first item');

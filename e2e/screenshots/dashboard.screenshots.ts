@@ -5,6 +5,24 @@ import { waitForText } from '../support/screenSteps';
 
 const DASHBOARD_QUERY_PATTERN = /from "refunds"/;
 
+test('owner', async ({ openDevice }) => {
+  const device = await openDevice('owner');
+  await waitForText(device.page, '1 sale conflict');
+  await device.capture('owner');
+});
+
+test('staff', async ({ openDevice }) => {
+  const device = await openDevice('staff');
+  await waitForText(device.page, 'Latest sales');
+  await device.capture('staff');
+});
+
+test('new shop', async ({ openDevice }) => {
+  const device = await openDevice('emptyShop');
+  await waitForText(device.page, 'Add your first item');
+  await device.capture('first-use');
+});
+
 test('loading and error', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
   const { page } = device;

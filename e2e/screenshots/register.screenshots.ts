@@ -38,7 +38,7 @@ test('a day with a late sale', async ({ openDevice, apiUrl }) => {
   ]);
   const first = await openDevice(login);
   const second = await openDevice(login);
-  const { page, press, fill, capture } = getControls(first);
+  const { page, press, fill, capture, captureFrom } = getControls(first);
   await openDay(first, '150');
   await press('Cash out');
   await fill('Amount', '12.50');
@@ -55,12 +55,25 @@ test('a day with a late sale', async ({ openDevice, apiUrl }) => {
   await press('Close the day');
   await fill('Counted cash', '155.50');
   await first.capture('close');
+  await first.setOffline(true);
+  await captureFrom('close-offline', 'This device is offline');
+  await first.setOffline(false);
   await press('Close day');
   await expect(page.getByText('Share PDF')).toBeVisible();
   await second.setOffline(false);
   await capture('closing-late', /came in after this close/);
   await press(/^Back/);
   await capture('history-late', '1 late');
+});
+
+test('a day opened after its first sale', async ({ apiUrl, openDevice }) => {
+  const login = await createStockedShop(apiUrl, [{ title: 'Table radio', priceCents: 4500 }]);
+  const device = await openDevice(login);
+  const { press, capture } = getControls(device);
+  await sellItem(device, 'VIN-A0001');
+  await device.navigate('/register');
+  await press('Open the day');
+  await capture('open-day-with-sales', 'Include today’s 1 sale');
 });
 
 test('read-only owner', async ({ apiUrl, openDevice }) => {

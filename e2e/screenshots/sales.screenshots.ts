@@ -1,3 +1,9 @@
+import { createConsignor } from '@/db/mutations/consignors';
+import { createItem } from '@/db/mutations/items';
+
+import { payOut } from '../../tests/helpers/payOut';
+import { sellItems } from '../../tests/helpers/sellItems';
+import { TestDevice } from '../../tests/helpers/TestDevice';
 import { captureQueryStates } from '../support/captureQueryStates';
 import { createReadOnlyOwner } from '../support/createReadOnlyOwner';
 import { expect, test } from '../support/fixtures';
@@ -79,6 +85,21 @@ test('large sale, refunded as damaged', async ({ apiUrl, openDevice }) => {
   await capture('history-offline', 'Refunded');
   await device.navigate(`/sales/${saleId}/refund`);
   await capture('refund-settled', 'Already refunded');
+});
+
+test('refund of a sale that was paid out', async ({ apiUrl, openDevice }) => {
+  const owner = new TestDevice(apiUrl);
+  const login = await owner.createShop();
+  const consignorId = await owner.mutate(createConsignor, { name: 'Anna Weber' });
+  const fields = { title: 'Table radio', priceCents: 4500, consignorId, commissionPct: 40 };
+  const saleId = await owner.mutate(sellItems, [(await owner.mutate(createItem, fields)).id]);
+  await owner.mutate(payOut, { consignorId });
+  await owner.sync();
+  await owner.dispose();
+
+  const device = await openDevice(login);
+  await device.navigate(`/sales/${saleId}/refund`);
+  await getControls(device).capture('refund-paid-out', 'Anna Weber has already been paid');
 });
 
 test('read-only owner', async ({ apiUrl, openDevice }) => {

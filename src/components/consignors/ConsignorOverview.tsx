@@ -20,7 +20,7 @@ function ContactLines({ detail }: { detail: ConsignorDetail }): ReactElement {
   const isIntakeShown = !deletedAt && detail.balanceCents > 0;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pb-1">
-      <View className="min-w-48 flex-1 items-start">
+      <View className="max-w-full grow items-start">
         {[address?.replace(/,?\s*\n\s*/g, ', '), phone, email]
           .filter(Boolean)
           .map((line, index) => (

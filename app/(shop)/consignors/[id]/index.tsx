@@ -22,6 +22,7 @@ function ConsignorScreen({ detail }: { detail: ConsignorDetail }): ReactElement 
         <>
           <Button
             variant="secondary"
+            collapsedIcon="file-plus"
             label={t('contracts.new')}
             isDisabled={consignor.deletedAt !== null}
             onPress={() => router.push(`/contracts/new?consignorId=${consignor.id}`)}

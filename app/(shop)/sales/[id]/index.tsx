@@ -73,7 +73,7 @@ function RefundRow({ refund }: { refund: RefundDetail }): ReactElement {
         refund.reason,
       )}
       amount={formatMoney(-refund.countedCents)}
-      amountTone="danger"
+      amountTone={isVoided ? 'muted' : 'danger'}
       badge={isVoided ? <Badge label={t('sales.badges.voided')} /> : null}
       onPress={
         isVoided ? undefined : () => router.push({ pathname: '/sales/[id]/refund-receipt', params })
@@ -119,6 +119,7 @@ function SaleContent(detail: SaleDetail): ReactElement {
           ) : null}
           <Button
             icon="share"
+            collapsedIcon={isRefundable && canRefund ? 'share' : undefined}
             label={t('sales.detail.shareReceipt')}
             isLoading={isSharing}
             onPress={() => sharePdf(receipt)}
