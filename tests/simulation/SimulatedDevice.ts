@@ -28,6 +28,8 @@ function createAdapters(
   killSwitch.guardMethods(adapters.secureStorage, ['setItem', 'removeItem']);
   adapters.transport.axiosDefaults = { adapter: createFaultyAdapter(simulation, name, killSwitch) };
   adapters.random.createUuid = () => simulation.random.nextUuid();
+  adapters.random.getBytes = (byteCount) =>
+    Uint8Array.from({ length: byteCount }, () => simulation.random.nextInteger(0, 255));
   return adapters;
 }
 

@@ -88,3 +88,12 @@ it('names the limit that a value exceeds', () => {
     '501 exceeds maxSaleLineCount (500)',
   );
 });
+
+it('gives the changes of later mutations higher ids, so that they share index pages', async () => {
+  const { mutate, listQueuedChanges } = await createTestDatabase({ categories: [category] });
+  for (const name of 'ABCDEFGH') {
+    await mutate((context) => context.updateRow('category', category.id, { name }), undefined);
+  }
+  const ids = (await listQueuedChanges()).map(({ id }) => id);
+  expect(ids).toEqual([...ids].sort());
+});

@@ -1,4 +1,5 @@
 import { eq, getTableName, sql } from 'drizzle-orm';
+import { v7 as createTimeOrderedUuid } from 'uuid';
 
 import type { ChangeInput, Entity, EntityWith, Payload, RelatedRows } from '@/api/types';
 import { LIMITS } from '@/constants/limits';
@@ -62,6 +63,8 @@ export type Mutation<Input, Result> = (context: MutationContext, input: Input) =
 type UntypedChange = Pick<QueuedChange, 'entity' | 'entityId' | 'op'> &
   Partial<Pick<QueuedChange, 'payload' | 'relatedRows'>>;
 
+const UUID_BYTE_COUNT = 16;
+
 /** Throws LimitExceededError when `value` is above the named limit. */
 export function assertWithinLimit(limitName: keyof typeof LIMITS, value: number): void {
   if (value > LIMITS[limitName]) throw new LimitExceededError(limitName, LIMITS[limitName], value);
@@ -104,12 +107,16 @@ async function createMutationContext(
   // `now` stays ahead after a clock that ran fast was corrected; the date and plan must not.
   const wallTime = getLatestTime(correctedTimeMs, settings.lastSyncedAt);
 
+  // Time-ordered ids share their index pages. With random ones, a batch writes a page per change.
+  const createChangeId = (): string =>
+    createTimeOrderedUuid({ msecs: Date.parse(now), random: random.getBytes(UUID_BYTE_COUNT) });
+
   const queueChanges = (changes: UntypedChange[], { isBulk } = { isBulk: false }): Promise<void> =>
     appendChanges(
       db,
       changes.map(({ payload = {}, relatedRows = {}, ...target }) => ({
         ...target,
-        id: random.createUuid(),
+        id: createChangeId(),
         createdAt: now,
         payload,
         relatedRows,
