@@ -15,7 +15,7 @@ test('more', async ({ openDevice }) => {
 test('shared states', async ({ openDevice }) => {
   const device = await openDevice('emptyShop');
   const { page } = device;
-  await device.stallQueries(/from "consignors"/);
+  await device.stallQueries(/consignors/);
   await device.navigate('/consignors');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCSS('opacity', '1');
   await device.capture('loading');

@@ -25,7 +25,7 @@ test('statistics', async ({ openDevice }) => {
   await page.getByRole('radio', { name: 'Month' }).click();
   await expect(page.getByText(/the month before/)).toBeVisible();
   await page.getByRole('slider').click();
-  await expect(page.getByText(/Previous: /)).toBeVisible();
+  await expect(page.getByText(/Before: /)).toBeVisible();
   await device.capture('month-point');
 
   await device.capture('earnings-and-methods', {

@@ -29,25 +29,34 @@ function SupportOptions({ supportEmail }: { supportEmail: string }): ReactElemen
     });
     links.openUrl(url).catch(() => {
       setIsMailAppMissing(true);
-      AccessibilityInfo.announceForAccessibility(t('settings.support.noMailApp'));
+      AccessibilityInfo.announceForAccessibility(t('settings.support.noMailApp.title'));
     });
   };
 
+  const addressLink = (
+    <TextLink icon="copy" label={supportEmail} onPress={() => copyText(supportEmail)} />
+  );
+
+  if (isMailAppMissing) {
+    return (
+      <EmptyState
+        icon="mail"
+        tone="warning"
+        title={t('settings.support.noMailApp.title')}
+        message={t('settings.support.noMailApp.message')}
+      >
+        {addressLink}
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
-      icon={isMailAppMissing ? 'alert-circle' : 'life-buoy'}
-      tone={isMailAppMissing ? 'warning' : 'neutral'}
+      icon="life-buoy"
       title={t(`settings.support.${level}.title`)}
-      message={t(
-        isMailAppMissing ? 'settings.support.noMailApp' : `settings.support.${level}.message`,
-      )}
-      actions={
-        isMailAppMissing ? undefined : (
-          <Button icon="mail" label={t('settings.support.write')} onPress={writeMail} />
-        )
-      }
+      message={t(`settings.support.${level}.message`)}
+      actions={<Button icon="mail" label={t('settings.support.write')} onPress={writeMail} />}
     >
-      <TextLink icon="copy" label={supportEmail} onPress={() => copyText(supportEmail)} />
+      {addressLink}
     </EmptyState>
   );
 }

@@ -44,6 +44,8 @@ export function Button({
   const isInRow = useContext(IsInButtonRowContext);
   const isCollapsed = useIsNarrowWindow() && collapsedIcon !== undefined;
   const { className, tone } = VARIANTS[variant];
+  // In a row the button grows, so less padding only lets two compact buttons fit 320 points.
+  const paddingClass = isCompact && isInRow ? 'px-3' : 'px-4';
   return (
     <Pressable
       role="button"
@@ -53,7 +55,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'max-w-full justify-center rounded-control border py-2 active:opacity-70',
-        isCollapsed ? 'w-11' : 'px-4',
+        isCollapsed ? 'w-11' : paddingClass,
         isCompact ? 'min-h-11' : 'min-h-[52px]',
         isInRow && !isCollapsed && (amount ? 'grow-[6]' : 'grow'),
         isDisabled && 'opacity-40',

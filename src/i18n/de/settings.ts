@@ -74,8 +74,11 @@ export const settingsMessages: Translation<'settings'> = {
     },
     body: '\n\nLaden-ID: {{shopId}}\nTarif: {{plan}}',
     write: 'E-Mail schreiben',
-    noMailApp:
-      'Hier ist keine Mail-App eingerichtet. Tippen Sie auf die Adresse, um sie zu kopieren.',
+    noMailApp: {
+      title: 'Keine Mail-App eingerichtet',
+      message:
+        'Tippen Sie auf die Adresse, um sie zu kopieren, und schreiben Sie uns aus Ihrem Postfach.',
+    },
   },
   deletion: {
     title: 'Laden löschen',

@@ -69,7 +69,10 @@ export const settingsMessages = {
     },
     body: '\n\nShop ID: {{shopId}}\nPlan: {{plan}}',
     write: 'Write an email',
-    noMailApp: 'No mail app is set up here. Tap the address to copy it.',
+    noMailApp: {
+      title: 'No mail app is set up',
+      message: 'Tap the address to copy it, and write to us from your usual email.',
+    },
   },
   deletion: {
     title: 'Delete shop',

@@ -36,7 +36,7 @@ export const statisticsMessages = {
     point_one: '{{name}} · {{count, number}}\u00a0sale',
     point_other: '{{name}} · {{count, number}}\u00a0sales',
     refunds: '{{amount}} refunded',
-    previous: 'Previous: {{amount}}',
+    previous: 'Before: {{amount}}',
   },
   rankings: {
     category: 'Top categories',

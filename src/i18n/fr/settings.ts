@@ -75,7 +75,11 @@ export const settingsMessages: Translation<'settings'> = {
     },
     body: '\n\nIdentifiant de la boutique : {{shopId}}\nFormule : {{plan}}',
     write: 'Écrire un e-mail',
-    noMailApp: 'Aucune messagerie n’est configurée ici. Touchez l’adresse pour la copier.',
+    noMailApp: {
+      title: 'Aucune messagerie configurée',
+      message:
+        'Touchez l’adresse pour la copier, puis écrivez-nous depuis votre messagerie habituelle.',
+    },
   },
   deletion: {
     title: 'Supprimer la boutique',
