@@ -13,12 +13,16 @@ export interface SettingsState {
   languagePreference: LanguagePreference;
   labelStockId: LabelStockId;
   labelOffsets: Partial<Record<LabelStockId, LabelOffset>>;
+  /** The first position that the latest print job left free on its last sheet. */
+  labelResumeIndexes: Partial<Record<LabelStockId, number>>;
   isLoaded: boolean;
   setThemePreference: (themePreference: ThemePreference) => void;
   setLanguagePreference: (languagePreference: LanguagePreference) => void;
   setLabelStockId: (labelStockId: LabelStockId) => void;
   /** Applies to the selected label stock. */
   setLabelOffset: (offset: LabelOffset) => void;
+  /** Applies to the selected label stock. */
+  setLabelResumeIndex: (index: number) => void;
 }
 
 /** Creates the store of the settings that belong to the device, whoever is signed in. */
@@ -30,6 +34,7 @@ export function createSettingsStore(storage: KeyValueStorage): StoreApi<Settings
         languagePreference: 'system',
         labelStockId: 'averyL7160',
         labelOffsets: {},
+        labelResumeIndexes: {},
         isLoaded: false,
         setThemePreference: (themePreference) => set({ themePreference }),
         setLanguagePreference: (languagePreference) => set({ languagePreference }),
@@ -38,15 +43,26 @@ export function createSettingsStore(storage: KeyValueStorage): StoreApi<Settings
           set(({ labelOffsets, labelStockId }) => ({
             labelOffsets: { ...labelOffsets, [labelStockId]: offset },
           })),
+        setLabelResumeIndex: (index) =>
+          set(({ labelResumeIndexes, labelStockId }) => ({
+            labelResumeIndexes: { ...labelResumeIndexes, [labelStockId]: index },
+          })),
       }),
       {
         name: 'settings',
         storage: createJSONStorage(() => storage),
-        partialize: ({ themePreference, languagePreference, labelStockId, labelOffsets }) => ({
+        partialize: ({
           themePreference,
           languagePreference,
           labelStockId,
           labelOffsets,
+          labelResumeIndexes,
+        }) => ({
+          themePreference,
+          languagePreference,
+          labelStockId,
+          labelOffsets,
+          labelResumeIndexes,
         }),
         // Also called when reading fails, in which case the defaults apply.
         onRehydrateStorage: () => (): void => {

@@ -88,3 +88,13 @@ describe('item detail', () => {
     );
   });
 });
+
+it('continues a label sheet after the labels that were printed last', async () => {
+  const { pressButton } = await renderApp({ url, rows });
+  await pressButton('Print label code');
+  await pressButton('Print 1 label');
+  await pressButton('Back');
+  await pressButton('Print label code');
+  await pressButton('Continue the last sheet');
+  expect(await screen.findByText('Column 2')).toBeOnTheScreen();
+});

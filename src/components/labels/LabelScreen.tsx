@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSettings } from '@/components/providers/SettingsProvider';
 import { Button, Screen, StackHeader } from '@/components/ui';
 import { renderLabels, type Label } from '@/documents/labels';
+import { countLabelsPerPage } from '@/domain/labelStock';
 import { useDocumentActions } from '@/hooks/useDocumentActions';
 import type { PrintJob } from '@/platform/printer';
 
@@ -17,10 +19,17 @@ export function LabelScreen({ title, labels }: { title: string; labels: Label[] 
   const { t } = useTranslation();
   const { layout, setStartIndex } = useLabelLayout();
   const { print, sharePdf, isPrinting, isSharing } = useDocumentActions();
+  const setResumeIndex = useSettings((settings) => settings.setLabelResumeIndex);
   const source = {
     name: t('labels.documentTitle'),
     render: (): PrintJob => renderLabels(labels, layout),
   };
+
+  function submitLabels(sendDocument: typeof print): void {
+    setResumeIndex((layout.startIndex + labels.length) % countLabelsPerPage(layout.stock));
+    sendDocument(source);
+  }
+
   return (
     <Screen
       layout="form"
@@ -32,13 +41,13 @@ export function LabelScreen({ title, labels }: { title: string; labels: Label[] 
             collapsedIcon="share"
             label={t('documents.sharePdf')}
             isLoading={isSharing}
-            onPress={() => sharePdf(source)}
+            onPress={() => submitLabels(sharePdf)}
           />
           <Button
             icon="printer"
             label={t('labels.print', { count: labels.length })}
             isLoading={isPrinting}
-            onPress={() => print(source)}
+            onPress={() => submitLabels(print)}
           />
         </>
       }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Field, Text } from '@/components/ui';
 import { countLabelsPerPage } from '@/domain/labelStock';
 
+import { ResumeSheetLink } from './ResumeSheetLink';
 import { Stepper } from './Stepper';
 import type { LabelLayoutState } from './useLabelLayout';
 
@@ -79,6 +80,7 @@ export function StartPositionField({
           </Text>
         </View>
       </View>
+      <ResumeSheetLink layout={layout} setStartIndex={setStartIndex} />
     </Field>
   );
 }

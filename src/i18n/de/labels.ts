@@ -19,6 +19,7 @@ export const labelsMessages: Translation<'labels'> = {
   start: {
     label: 'Beginnen bei',
     hint: 'Wählen Sie auf einem angebrochenen Bogen das erste freie Etikett.',
+    resume: 'Letzten Bogen fortsetzen',
     row: 'Zeile {{row, number}}',
     column: 'Spalte {{column, number}}',
     previousRow: 'Vorige Zeile',

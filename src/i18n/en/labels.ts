@@ -17,6 +17,7 @@ export const labelsMessages = {
   start: {
     label: 'Start at',
     hint: 'On a used sheet, choose the first label that is still there.',
+    resume: 'Continue the last sheet',
     row: 'Row {{row, number}}',
     column: 'Column {{column, number}}',
     previousRow: 'Previous row',

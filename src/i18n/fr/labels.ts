@@ -19,6 +19,7 @@ export const labelsMessages: Translation<'labels'> = {
   start: {
     label: 'Commencer à',
     hint: 'Sur une planche entamée, choisissez la première étiquette restante.',
+    resume: 'Continuer la dernière planche',
     row: 'Ligne {{row, number}}',
     column: 'Colonne {{column, number}}',
     previousRow: 'Ligne précédente',
