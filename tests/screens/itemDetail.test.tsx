@@ -72,6 +72,16 @@ describe('item detail', () => {
     expect(await screen.findByText('This item was deleted')).toBeOnTheScreen();
   });
 
+  it('continues a label sheet after the labels that were printed last', async () => {
+    const { pressButton } = await renderApp({ url, rows });
+    await pressButton('Print label code');
+    await pressButton('Print 1 label');
+    await pressButton('Back');
+    await pressButton('Print label code');
+    await pressButton('Continue the last sheet');
+    expect(await screen.findByText('Column 2')).toBeOnTheScreen();
+  });
+
   it('prints its label on the chosen stock', async () => {
     const app = await renderApp({ url, rows });
     await app.pressButton('Print label code');
@@ -87,14 +97,4 @@ describe('item detail', () => {
       ]),
     );
   });
-});
-
-it('continues a label sheet after the labels that were printed last', async () => {
-  const { pressButton } = await renderApp({ url, rows });
-  await pressButton('Print label code');
-  await pressButton('Print 1 label');
-  await pressButton('Back');
-  await pressButton('Print label code');
-  await pressButton('Continue the last sheet');
-  expect(await screen.findByText('Column 2')).toBeOnTheScreen();
 });
