@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -8,13 +8,26 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryCache = new QueryCache({
+    // "Try again" refetches one query. The screen's other queries usually failed with it.
+    onSuccess(_data, { state }) {
+      const hasRecovered = state.errorUpdateCount > 0 && state.dataUpdateCount === 1;
+      if (!hasRecovered) return;
+      void queryClient.refetchQueries({
+        type: 'active',
+        predicate: (query) => query.state.status === 'error',
+      });
+    },
+  });
+  const queryClient: QueryClient = new QueryClient({
+    queryCache,
     defaultOptions: {
       // The default mode pauses offline. A server request should fail at once and say so instead.
       queries: { networkMode: 'always', retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return queryClient;
 }
 
 export async function invalidateTables(

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportLink } from '@/components/import/ImportLink';
 import { InventoryList } from '@/components/inventory/InventoryList';
-import { Button, EmptyState, IconButton, QueryState, Screen, TabHeader } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  SkeletonRows,
+  TabHeader,
+} from '@/components/ui';
 import { useStockSummary } from '@/hooks/useItemSearch';
 
 export default function InventoryScreen(): ReactElement {
@@ -43,7 +51,7 @@ export default function InventoryScreen(): ReactElement {
   }
   return (
     <Screen isTab header={header}>
-      <QueryState query={summary}>
+      <QueryState query={summary} skeleton={<SkeletonRows hasPhoto />}>
         {() => (
           <EmptyState
             icon="box"

@@ -10,6 +10,7 @@ import { useDefaultLocationId } from '@/components/catalog/useDefaultLocationId'
 import { useTargetSheet } from '@/components/catalog/useTargetSheet';
 import { Button, EmptyState, PagedList, Screen, SectionHeader, StackHeader } from '@/components/ui';
 import type { Container } from '@/db/schema';
+import { shortenName } from '@/domain/shortenName';
 import { useActiveItemCounts } from '@/hooks/useCatalog';
 import { useContainers } from '@/hooks/useContainers';
 import { useLocations } from '@/hooks/useLocations';
@@ -57,7 +58,7 @@ export default function ContainersScreen(): ReactElement {
         keyExtractor={({ container }) => container.id}
         renderRow={({ container, heading }) => (
           <>
-            {heading ? <SectionHeader title={heading} /> : null}
+            {heading ? <SectionHeader title={shortenName(heading)} /> : null}
             <CatalogRow
               icon="archive"
               title={container.name}

@@ -2,38 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  EmptyState,
-  PagedList,
-  Section,
-  SectionHeader,
-  Text,
-  useIsShortWindow,
-} from '@/components/ui';
+import { EmptyState, PagedList, Section, SectionHeader, useIsShortWindow } from '@/components/ui';
 import type { Cart } from '@/db/queries/cart';
 import { useCart, useRemoveCartLine, useShowCartError } from '@/hooks/useCart';
 
 import { CartLineRow } from './CartLineRow';
 import { CartSummary } from './CartSummary';
 import { UnavailableItemNotice } from './UnavailableItemNotice';
-
-function EmptyCart(): ReactElement {
-  const { t } = useTranslation();
-  const isShortWindow = useIsShortWindow();
-  const title = t('checkout.cart.emptyTitle');
-  const message = t('checkout.cart.emptyMessage');
-  if (!isShortWindow) return <EmptyState icon="shopping-bag" title={title} message={message} />;
-  return (
-    <View className="gap-2 px-gutter py-6">
-      <Text role="heading" variant="heading" className="text-center">
-        {title}
-      </Text>
-      <Text tone="muted" className="text-center">
-        {message}
-      </Text>
-    </View>
-  );
-}
 
 interface CartListProps {
   /** False while a notice takes the hint's room. */
@@ -53,6 +28,7 @@ export function CartList({
   const { t } = useTranslation();
   const query = useCart();
   const cart = query.data;
+  const isShortWindow = useIsShortWindow();
   const showCartError = useShowCartError();
   const { mutate } = useRemoveCartLine();
   const removeLine = (lineId: string): void => mutate(lineId, { onError: showCartError });
@@ -99,7 +75,16 @@ export function CartList({
         ListFooterComponent={
           cart && <CartSummary cart={cart} onEditDiscount={() => onEditDiscount(null)} />
         }
-        empty={hasEmptyHint ? <EmptyCart /> : null}
+        empty={
+          hasEmptyHint ? (
+            <EmptyState
+              isCompact={isShortWindow}
+              icon="shopping-bag"
+              title={t('checkout.cart.emptyTitle')}
+              message={t('checkout.cart.emptyMessage')}
+            />
+          ) : null
+        }
       />
     </View>
   );

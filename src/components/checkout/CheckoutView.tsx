@@ -33,7 +33,7 @@ export function CheckoutView(): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const cameraHeightClass = useIsShortWindow() ? 'h-36' : 'h-48';
-  const cart = useCart().data;
+  const { data: cart, isLoadingError } = useCart();
   const entry = useCartEntry();
   const discountSheet = useTargetSheet<string | null>();
   const customLineSheet = useTargetSheet<void>();
@@ -69,7 +69,7 @@ export function CheckoutView(): ReactElement {
         <View className="flex-1">
           <ScanArea
             className={cameraHeightClass}
-            isHidden={isSearching && !isWide}
+            isHidden={(isSearching || isLoadingError) && !isWide}
             isPaused={isSheetOpen || isSearching}
             onScan={entry.addScannedCode}
           />

@@ -14,6 +14,7 @@ import {
 import { createMoneySchema, createPercentageSchema } from '@/components/ui/fieldSchemas';
 import type { Cart } from '@/db/queries/cart';
 import type { Discount } from '@/domain/cart';
+import { shortenName } from '@/domain/shortenName';
 import { useCartErrorMessage, useSetDiscount } from '@/hooks/useCart';
 import { useFormatters, type Formatters } from '@/hooks/useFormatters';
 
@@ -70,7 +71,7 @@ export function DiscountSheet({ cart, lineId, ...sheetProps }: DiscountSheetProp
   return (
     <Sheet
       {...sheetProps}
-      title={line?.title ?? t('checkout.cart.cartDiscount')}
+      title={line ? shortenName(line.title) : t('checkout.cart.cartDiscount')}
       actions={
         <>
           {discount ? (

@@ -14,6 +14,7 @@ import {
 import type { HeldCart } from '@/db/schema';
 import { calculateCartTotals } from '@/domain/cart';
 import { getBusinessDate } from '@/domain/period';
+import { shortenName } from '@/domain/shortenName';
 import { useCart, useCartErrorMessage, useShowCartError } from '@/hooks/useCart';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDiscardHeldCart, useHeldCarts, useResumeHeldCart } from '@/hooks/useHeldCarts';
@@ -109,7 +110,7 @@ export function HeldCartsSheet({ isOpen, onClose }: SheetControlProps): ReactEle
           {...discardSheet.sheetProps}
           isDestructive
           title={t('checkout.held.discardTitle')}
-          message={t('checkout.held.discardMessage', { name: getName(discardTarget) })}
+          message={t('checkout.held.discardMessage', { name: shortenName(getName(discardTarget)) })}
           confirmLabel={t('checkout.held.discardConfirm')}
           isLoading={discarding.isPending}
           error={discarding.error ? getErrorMessage(discarding.error) : undefined}

@@ -6,6 +6,7 @@ import { Card, KeyValueRow, Text } from '@/components/ui';
 import type { Receipt } from '@/db/queries/receipt';
 import { getMarginSchemeNote, listPaymentRows, listVatRows } from '@/documents/receipt';
 import { joinFacts } from '@/domain/joinFacts';
+import { shortenName } from '@/domain/shortenName';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
 
@@ -30,7 +31,11 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
         <Text variant="label">{sale.number}</Text>
       </View>
       <Text variant="caption" className="pb-1">
-        {joinFacts(formatDateTime(sale.createdAt), locationName, sellerName)}
+        {joinFacts(
+          formatDateTime(sale.createdAt),
+          locationName && shortenName(locationName),
+          sellerName,
+        )}
       </Text>
       {lines.map((line) => (
         <KeyValueRow

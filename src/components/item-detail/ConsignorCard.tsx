@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components/ui';
 import type { ItemDetail } from '@/db/queries/itemDetail';
 import { isActiveStatus } from '@/domain/itemStatus';
+import { shortenName } from '@/domain/shortenName';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -13,9 +14,10 @@ export function ConsignorCard({ detail }: { detail: ItemDetail }): ReactElement 
   const router = useRouter();
   const { isAllowedForRole } = useAccess();
   const { formatMoney, formatPercentage } = useFormatters();
-  const { item, consignorName: name, commissionPct, shareCents } = detail;
-  if (name === null || commissionPct === null) return null;
+  const { item, consignorName, commissionPct, shareCents } = detail;
+  if (consignorName === null || commissionPct === null) return null;
 
+  const name = shortenName(consignorName);
   const openConsignor = (): void => router.push(`/consignors/${item.consignorId}`);
   // Once the item has left, the sale's own amounts count, and they may include a discount.
   const isShareShown = isActiveStatus(item.status) && shareCents !== null;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyValueRow } from '@/components/ui';
 import type { ItemDetail } from '@/db/queries/itemDetail';
 import { joinFacts } from '@/domain/joinFacts';
+import { shortenName } from '@/domain/shortenName';
 import { useFormatters } from '@/hooks/useFormatters';
 
 type Fact = [label: string, value: string | null];
@@ -23,6 +24,9 @@ function FactRows({ facts }: { facts: Fact[] }): ReactElement {
 export function MainFacts({ detail }: { detail: ItemDetail }): ReactElement {
   const { t } = useTranslation();
   const { brand, size, condition, removalReason } = detail.item;
+  const placeNames = [detail.locationName, detail.containerName].map(
+    (name) => name && shortenName(name),
+  );
   const singleField = brand ? 'brand' : 'size';
   return (
     <FactRows
@@ -36,7 +40,7 @@ export function MainFacts({ detail }: { detail: ItemDetail }): ReactElement {
           joinFacts(brand, size),
         ],
         [t('inventory.detail.condition'), t(`itemEditor.conditions.${condition}`)],
-        [t('inventory.detail.placement'), joinFacts(detail.locationName, detail.containerName)],
+        [t('inventory.detail.placement'), joinFacts(...placeNames)],
       ]}
     />
   );
@@ -50,7 +54,7 @@ export function RecordFacts({ detail }: { detail: ItemDetail }): ReactElement {
   return (
     <FactRows
       facts={[
-        [t('catalog.categories.field'), detail.categoryName],
+        [t('catalog.categories.field'), detail.categoryName && shortenName(detail.categoryName)],
         [t('inventory.detail.cost'), costCents === null ? null : formatMoney(costCents)],
         [t('inventory.detail.barcode'), barcode],
         [t('inventory.detail.intakeDate'), formatDate(intakeDate, 'medium')],

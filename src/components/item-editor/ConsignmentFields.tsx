@@ -7,6 +7,7 @@ import { ConsignorField } from '@/components/consignors/ConsignorField';
 import { FormPercentageField, Text } from '@/components/ui';
 import { calculateConsignorShare } from '@/domain/commission';
 import { parsePercentage } from '@/domain/money';
+import { shortenName } from '@/domain/shortenName';
 import { useConsignor, useGetPrefilledCommission } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -27,7 +28,7 @@ function ShareHint({ form: { control } }: { form: ItemFormState }): ReactElement
   return (
     <Text variant="caption">
       {t('itemEditor.shareHint', {
-        name: consignor.name,
+        name: shortenName(consignor.name),
         consignorShare: formatMoney(shareCents),
         shopShare: formatMoney(priceCents - shareCents),
       })}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeSearchField } from '@/components/inventory/CodeSearchField';
 import { ItemRow } from '@/components/inventory/ItemRow';
 import { ScanArea } from '@/components/scanner/ScanArea';
-import { EmptyState, PagedList } from '@/components/ui';
+import { EmptyState, PagedList, useIsShortWindow } from '@/components/ui';
 import { useItemEntries, useLookUpCode } from '@/hooks/useItemSearch';
 
 import type { ItemSelection } from './useItemSelection';
@@ -20,6 +20,7 @@ export function SelectionScanner({
   const { t } = useTranslation();
   const lookUpCode = useLookUpCode();
   const entries = useItemEntries([...selection.selectedIds].reverse());
+  const isShortWindow = useIsShortWindow();
   const [text, setText] = useState('');
 
   const selectCode = async (code: string): Promise<boolean> =>
@@ -49,6 +50,7 @@ export function SelectionScanner({
         renderRow={(item) => <ItemRow isSelected item={item} onPress={selection.toggleItem} />}
         empty={
           <EmptyState
+            isCompact={isShortWindow}
             icon="maximize"
             title={t('inventory.selection.scanEmptyTitle')}
             message={t('inventory.selection.scanEmptyMessage')}

@@ -12,7 +12,7 @@ export const catalogMessages: Translation<'catalog'> = {
   renameOrMove: 'Umbenennen oder verschieben',
   deleted: '„{{name}}“ gelöscht',
   deleteTitle: '„{{name}}“ löschen?',
-  blockedTitle: '„{{name}}“ lässt sich nicht löschen',
+  blockedTitle: 'Nicht löschbar: „{{name}}“',
   blockedMessage_one: 'Darin ist noch {{count, number}} Artikel. Verschieben Sie ihn zuerst.',
   blockedMessage_other: 'Darin sind noch {{count, number}} Artikel. Verschieben Sie diese zuerst.',
   categories: {

@@ -63,7 +63,7 @@ export const checkoutMessages: Translation<'checkout'> = {
     clearMessage_one: 'Der Artikel und etwaige Rabatte werden entfernt. Es wird nichts verkauft.',
     clearMessage_other:
       'Die {{count, number}} Artikel und etwaige Rabatte werden entfernt. Es wird nichts verkauft.',
-    clearConfirm: 'Warenkorb leeren',
+    clearConfirm: 'Leeren',
   },
   discount: {
     kind: 'Rabattart',

@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import type { ContainerSummary } from '@/db/queries/containerContents';
 import { joinFacts } from '@/domain/joinFacts';
+import { shortenName } from '@/domain/shortenName';
 import { useContainerItems, useContainerSummary } from '@/hooks/useContainers';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -57,7 +58,10 @@ function ContainerContents({
         keyExtractor={({ id }) => id}
         header={
           <SectionHeader
-            title={joinFacts(locationName, t('catalog.itemCount', { count: itemCount }))}
+            title={joinFacts(
+              shortenName(locationName),
+              t('catalog.itemCount', { count: itemCount }),
+            )}
             value={itemCount > 0 ? formatMoney(valueCents) : undefined}
           />
         }
