@@ -14,6 +14,24 @@ describe('Dashboard', () => {
     expect(await screen.findByText('+50%')).toBeOnTheScreen();
   });
 
+  it('omits the comparison with a day that had no revenue', async () => {
+    await renderOffline('/', SALE);
+    await screen.findByText('Latest sales');
+    expect(screen.queryByText(/last Monday/)).toBeNull();
+  });
+
+  it('offers an owner the import as a first step', async () => {
+    const { pressButton } = await renderOffline('/');
+    await pressButton(/^Import a spreadsheet/);
+    expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+
+  it('offers staff neither the import nor a new consignor', async () => {
+    await renderOffline('/', STAFF);
+    await screen.findByText('Add your first item');
+    expect(screen.queryByText(/Import a spreadsheet|Add a consignor/)).toBeNull();
+  });
+
   it('starts a new day at the shop’s midnight', async () => {
     const { adapters } = await renderOffline('/', SALE);
     await screen.findByRole('button', { name: /15.*€75\.00, 1 sale$/ });

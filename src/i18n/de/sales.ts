@@ -54,7 +54,7 @@ export const salesMessages: Translation<'sales'> = {
     payment: 'Zahlung',
     discounts: 'Gewährte Rabatte',
     refunds: 'Erstattungen',
-    ownerRefunds: 'Nur Inhaber können erstatten. Nennen Sie ihnen die Nummer {{number}}.',
+    ownerRefunds: 'Nur Inhaber können diesen Verkauf erstatten.',
     shareReceipt: 'Beleg teilen',
     printReceipt: 'Beleg drucken',
     refund: 'Erstatten',

@@ -55,8 +55,7 @@ export const inventoryCountMessages = {
   finishTitle: 'Finish this stocktake?',
   applyMessage: 'Choose what to correct. The report stays on this device.',
   finishMessage: 'Nothing needs correcting. The report stays on this device.',
-  staffMessage:
-    'Choose what to correct. The owner sees each correction in the item’s history, and can undo it.',
+  staffMessage: 'Choose what to correct. The owner sees who removed an item, and can put it back.',
   moveMisplaced_one: 'Move {{count, number}} misplaced item here',
   moveMisplaced_other: 'Move {{count, number}} misplaced items here',
   removeMissing_one: 'Remove {{count, number}} missing item as lost',

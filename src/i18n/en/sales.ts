@@ -52,7 +52,7 @@ export const salesMessages = {
     payment: 'Payment',
     discounts: 'Discounts given',
     refunds: 'Refunds',
-    ownerRefunds: 'Only an owner can refund. Give them the number {{number}}.',
+    ownerRefunds: 'Only an owner can refund this sale.',
     shareReceipt: 'Share receipt',
     printReceipt: 'Print receipt',
     refund: 'Refund',

@@ -54,7 +54,7 @@ export const salesMessages: Translation<'sales'> = {
     payment: 'Paiement',
     discounts: 'Remises accordées',
     refunds: 'Remboursements',
-    ownerRefunds: 'Seul un propriétaire peut rembourser. Donnez-lui le numéro {{number}}.',
+    ownerRefunds: 'Seul un propriétaire peut rembourser cette vente.',
     shareReceipt: 'Partager le ticket',
     printReceipt: 'Imprimer le ticket',
     refund: 'Rembourser',

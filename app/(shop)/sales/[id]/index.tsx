@@ -153,7 +153,7 @@ function SaleContent(detail: SaleDetail): ReactElement {
       ))}
       {isRefundable && !canRefund ? (
         <Text variant="caption" className="px-gutter pt-4">
-          {t('sales.detail.ownerRefunds', { number: sale.number })}
+          {t('sales.detail.ownerRefunds')}
         </Text>
       ) : null}
     </Screen>
