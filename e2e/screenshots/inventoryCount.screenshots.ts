@@ -69,6 +69,6 @@ test('inventory count by staff', async ({ openDevice, apiUrl }) => {
   await expect(page.getByRole('radio', { name: 'Missing' })).toBeChecked();
   await device.capture('result-long-title');
   await pressButton(page, 'Finish');
-  await expect(page.getByText(/The owner sees who removed/)).toBeVisible();
+  await expect(page.getByText(/Share the report with the owner/)).toBeVisible();
   await device.capture('finish-staff');
 });

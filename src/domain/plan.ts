@@ -38,7 +38,7 @@ const ACTION_RULES = {
   addLocation: { isOwnerOnly: true, needsActivePlan: true, needsNetworkPlan: true },
   inviteMember: { isOwnerOnly: true, needsActivePlan: true, needsNetworkPlan: true },
   importItems: { isOwnerOnly: true, needsActivePlan: true },
-  removeSelectedItems: { isOwnerOnly: true },
+  applyInventoryCount: { isOwnerOnly: true },
   manageLocations: { isOwnerOnly: true },
   manageConsignors: { isOwnerOnly: true },
   manageContracts: { isOwnerOnly: true },

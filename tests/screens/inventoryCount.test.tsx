@@ -49,12 +49,13 @@ it('applies the corrections in one step', async () => {
   expect(await screen.findByText('1 item was removed as lost.')).toBeOnTheScreen();
 });
 
-it('leaves it to staff to choose the removal of missing items', async () => {
+it('offers staff no corrections', async () => {
   const app = await startCount('staff');
   await app.pressButton('See result');
   await app.pressButton('Finish');
 
-  expect(await screen.findByRole('checkbox', { name: /^Remove 1 missing/ })).not.toBeChecked();
+  expect(await screen.findByText(/Share the report with the owner/)).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
 it('shares a report that lists the missing item with its value', async () => {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSaveErrorMessage } from '@/components/item-editor/useSaveErrorMessage';
 import { CheckboxRow, ConfirmSheet, type SheetControlProps } from '@/components/ui';
 import type { CountSummary } from '@/db/queries/inventoryCounts';
+import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCompleteInventoryCount } from '@/hooks/useInventoryCounts';
-import { useMember } from '@/hooks/useShop';
 
 export function CompleteCountSheet({
   count,
@@ -16,22 +16,21 @@ export function CompleteCountSheet({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const getErrorMessage = useSaveErrorMessage();
-  const isOwner = useMember().role === 'owner';
+  const isAllowed = useAccess().isAllowedForRole('applyInventoryCount');
   const { mutate, isPending, error } = useCompleteInventoryCount();
   const [isMoveChecked, setIsMoveChecked] = useState(true);
-  const [isRemoveChecked, setIsRemoveChecked] = useState(isOwner);
-  const canMove = misplaced.entryCount > 0;
-  const canRemove = missing.entryCount > 0;
+  const [isRemoveChecked, setIsRemoveChecked] = useState(true);
+  const canMove = isAllowed && misplaced.entryCount > 0;
+  const canRemove = isAllowed && missing.entryCount > 0;
   const movesMisplaced = canMove && isMoveChecked;
   const removesMissing = canRemove && isRemoveChecked;
   const discrepancyMessage = t(
-    isOwner ? 'inventoryCount.applyMessage' : 'inventoryCount.staffMessage',
+    isAllowed ? 'inventoryCount.applyMessage' : 'inventoryCount.staffMessage',
   );
   const hasDiscrepancies = missing.entryCount + misplaced.entryCount > 0;
   const missingCaption = [
     t('inventoryCount.missingValue', { value: formatMoney(missing.valueCents) }),
-    isOwner &&
-      missing.consignedCount > 0 &&
+    missing.consignedCount > 0 &&
       t('inventoryCount.consignedMissing', { count: missing.consignedCount }),
   ];
 

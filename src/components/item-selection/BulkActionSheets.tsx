@@ -37,7 +37,7 @@ export function BulkActionSheets({
   const newCategorySheet = useTargetSheet<CategoryDraft>();
   const reduceSheet = useDisclosure();
   const removeSheet = useDisclosure();
-  const canRemove = useAccess().isAllowedForRole('removeSelectedItems');
+  const canRemove = useAccess().isAllowedForRole('applyInventoryCount');
 
   const items = entries.filter(({ status }) => isActiveStatus(status));
   const itemIds = items.map(({ id }) => id);

@@ -202,9 +202,8 @@ describe('completing', () => {
     expect((await count.getSummary()).totals).toEqual(totals);
   });
 
-  it('applies corrections for staff', async () => {
+  it('refuses corrections from staff', async () => {
     const count = await startCount({ members: [buildMember({ role: 'staff' })] });
-    await count.complete();
-    expect(await count.getItem(coat)).toMatchObject({ status: 'removed', removalReason: 'lost' });
+    await expect(count.complete()).rejects.toMatchObject({ reason: 'role_forbidden' });
   });
 });

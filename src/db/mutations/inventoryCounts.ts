@@ -161,6 +161,7 @@ export async function completeInventoryCount(
   { countId, movesMisplaced, removesMissing }: Corrections & { countId: string },
 ): Promise<void> {
   const { db, now } = context;
+  if (movesMisplaced || removesMissing) context.assertAllowed('applyInventoryCount');
   const count = await getOpenCount(db, countId);
   await freezeOutcomes(db, count, now);
 

@@ -61,7 +61,7 @@ export const inventoryCountMessages: Translation<'inventoryCount'> = {
   applyMessage: 'Wählen Sie, was korrigiert wird. Der Bericht bleibt auf diesem Gerät.',
   finishMessage: 'Es ist nichts zu korrigieren. Der Bericht bleibt auf diesem Gerät.',
   staffMessage:
-    'Wählen Sie, was korrigiert wird. Der Inhaber sieht, wer einen Artikel ausgebucht hat, und kann das zurücknehmen.',
+    'Der Bestand bleibt, wie er ist. Teilen Sie den Bericht mit dem Inhaber, der den Bestand danach korrigiert.',
   moveMisplaced_one: '{{count, number}} verräumten Artikel hierher umlagern',
   moveMisplaced_other: '{{count, number}} verräumte Artikel hierher umlagern',
   removeMissing_one: '{{count, number}} fehlenden Artikel als Verlust ausbuchen',

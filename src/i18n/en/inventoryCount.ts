@@ -55,7 +55,8 @@ export const inventoryCountMessages = {
   finishTitle: 'Finish this stocktake?',
   applyMessage: 'Choose what to correct. The report stays on this device.',
   finishMessage: 'Nothing needs correcting. The report stays on this device.',
-  staffMessage: 'Choose what to correct. The owner sees who removed an item, and can put it back.',
+  staffMessage:
+    'The stock stays as it is. Share the report with the owner, who corrects the stock from it.',
   moveMisplaced_one: 'Move {{count, number}} misplaced item here',
   moveMisplaced_other: 'Move {{count, number}} misplaced items here',
   removeMissing_one: 'Remove {{count, number}} missing item as lost',

@@ -61,7 +61,7 @@ export const inventoryCountMessages: Translation<'inventoryCount'> = {
   applyMessage: 'Choisissez quoi corriger. Le rapport reste sur cet appareil.',
   finishMessage: 'Rien n’est à corriger. Le rapport reste sur cet appareil.',
   staffMessage:
-    'Choisissez quoi corriger. Le propriétaire voit qui a retiré un article et peut le remettre en stock.',
+    'Le stock reste inchangé. Transmettez le rapport au propriétaire, qui s’en servira pour le corriger.',
   moveMisplaced_one: 'Déplacer ici {{count, number}} article mal rangé',
   moveMisplaced_other: 'Déplacer ici {{count, number}} articles mal rangés',
   removeMissing_one: 'Déclarer perdu {{count, number}} article manquant',
