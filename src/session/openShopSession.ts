@@ -39,7 +39,7 @@ export interface ShopSession {
   start: () => void;
   /** Stops the services and deletes temporary files. The database and the photos stay. */
   close: () => Promise<void>;
-  /** Closes the session, deletes the member's data from the device and signs out. */
+  /** Stops the services, deletes the member's data from the device and signs out. */
   eraseShop: (reason: SignOutReason) => Promise<void>;
 }
 
@@ -76,13 +76,17 @@ export async function openShopSession(
     statusUpdate = readStoredSyncStatus(database.db).then(syncStatus.setState, () => undefined);
   });
 
-  async function close(): Promise<void> {
+  async function stopServices(): Promise<void> {
     abortController.abort();
     unsubscribeFromCommits();
-    queryClient.clear();
     await database.close();
     // Exports and documents are not encrypted, and can hold consignors' IBANs.
     await adapters.files.deleteTemporaryFiles();
+  }
+
+  function close(): Promise<void> {
+    queryClient.clear();
+    return stopServices();
   }
 
   /** Opens the closed database again, so that no sale can commit after the list was read. */
@@ -95,7 +99,8 @@ export async function openShopSession(
 
   /** Signs out last, so that an interrupted erase is repeated at the next start. */
   async function eraseShop(reason: SignOutReason): Promise<void> {
-    await close();
+    // The query cache stays until the screens unmount: they would refetch from a closed database.
+    await stopServices();
     if (reason !== 'shop_deleted') await keepUnsyncedPayments();
     await adapters.files.deleteDirectory(fileDirectory);
     await deleteMemberDatabase(adapters, memberId);
