@@ -128,6 +128,32 @@ it('resumes an intake at the items that have no contract', async () => {
   await expectText('1 item without a contract');
 });
 
+describe('going back in an intake', () => {
+  async function openContractForm() {
+    const app = await openRoute(consignorUrl, { items: [buildItem({ consignorId })] });
+    await screen.findByText('In stock');
+    await app.pressButton('Start drop-off');
+    await app.pressButton('Make contract');
+    await screen.findByRole('button', { name: 'Save and preview' });
+    return app;
+  }
+
+  it('leads from the contract form to the items', async () => {
+    const { pressButton } = await openContractForm();
+    await pressButton(/^(Back|Close)/);
+    await expectText('1 item without a contract');
+  });
+
+  it('leads from the saved contract to the consignor', async () => {
+    const { pressButton, fillFields } = await openContractForm();
+    await fillFields({ Commission: '35' });
+    await pressButton('Save and preview');
+    await screen.findByRole('button', { name: 'Mark signed' });
+    await pressButton(/^Back/);
+    expect(await screen.findByRole('button', { name: 'Start drop-off' })).toBeOnTheScreen();
+  });
+});
+
 describe('a draft contract', () => {
   const item = buildItem({ consignorId, commissionPct: 40 });
   const draft = buildContract({ consignorId, itemIds: [item.id] });

@@ -11,7 +11,10 @@ import { useCreateContract, useNewContractData } from '@/hooks/useContracts';
 export default function NewContractRoute(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { consignorId = '' } = useLocalSearchParams<{ consignorId?: string }>();
+  const { consignorId = '', intake } = useLocalSearchParams<{
+    consignorId?: string;
+    intake?: string;
+  }>();
   const query = useNewContractData(consignorId);
   const creation = useCreateContract();
 
@@ -21,6 +24,8 @@ export default function NewContractRoute(): ReactElement {
       {
         onSuccess(id) {
           allowLeaving();
+          // The intake screen is below this one, and its items are now on the contract.
+          if (intake) router.dismiss();
           router.replace(`/contracts/${id}`);
         },
       },

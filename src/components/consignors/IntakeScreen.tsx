@@ -91,7 +91,7 @@ export function IntakeScreen({ consignor }: { consignor: Consignor }): ReactElem
             <Button
               label={t('consignors.intake.makeContract')}
               isDisabled={items.every(({ status }) => status === 'draft')}
-              onPress={() => router.replace(`/contracts/new?consignorId=${consignor.id}`)}
+              onPress={() => router.push(`/contracts/new?consignorId=${consignor.id}&intake=1`)}
             />
           ) : null}
         </>
