@@ -14,7 +14,7 @@ import {
 import { SALE_DETAIL_TABLES } from '@/db/queries/saleDetail';
 
 import { useAccess } from './useAccess';
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 
 export { canAssignItem } from '@/db/mutations/saleLines';
@@ -48,11 +48,7 @@ export function useRefundConflict(lineId: string): UseQueryResult<RefundConflict
   });
 }
 
-export function useAssignSaleLineItem(): UseMutationResult<
-  void,
-  Error,
-  Parameters<typeof assignSaleLineItem>[1]
-> {
+export function useAssignSaleLineItem(): LocalMutationResult<typeof assignSaleLineItem> {
   return useLocalMutation(assignSaleLineItem);
 }
 

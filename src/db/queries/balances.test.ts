@@ -181,39 +181,40 @@ async function expectBankCandidatesToMatchDrafts({ db }: TestDatabase, periodTo:
   }
 }
 
-it('keeps each balance equal to an independent calculation and each statement summing up', async () => {
+/** Runs random sequences of steps on new shops, and calls `checkShop` after every step. */
+function checkRandomSteps(
+  runCount: number,
+  checkShop: (shop: TestDatabase, model: Model, isLastStep: boolean) => Promise<void>,
+) {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 30, maxLength: 50 }),
     async (steps) => {
       const shop = await createTestDatabase({ consignors: CONSIGNORS });
       const model: Model = { dayIndex: 0, lines: [], adjustments: [], payouts: [] };
-      for (const step of steps) {
+      for (const [index, step] of steps.entries()) {
         await ACTIONS[step.action](shop, model, step);
-        for (const { id } of CONSIGNORS) {
-          const expectedCents = calculateExpectedBalance(model, id);
-          expect(await getBalanceCents(shop.db, id)).toBe(expectedCents);
-          expect(sumAmounts((await getOpenBalance(shop.db, id)).entries)).toBe(expectedCents);
-        }
+        await checkShop(shop, model, index === steps.length - 1);
       }
-      await expectStatementsToAddUp(shop);
     },
   );
-  await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
-}, 180_000);
+  return fc.assert(property, { seed: 2027, numRuns: runCount, endOnFailure: true });
+}
+
+it('keeps each balance equal to an independent calculation and each statement summing up', async () => {
+  await checkRandomSteps(25, async (shop, model, isLastStep) => {
+    for (const { id } of CONSIGNORS) {
+      const expectedCents = calculateExpectedBalance(model, id);
+      expect(await getBalanceCents(shop.db, id)).toBe(expectedCents);
+      expect(sumAmounts((await getOpenBalance(shop.db, id)).entries)).toBe(expectedCents);
+    }
+    if (isLastStep) await expectStatementsToAddUp(shop);
+  });
+});
 
 it("offers each bank candidate the amount of that consignor's own payout, up to any date", async () => {
-  const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 30, maxLength: 50 }),
-    async (steps) => {
-      const shop = await createTestDatabase({ consignors: CONSIGNORS });
-      const model: Model = { dayIndex: 0, lines: [], adjustments: [], payouts: [] };
-      for (const step of steps) {
-        await ACTIONS[step.action](shop, model, step);
-        for (let dayIndex = -1; dayIndex <= model.dayIndex; dayIndex += 1) {
-          await expectBankCandidatesToMatchDrafts(shop, addPlainDays(TEST_DATE, dayIndex));
-        }
-      }
-    },
-  );
-  await fc.assert(property, { seed: 2027, numRuns: 15, endOnFailure: true });
-}, 180_000);
+  await checkRandomSteps(15, async (shop, model) => {
+    for (let dayIndex = -1; dayIndex <= model.dayIndex; dayIndex += 1) {
+      await expectBankCandidatesToMatchDrafts(shop, addPlainDays(TEST_DATE, dayIndex));
+    }
+  });
+});
