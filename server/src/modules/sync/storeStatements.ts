@@ -25,13 +25,16 @@ function isIdFilter(filter: object): filter is { id: string[] } {
 }
 
 function buildSelect({ table, filter }: RowQuery, values: unknown[]): string {
-  const { select } = getTableSql(table);
+  const { select, selectFrom, shopColumn } = getTableSql(table);
   if (!isIdFilter(filter)) return select + buildConditions(filter, values);
   // One lookup per id: a generic plan for `id = ANY(…)` may scan all rows of the shop. The ids are
   // JSON because PostgreSQL plans each call anew when it can see the length of an array.
+  // The subquery hides the shop's id. For a shop that is newer than the table's statistics, the
+  // planner expects one row, and may then scan the shop through another index for each id.
   const placeholder = `$${values.push(JSON.stringify(filter.id))}`;
   return `SELECT match.* FROM json_array_elements_text(${placeholder}) AS input_id,
-    LATERAL (${select} AND id = input_id::uuid LIMIT 1) AS match`;
+    LATERAL (${selectFrom}
+      WHERE ${shopColumn} = (SELECT $1::uuid) AND id = input_id::uuid LIMIT 1) AS match`;
 }
 
 /** Runs all `queries` as one statement: a round trip costs more than an indexed lookup. */

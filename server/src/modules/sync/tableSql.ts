@@ -9,7 +9,9 @@ export interface TableSql {
   instantFields: string[];
   /** `shop_id`, or `id` in the shops table. */
   shopColumn: string;
-  /** Selects the rows of shop $1, with the field names of the table's TypeScript type. */
+  /** A SELECT without conditions, with the field names of the table's TypeScript type. */
+  selectFrom: string;
+  /** `selectFrom` for the rows of shop $1. */
   select: string;
   /** Inserts the complete rows of a JSON array, which `placeholder` stands for. */
   buildInsert: (placeholder: string) => string;
@@ -31,6 +33,7 @@ function buildTableSql(table: PgTable): TableSql {
   const fields = Object.keys(columns);
 
   const selectList = fields.map((field) => `${getColumnName(field)} AS "${field}"`);
+  const selectFrom = `SELECT ${selectList.join()} FROM ${name}`;
   const recordType = Object.entries(columns).map(
     ([field, column]) => `"${field}" ${column.getSQLType()}`,
   );
@@ -50,7 +53,8 @@ function buildTableSql(table: PgTable): TableSql {
     columns,
     instantFields: fields.filter((field) => is(columns[field], PgTimestamp)),
     shopColumn,
-    select: `SELECT ${selectList.join()} FROM ${name} WHERE ${shopColumn} = $1`,
+    selectFrom,
+    select: `${selectFrom} WHERE ${shopColumn} = $1`,
     buildInsert,
     buildUpsert: (placeholder) => `${buildInsert(placeholder)} ${conflictClause}`,
   };
