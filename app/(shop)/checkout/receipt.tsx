@@ -43,23 +43,22 @@ function SaleConfirmation({ receipt }: { receipt: Receipt }): ReactElement {
   }
 
   return (
-    <>
-      {isShortWindow ? null : (
-        <View className="items-start pt-6">
-          <IconTile isRound icon="check" size="medium" tone="success" />
+    <View className="gap-4 px-gutter">
+      <View className={isShortWindow ? 'flex-row-reverse items-center gap-3 pt-3' : 'gap-4 pt-7'}>
+        <IconTile isRound icon="check" size="medium" tone="success" />
+        <View className={isShortWindow ? 'flex-1' : undefined}>
+          <HeroFigure
+            label={t(hasChange ? 'checkout.confirmation.giveChange' : 'checkout.confirmation.paid')}
+            value={formatMoney(hasChange ? changeCents : sale.totalCents)}
+            caption={describePayment()}
+          />
         </View>
-      )}
-      <HeroFigure
-        label={t(hasChange ? 'checkout.confirmation.giveChange' : 'checkout.confirmation.paid')}
-        value={formatMoney(hasChange ? changeCents : sale.totalCents)}
-        caption={describePayment()}
-        accessory={isShortWindow ? <IconTile isRound icon="check" tone="success" /> : null}
-      />
+      </View>
       <ReceiptCard receipt={receipt} />
       <ButtonRow>
         <DocumentButtons {...document} />
       </ButtonRow>
-    </>
+    </View>
   );
 }
 
@@ -70,7 +69,6 @@ export default function ReceiptScreen(): ReactElement {
   const query = useReceipt(saleId ?? '');
   return (
     <Screen
-      layout="form"
       actions={
         <Button
           label={t('checkout.confirmation.newSale')}

@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SegmentedControl, Text, useIsNarrowWindow, useIsShortWindow } from '@/components/ui';
+import {
+  Notice,
+  SegmentedControl,
+  Text,
+  useIsNarrowWindow,
+  useIsShortWindow,
+} from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { CardReferenceField } from './CardReferenceField';
@@ -57,7 +63,7 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
           });
         }}
       />
-      {isOnline ? null : (
+      {isOnline || draft.method === 'card' ? null : (
         <Text variant="caption" tone="warning">
           {t(`checkout.payment.${form.hasCardPart ? 'cardInterrupted' : 'cardOffline'}`)}
         </Text>
@@ -66,7 +72,10 @@ export function PaymentEntry({ form, totalCents, isOnline }: PaymentEntryProps):
       {draft.method === 'split' ? (
         <SplitPanel form={form} totalCents={totalCents} isOnline={isOnline} />
       ) : null}
-      {draft.method === 'card' ? (
+      {draft.method === 'card' && !isOnline ? (
+        <Notice tone="warning" icon="wifi-off" title={t('checkout.payment.cardInterrupted')} />
+      ) : null}
+      {draft.method === 'card' && isOnline ? (
         <>
           <PaymentInstruction
             icon="credit-card"

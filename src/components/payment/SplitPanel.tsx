@@ -79,12 +79,18 @@ export function SplitPanel({ form, totalCents, isOnline }: SplitPanelProps): Rea
           label={t('checkout.payment.cashReceived')}
           amountCents={receivedCents}
         />
-        <ChangeTile isCompact changeCents={receivedCents - Math.max(0, cashCents)} />
+        {isPartInvalid ? (
+          <View className="min-w-[48%] grow basis-[48%] justify-center">
+            <Text role="alert" variant="caption" tone="danger">
+              {t('checkout.payment.splitOutOfRange')}
+            </Text>
+          </View>
+        ) : (
+          <ChangeTile isCompact changeCents={receivedCents - Math.max(0, cashCents)} />
+        )}
       </StatTileRow>
       <Keypad value={keypadText} fractionDigits={fractionDigits} onChange={typeAmount} />
-      <Text variant="caption" tone={isPartInvalid ? 'danger' : undefined}>
-        {t('checkout.payment.splitHint')}
-      </Text>
+      <Text variant="caption">{t('checkout.payment.splitHint')}</Text>
       {hasCardPart ? <CardReferenceField form={form} /> : null}
     </>
   );

@@ -1,5 +1,12 @@
 import { clsx } from 'clsx';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -13,7 +20,8 @@ const VARIANTS = {
   danger: { className: 'border-danger-fill bg-danger-fill', tone: 'danger' },
 } as const;
 
-const IsInButtonRowContext = createContext(false);
+/** Sets whether the enclosing `ButtonRow` may wrap; null outside one. */
+const ButtonRowContext = createContext<((canWrap: boolean) => void) | null>(null);
 
 interface ButtonProps {
   label: string;
@@ -41,8 +49,15 @@ export function Button({
   isDisabled = false,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const isInRow = useContext(IsInButtonRowContext);
+  const setCanRowWrap = useContext(ButtonRowContext);
+  const isInRow = setCanRowWrap !== null;
   const isCollapsed = useIsNarrowWindow() && collapsedIcon !== undefined;
+  // Wrapping would leave the icon on a line of its own, so the other button's label wraps instead.
+  useLayoutEffect(() => {
+    if (!isCollapsed) return;
+    setCanRowWrap?.(false);
+    return () => setCanRowWrap?.(true);
+  }, [isCollapsed, setCanRowWrap]);
   const { className, tone } = VARIANTS[variant];
   // In a row the button grows, so less padding only lets two compact buttons fit 320 points.
   const paddingClass = isCompact && isInRow ? 'px-3' : 'px-4';
@@ -57,7 +72,7 @@ export function Button({
         'max-w-full justify-center rounded-control border py-2 active:opacity-70',
         isCollapsed ? 'w-11' : paddingClass,
         isCompact ? 'min-h-11' : 'min-h-[52px]',
-        isInRow && !isCollapsed && (amount ? 'grow-[6]' : 'grow'),
+        isInRow && !isCollapsed && (amount ? 'shrink grow-[6]' : 'shrink grow'),
         isDisabled && 'opacity-40',
         className,
       )}
@@ -96,9 +111,12 @@ export function Button({
 
 /** Lays buttons out side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const [canWrap, setCanWrap] = useState(true);
   return (
-    <IsInButtonRowContext value>
-      <View className="flex-row flex-wrap gap-2 self-stretch">{children}</View>
-    </IsInButtonRowContext>
+    <ButtonRowContext value={setCanWrap}>
+      <View className={clsx('flex-row gap-2 self-stretch', canWrap && 'flex-wrap')}>
+        {children}
+      </View>
+    </ButtonRowContext>
   );
 }

@@ -114,6 +114,7 @@ export const checkoutMessages: Translation<'checkout'> = {
     cashPart: 'Bar',
     remainderPart: { card: 'Mit Karte', other: 'Anders' },
     splitWith: { card: 'Bar + Karte', other: 'Bar + andere' },
+    splitOutOfRange: 'Teilbetrag unter der Summe eingeben.',
     splitHint: 'Geben Sie einen Teil ein, kleiner als die Summe.',
     cardOffline: 'Kartenzahlung braucht eine Verbindung. Kassieren Sie bar oder anders.',
     cardInterrupted:

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const labelsMessages: Translation<'labels'> = {
-  title: 'Etiketten drucken',
+  title: 'Etiketten',
   singleTitle: 'Etikett',
   documentTitle: 'Etiketten',
   qrCode: 'QR-Code von {{code}}',

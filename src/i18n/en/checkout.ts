@@ -112,6 +112,7 @@ export const checkoutMessages = {
     cashPart: 'Cash part',
     remainderPart: { card: 'Card part', other: 'Other part' },
     splitWith: { card: 'Cash + card', other: 'Cash + other' },
+    splitOutOfRange: 'Type a part below the total.',
     splitHint: 'Type either part, below the total.',
     cardOffline: 'Card needs a connection. Take cash or another method.',
     cardInterrupted:

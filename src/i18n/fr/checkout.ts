@@ -114,6 +114,7 @@ export const checkoutMessages: Translation<'checkout'> = {
     cashPart: 'En espèces',
     remainderPart: { card: 'Par carte', other: 'Autre moyen' },
     splitWith: { card: 'Espèces + carte', other: 'Espèces + autre' },
+    splitOutOfRange: 'Saisissez une part inférieure au total.',
     splitHint: 'Saisissez l’une des parts, inférieure au total.',
     cardOffline: 'La carte nécessite du réseau. Encaissez en espèces ou autrement.',
     cardInterrupted:

@@ -10,7 +10,7 @@ export const inventoryCountMessages: Translation<'inventoryCount'> = {
     'Scannez tout un point de vente ou un rangement pour voir ce qui manque ou est mal rangé.',
   paused: 'En pause',
   finished: 'Terminé',
-  listCaption: '{{date}} · Comptés : {{scanCount, number}}',
+  listCaption: '{{date}} · Comptés : {{scanCount, number}}',
   pause: 'Pause',
   resume: 'Reprendre',
   review: 'Voir le résultat',
