@@ -1,27 +1,24 @@
-import { createShopAccount } from '../../tests/helpers/createShopAccount';
 import { joinShop } from '../../tests/helpers/teamAccounts';
+import { captureQueryStates } from '../support/captureQueryStates';
+import { createEdgeCaseShop } from '../support/createEdgeCaseShop';
 import { expect, test } from '../support/fixtures';
-import { LONG_TITLE } from '../support/longTitle';
-import { fillField, pressButton } from '../support/salesSteps';
+import { getControls } from '../support/getControls';
+import { closeSheet } from '../support/screenSteps';
 
 test('inventory count', async ({ openDevice }) => {
   const device = await openDevice('owner');
-  const { page } = device;
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
+  const { page, press, waitForText, capture } = getControls(device);
   await device.navigate('/inventory-count');
-  await expect(page.getByText('No stocktakes yet')).toBeVisible();
-  await device.capture('empty');
+  await capture('empty', 'No stocktakes yet');
 
   await press('New stocktake');
-  await expect(page.getByRole('radio', { name: /^Rail 2/ }).first()).toBeVisible();
-  await device.capture('scope');
+  await capture('scope', 'Rail 2');
   await page
     .getByRole('radio', { name: /^Rail 2/ })
     .first()
     .click();
-  await expect(page.getByText(/Scan each label in turn/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await device.capture('scanner-start');
+  await capture('scanner-start', /Scan each label in turn/);
 
   await press('See result');
   const captions = page.getByText(/^VIN-\w+ · .*Rail 2/);
@@ -35,40 +32,49 @@ test('inventory count', async ({ openDevice }) => {
   await press('See result');
   await expect(page.getByRole('radio', { name: 'Missing' })).toBeChecked();
   await device.capture('result');
+  await press(/Rail 2.*Missing$/);
+  await capture('entry-menu', 'Count it without scanning');
+  await closeSheet(page);
   await press('Finish');
-  await expect(page.getByText('Finish this stocktake?')).toBeVisible();
-  await device.capture('corrections');
+  await capture('corrections', 'Finish this stocktake?');
   // Offline, so that the corrections do not change the shop that other tests share.
   await device.setOffline(true);
   await press('Apply corrections');
-  await expect(page.getByText(/removed as lost\./)).toBeVisible();
+  await waitForText(/removed as lost\./);
   await expect(page.getByRole('dialog')).toBeHidden();
   await device.capture('finished');
+  await press('Delete stocktake');
+  await capture('delete', 'Delete this stocktake?');
+  await closeSheet(page);
 
   await press('Back to Stocktake');
-  await expect(page.getByText(/5 counted/)).toBeVisible();
-  await device.capture('list');
+  await capture('list', /5 counted/);
 });
 
-test('inventory count by staff', async ({ openDevice, apiUrl }) => {
-  const device = await openDevice(await joinShop(apiUrl, await createShopAccount(apiUrl)));
-  const { page } = device;
-  await device.navigate('/items/new');
-  await fillField(page, 'Title', LONG_TITLE);
-  await fillField(page, 'Price', '99999.99');
-  await pressButton(page, 'Save');
-  await expect(page.getByText(/^Saved as/)).toBeVisible();
-
-  await device.navigate('/inventory-count');
-  await pressButton(page, 'New stocktake');
-  await page.getByRole('radio', { name: /^Main store/ }).click();
+test('staff, failures and long names', async ({ openDevice, apiUrl }) => {
+  const { login } = await createEdgeCaseShop(apiUrl);
+  const device = await openDevice(await joinShop(apiUrl, login));
+  const { page, press, choose, capture } = getControls(device);
+  await captureQueryStates(device, 'list', '/inventory-count');
+  await press('New stocktake');
+  await choose('The whole location');
   await device.scanCode('9783257230475');
-  await expect(page.getByText('No item has this code')).toBeVisible();
-  await device.capture('scanner-unknown-code');
-  await pressButton(page, 'See result');
+  await capture('scanner-unknown-code', 'No item has this code');
+  await press('Pause');
+  await capture('list-paused', 'Paused');
+
+  await page.evaluate(() => (window.relot.scanner.permission = 'denied'));
+  await press(/Paused/);
+  await capture('camera-denied', 'Relot can’t use the camera');
+  await press('See result');
   await expect(page.getByRole('radio', { name: 'Missing' })).toBeChecked();
   await device.capture('result-long-title');
-  await pressButton(page, 'Finish');
-  await expect(page.getByText(/Share the report with the owner/)).toBeVisible();
-  await device.capture('finish-staff');
+  await choose('Misplaced');
+  await capture('result-no-entries', 'Nothing is misplaced');
+  await press('Finish');
+  await capture('finish-staff', /Share the report with the owner/);
+  await closeSheet(page);
+
+  await captureQueryStates(device, 'result', '/inventory-count/unknown');
+  await capture('deleted', 'No longer here');
 });
