@@ -26,15 +26,15 @@ interface Team {
   invites: Invite[];
 }
 
-/** The active members besides the signed-in one, from the device's copy. */
-export function useOtherMembers(): Member[] {
+/** The active members besides the signed-in one, from the device's copy; undefined until read. */
+export function useOtherMembers(): Member[] | undefined {
   const { id: ownId } = useMember();
-  const { data = [] } = useLocalQuery({
+  const { data } = useLocalQuery({
     key: ['activeMembers'],
     tables: [members],
     query: listActiveMembers,
   });
-  return data.filter(({ id }) => id !== ownId);
+  return data?.filter(({ id }) => id !== ownId);
 }
 
 export function useTeam(): UseQueryResult<Team> {

@@ -14,12 +14,20 @@ interface SinglePlanButtonProps {
 }
 
 /** Names the consequences first when the shop has more than the single plan allows. */
-export function SinglePlanButton({ onPress, ...buttonProps }: SinglePlanButtonProps): ReactElement {
+export function SinglePlanButton({
+  onPress,
+  ...buttonProps
+}: SinglePlanButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { deferAction, runDeferredAction } = useDeferredAction();
-  const otherMemberCount = useOtherMembers().length;
-  const hasSeveralLocations = (useLocations().data?.length ?? 0) > 1;
+  const otherMembers = useOtherMembers();
+  const locations = useLocations().data;
+  // A press before both have loaded would skip the confirmation.
+  if (!otherMembers || !locations) return null;
+
+  const otherMemberCount = otherMembers.length;
+  const hasSeveralLocations = locations.length > 1;
   const exceedsPlan = otherMemberCount > 0 || hasSeveralLocations;
   return (
     <>

@@ -14,7 +14,7 @@ export function DeleteAccountSheet(sheetProps: SheetControlProps): ReactElement 
   const router = useRouter();
   const shop = useShop();
   const member = useMember();
-  const hasOtherOwner = useOtherMembers().some(({ role }) => role === 'owner');
+  const hasOtherOwner = useOtherMembers()?.some(({ role }) => role === 'owner');
   const deleteAccount = useDeleteAccount();
   const count = useSyncStatus((status) => status.pendingChangeCount + status.rejectedChangeCount);
 
