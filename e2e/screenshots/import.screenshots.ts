@@ -40,8 +40,8 @@ test('items', async ({ openDevice }) => {
   const { page, press, choose, captureWith, chooseFile } = createSteps(device);
 
   await device.navigate('/inventory');
-  await captureWith('Import a spreadsheet', 'entry');
-  await page.getByText('Import a spreadsheet').click();
+  await captureWith('No items yet', 'entry');
+  await press('Import a spreadsheet');
   await captureWith('Your labels still scan', 'start');
   await chooseFile(ROWS[0]!);
   await captureWith('no rows below', 'file-error');

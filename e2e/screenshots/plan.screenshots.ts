@@ -76,3 +76,12 @@ test('staff on the single plan', async ({ openDevice, apiUrl }) => {
   await waitForText(ownerDevice.page, 'View only');
   await ownerDevice.capture('team-view-only');
 });
+
+test('staff after the plan has ended', async ({ openDevice, apiUrl }) => {
+  const owner = await createShopAccount(apiUrl);
+  const staff = await joinShop(apiUrl, owner);
+  await requestAs(apiUrl, owner, { method: 'POST', url: '/dev/trial' });
+  const device = await openDevice(staff);
+  await waitForText(device.page, /Ask the shop’s owner to choose one/);
+  await device.capture('dashboard-expired-staff');
+});

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildProblem } from '../../dev/memory-server/MemoryServer';
@@ -50,6 +52,20 @@ describe('route guards', () => {
     await renderApp({ url, rows: { shops: [buildShop({ plan: 'expired' })] } });
 
     expect(await screen.findByRole('heading', { name: 'Your plan has ended' })).toBeOnTheScreen();
+  });
+
+  it('tell staff to ask the owner once the plan has ended', async () => {
+    const rows = {
+      shops: [buildShop({ plan: 'expired' })],
+      members: [buildMember({ role: 'staff' })],
+    };
+    await renderApp({ url: '/items/new', rows });
+
+    expect(
+      await screen.findByText(
+        'New items and sales need a plan. Ask the shop’s owner to choose one.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('tell a read-only member to ask the owner', async () => {
@@ -109,6 +125,15 @@ describe('the plan', () => {
     });
 
     expect(await screen.findByText('You can’t subscribe in the app yet')).toBeOnTheScreen();
+  });
+
+  it('asks before the single plan makes another member read-only', async () => {
+    const members = [buildMember(), buildMember({ id: randomUUID(), role: 'staff' })];
+    const { pressButton } = await renderApp({ url: '/plan', rows: { members } });
+
+    await pressButton('Choose Single store');
+
+    expect(await screen.findByText('1 other person will only be able to view')).toBeOnTheScreen();
   });
 
   it('reports a failed purchase', async () => {

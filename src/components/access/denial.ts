@@ -26,6 +26,12 @@ export function getDenialText(denial: Denial, member: MemberAccess): DenialText 
     return { title: t('common.notAllowed.title'), message: t('common.notAllowed.message') };
   }
   const cause = getPlanCause(denial, member);
+  if (cause === 'expired' && member.role === 'staff') {
+    return {
+      title: t('plan.denied.expired.title'),
+      message: t('plan.denied.expired.staffMessage'),
+    };
+  }
   const explanation = t(`plan.denied.${cause}.message`);
   return {
     title: t(`plan.denied.${cause}.title`),

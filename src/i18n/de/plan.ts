@@ -66,6 +66,8 @@ export const planMessages: Translation<'plan'> = {
       title: 'Ihr Tarif ist abgelaufen',
       message:
         'Für neue Artikel und Verkäufe brauchen Sie einen Tarif. Ansehen, Exportieren, Erstatten und Auszahlen geht weiterhin.',
+      staffMessage:
+        'Für neue Artikel und Verkäufe ist ein Tarif nötig. Bitten Sie den Inhaber, einen zu wählen.',
     },
     memberLimit: {
       title: 'Tarif wechseln für Ihr Team',

@@ -58,6 +58,7 @@ export const planMessages = {
       title: 'Your plan has ended',
       message:
         'New items and sales need a plan. You can still look at everything, export, refund and pay consignors.',
+      staffMessage: 'New items and sales need a plan. Ask the shop’s owner to choose one.',
     },
     memberLimit: {
       title: 'Upgrade to add your team',

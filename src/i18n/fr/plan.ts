@@ -66,6 +66,8 @@ export const planMessages: Translation<'plan'> = {
       title: 'Votre formule a pris fin',
       message:
         'Il faut une formule pour ajouter des articles et vendre. Vous pouvez toujours tout consulter, exporter, rembourser et régler vos déposants.',
+      staffMessage:
+        'Il faut une formule pour ajouter des articles et vendre. Demandez au propriétaire d’en choisir une.',
     },
     memberLimit: {
       title: 'Changez de formule pour inviter votre équipe',
