@@ -92,9 +92,11 @@ export async function openShopSession(
   /** Opens the closed database again, so that no sale can commit after the list was read. */
   const keepUnsyncedPayments = async (): Promise<void> => {
     const reopenedDatabase = await openMemberDatabase(adapters, member);
-    await savePaymentList(adapters.keyValueStorage, reopenedDatabase.db).finally(
-      reopenedDatabase.close,
-    );
+    try {
+      await savePaymentList(adapters.keyValueStorage, reopenedDatabase.db);
+    } finally {
+      await reopenedDatabase.close();
+    }
   };
 
   /** Signs out last, so that an interrupted erase is repeated at the next start. */
