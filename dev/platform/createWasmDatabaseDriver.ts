@@ -26,9 +26,7 @@ export function createWasmDatabaseDriver(): DatabaseDriver {
       await sendCommand({ type: 'open', name });
       return {
         executeScript: async (sql) => void (await sendCommand({ type: 'script', name, sql })),
-        query: (sql, params = []) => sendCommand({ type: 'query', name, sql, paramRows: [params] }),
-        executeBatch: async (sql, paramRows) =>
-          void (await sendCommand({ type: 'query', name, sql, paramRows })),
+        query: (sql, params = []) => sendCommand({ type: 'query', name, sql, params }),
         close: async () => void (await sendCommand({ type: 'close', name })),
       };
     },

@@ -53,11 +53,10 @@ async function executeCommand(command: DatabaseCommand): Promise<SqlValue[][]> {
     case 'script':
       getConnection(name).exec(command.sql);
       return [];
-    case 'query':
-      return command.paramRows.flatMap((params) => {
-        const bind = params.length > 0 ? [...params] : undefined;
-        return getConnection(name).selectArrays(command.sql, bind) as SqlValue[][];
-      });
+    case 'query': {
+      const bind = command.params.length > 0 ? [...command.params] : undefined;
+      return getConnection(name).selectArrays(command.sql, bind) as SqlValue[][];
+    }
   }
 }
 

@@ -6,8 +6,6 @@ export interface Database {
   executeScript(sql: string): Promise<void>;
   /** Runs one statement and returns its rows, if any, as arrays in column order. */
   query(sql: string, params?: readonly SqlValue[]): Promise<SqlValue[][]>;
-  /** Prepares one statement and runs it once per element of `paramRows`. */
-  executeBatch(sql: string, paramRows: readonly (readonly SqlValue[])[]): Promise<void>;
   close(): Promise<void>;
 }
 

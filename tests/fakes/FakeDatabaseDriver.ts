@@ -75,8 +75,6 @@ export class FakeDatabaseDriver implements DatabaseDriver {
     return {
       executeScript: (sql) => runAsync(() => void connection.exec(sql)),
       query: (sql, params = []) => runAsync(() => execute(sql, params)),
-      executeBatch: (sql, paramRows) =>
-        runAsync(() => paramRows.forEach((params) => execute(sql, params))),
       close: () => runAsync(() => void connection.close()),
     };
   }

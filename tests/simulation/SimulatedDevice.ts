@@ -19,11 +19,7 @@ function createAdapters(
   const adapters = createFakeCoreAdapters({ apiUrl: simulation.apiUrl });
   const openDatabase = adapters.databases.open.bind(adapters.databases);
   adapters.databases.open = async (...args) =>
-    killSwitch.guardMethods(await openDatabase(...args), [
-      'executeScript',
-      'query',
-      'executeBatch',
-    ]);
+    killSwitch.guardMethods(await openDatabase(...args), ['executeScript', 'query']);
   killSwitch.guardMethods(adapters.keyValueStorage, ['setItem', 'removeItem']);
   killSwitch.guardMethods(adapters.secureStorage, ['setItem', 'removeItem']);
   adapters.transport.axiosDefaults = { adapter: createFaultyAdapter(simulation, name, killSwitch) };

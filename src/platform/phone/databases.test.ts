@@ -80,7 +80,7 @@ describe('prepared statements', () => {
   it('prepares a repeated statement once', async () => {
     const database = await databases.open('shop', KEY);
 
-    await database.executeBatch('INSERT INTO tags VALUES (?)', [['a'], ['b'], ['c']]);
+    for (const tag of ['a', 'b', 'c']) await database.query('INSERT INTO tags VALUES (?)', [tag]);
 
     expect(mockConnection.prepareAsync).toHaveBeenCalledTimes(1);
   });

@@ -45,9 +45,6 @@ function wrapConnection(connection: SQLiteDatabase): Database {
   return {
     executeScript: (sql) => connection.execAsync(sql),
     query,
-    async executeBatch(sql, paramRows) {
-      for (const params of paramRows) await query(sql, params);
-    },
     async close() {
       await statements.finalizeAll();
       await connection.closeAsync();
