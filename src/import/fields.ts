@@ -3,20 +3,23 @@ export type ImportKind = 'items' | 'consignors';
 const ACCOUNT_HEADERS =
   'account #|account|account number|account no|consignor id|consignor #|consignor number|numero deposant|n° deposant|kundennummer|kundennr|anbieternummer';
 
-/** The headers of each field, most specific first. They are compared by `normalizeHeader`. */
+/**
+ * The headers of each field, most specific first. They are compared by `normalizeHeader`.
+ * A new header for a field that `planItems` derives ids from duplicates the items of an earlier import.
+ */
 const ITEM_HEADERS = {
   title:
     'title|item name|entry name|product name|item title|titre|titel|designation|bezeichnung|artikelname|artikelbezeichnung|nom de l article|nom du produit|libelle|name|nom|item|product|article|produit|artikel|produkt|item description',
   price:
     'price|variant price|selling price|sale price|sales price|retail price|tag price|unit price|default price|asking price|price incl vat|price inc vat|price incl tax|prix|prix de vente|prix ttc|prix unitaire|preis|verkaufspreis|vk|vk preis|einzelpreis|retail',
-  cost: 'cost|default unit cost|cost per item|unit cost|cost price|purchase price|price paid|our cost|item cost|cout|prix d achat|cout d achat|einkaufspreis|ek|ek preis|kosten',
+  cost: 'cost|default unit cost|cost per item|unit cost|cost price|purchase price|price paid|cout|prix d achat|cout d achat|einkaufspreis|ek|ek preis|kosten',
   sku: 'sku|variant sku|sid|item #|item number|item no|item id|item code|ugs|reference|ref|code article|artikelnummer|artikelnr|art nr',
   barcode:
     'barcode|variant barcode|barcode/qr1-data|gtin|ean|ean13|upc|isbn|code-barres|code barre|strichcode',
   quantity:
     'quantity|current quantity|variant inventory qty|inventory quantity|in stock|qty|stock|on hand|quantite|qte|en stock|menge|anzahl|bestand|lagerbestand|auf lager|stuck',
   category:
-    'category|categories|reporting category|type|product type|product category|department|dept|categorie|rayon|kategorie|warengruppe',
+    'category|categories|reporting category|type|product type|product category|categorie|rayon|kategorie|warengruppe',
   subcategory: 'subcategory|sous-categorie|unterkategorie',
   brand: 'brand|designer|marque|marke|hersteller',
   size: 'size|taille|pointure|grosse|groesse',

@@ -56,6 +56,18 @@ it('creates nothing when a file is imported again with another meaning of its ve
   expect(await device.db.$count(items)).toBe(1);
 });
 
+it.each([
+  ['Title,Price,Dept,Our cost\nCoat,40,Coats,9', '1b12c538-ce05-5c5f-9cf0-e319403f6595'],
+  [
+    'Title,Price,Size,Category,Cost,Notes,Barcode,Consignor\nCoat,40,M,Coats,9,Lined,884912129741,Anna',
+    '969c869d-ed45-57b1-8032-3fdf3a7c4375',
+  ],
+])('creates no item when version 0.1.0 has imported %j', async (content, id) => {
+  const device = await createTestDatabase({ items: [buildItem({ id })] });
+  await importFile(device, content);
+  expect(await device.db.$count(items)).toBe(1);
+});
+
 it('creates an item for each of two identical rows', async () => {
   const device = await createTestDatabase();
   await importFile(device, 'Title,Price\nMug,3\nMug,3');
