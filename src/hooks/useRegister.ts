@@ -11,20 +11,20 @@ import {
 import { getClosingDetail, listClosings } from '@/db/queries/registerClosings';
 import type { ClosingCursor, ClosingDetail, ClosingSummary } from '@/db/queries/registerClosings';
 import {
+  countUncountedSales,
   findLastClosing,
   findOpenDay,
-  findUncountedRecords,
   REGISTER_TABLES,
   type OpenDay,
-  type UncountedRecords,
 } from '@/db/queries/registerDay';
-import { locations, registerClosings, saleLines } from '@/db/schema';
+import { locations, registerClosings, saleLines, sales } from '@/db/schema';
 import type { PlainDate } from '@/domain/period';
 
 import { useLocalMutation, type LocalMutationResult } from './useLocalMutation';
 import { useLocalQuery, usePagedLocalQuery } from './useLocalQuery';
 import { useDeviceLocationId } from './useLocations';
 import { useMutationErrorMessage } from './useMutationErrorMessage';
+import { useShop } from './useShop';
 import { useToday } from './useToday';
 
 /** The day at this device's location. `day` is null while it is closed. */
@@ -47,13 +47,16 @@ export function useLastClosingDate(): UseQueryResult<PlainDate | null> {
   });
 }
 
-export function useUncountedRecords(): UseQueryResult<UncountedRecords | null> {
-  const locationId = useDeviceLocationId() ?? '';
-  const today = useToday();
+export function useUncountedSaleCount(): UseQueryResult<number> {
+  const locationDate = {
+    locationId: useDeviceLocationId() ?? '',
+    businessDate: useToday(),
+    timeZone: useShop().timeZone,
+  };
   return useLocalQuery({
-    key: ['uncountedRecords', locationId, today],
-    tables: REGISTER_TABLES,
-    query: (db) => findUncountedRecords(db, locationId, today),
+    key: ['uncountedSaleCount', locationDate],
+    tables: [sales, registerClosings],
+    query: (db) => countUncountedSales(db, locationDate),
   });
 }
 

@@ -15,7 +15,11 @@ import {
 } from '@/components/ui';
 import { createMoneySchema } from '@/components/ui/fieldSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenRegister, useRegisterErrorMessage, useUncountedRecords } from '@/hooks/useRegister';
+import {
+  useOpenRegister,
+  useRegisterErrorMessage,
+  useUncountedSaleCount,
+} from '@/hooks/useRegister';
 
 export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +28,7 @@ export function OpenDaySheet(sheetProps: SheetControlProps): ReactElement {
     amount: createMoneySchema(useFormatters(), t('register.open.required')),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount: '' } });
-  const saleCount = useUncountedRecords().data?.saleCount ?? 0;
+  const saleCount = useUncountedSaleCount().data ?? 0;
   const [includesSales, setIncludesSales] = useState(true);
   const isRetroactive = saleCount > 0 && includesSales;
   const startDay = useOpenRegister(isRetroactive);

@@ -10,7 +10,7 @@ import {
 import { buildRefundConflictRows, buildSaleRows, mergeRows } from '../../../tests/helpers/saleRows';
 import { createTestDatabase } from '../../../tests/helpers/testDatabase';
 import { getClosingDetail, listClosings, listClosingsInPeriod } from '../queries/registerClosings';
-import { findOpenDay } from '../queries/registerDay';
+import { countUncountedSales, findOpenDay } from '../queries/registerDay';
 import { resolveDuplicateRefund } from './refunds';
 import {
   createRegisterClosing,
@@ -134,6 +134,45 @@ describe('openRegisterRetroactively', () => {
     const rows = mergeRows(buildSaleAt('09:00'), buildSaleAt('13:00'), { registerClosings });
     expect(await getExpectedCashCents(rows)).toBe(12500);
   });
+
+  it('counts an earlier sale of that date that syncs after the opening', async () => {
+    const { adapters, mutate, putRows, db } = await createTestDatabase(buildSaleAt('09:00'));
+    adapters.clock.setTime(getInstant('18:00'));
+    await mutate(openRegisterRetroactively, 10000);
+    await putRows(buildSaleAt('08:30'));
+    expect((await findOpenDay(db, LOCATION_ID))?.totals.expectedCashCents).toBe(15000);
+  });
+});
+
+describe('a closed day’s sale from a device whose clock ran ahead', () => {
+  /** Closes at 18:00 with a sale that is dated 19:00. */
+  async function closeWithFutureSale() {
+    const shop = await startDay();
+    await shop.putRows(buildSaleAt('19:00'));
+    await shop.close();
+    return shop;
+  }
+
+  it('is not offered to the next opening', async () => {
+    const { db } = await closeWithFutureSale();
+    const locationDate = { locationId: LOCATION_ID, businessDate: '2027-03-15', timeZone: 'UTC' };
+    expect(await countUncountedSales(db, locationDate)).toBe(0);
+  });
+
+  it.each([openRegister, openRegisterRetroactively])(
+    'is not counted again after %p',
+    async (mutation) => {
+      const { mutate, getTotals } = await closeWithFutureSale();
+      await mutate(mutation, 5000);
+      expect((await getTotals())?.expectedCashCents).toBe(5000);
+    },
+  );
+
+  it('is not late on the next closing', async () => {
+    const { mutate, close, db } = await closeWithFutureSale();
+    await mutate(openRegister, 5000);
+    expect((await getClosingDetail(db, await close()))?.late.recordCount).toBe(0);
+  });
 });
 
 describe('createRegisterClosing', () => {
@@ -206,6 +245,17 @@ describe('a closed day', () => {
       cashMovements: [buildCashMovement({ kind: 'opening', createdAt: getInstant('19:00') })],
     });
     expect(late.recordCount).toBe(0);
+  });
+
+  it('shows a sale that only another device’s closing of the same day lists', async () => {
+    const otherClosing = buildRegisterClosing({
+      createdAt: getInstant('17:30'),
+      saleIds: ['late'],
+    });
+    const { late } = await getDetailAfter(buildSaleAt('17:00', { id: 'late' }), {
+      registerClosings: [otherClosing],
+    });
+    expect(late.recordCount).toBe(1);
   });
 
   it('does not show the next date’s sales', async () => {

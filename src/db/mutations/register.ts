@@ -1,4 +1,4 @@
-import { findOpenDay, findOpening, findUncountedRecords } from '../queries/registerDay';
+import { findOpenDay, findOpening, getEarliestOpeningTime } from '../queries/registerDay';
 import type { CashMovement } from '../schema';
 import { assertWithinLimit, type MutationContext } from './context';
 
@@ -61,18 +61,24 @@ export async function openRegister(
   await createMovement(context, { kind: 'opening', amountCents: openingCashCents, reason: '' });
 }
 
-/** Opens the day as of today's first record since the last close, so that the close counts it. */
+/**
+ * Backdates the opening to the start of the date or to the last closing. The first known sale would
+ * be too late: an offline device can have an earlier one.
+ */
 export async function openRegisterRetroactively(
   context: MutationContext,
   openingCashCents: number,
 ): Promise<void> {
   assertAmount(openingCashCents);
-  const locationId = await context.getLocationId();
-  const records = await findUncountedRecords(context.db, locationId, context.businessDate);
+  const createdAt = await getEarliestOpeningTime(context.db, {
+    locationId: await context.getLocationId(),
+    businessDate: context.businessDate,
+    timeZone: context.shop.timeZone,
+  });
   await createMovement(
     context,
     { kind: 'opening', amountCents: openingCashCents, reason: '' },
-    records?.firstCreatedAt,
+    createdAt,
   );
 }
 

@@ -19,7 +19,14 @@ import type { Db } from '../localDatabase';
 import { cashMovements, locations, members, refunds, registerClosings, sales } from '../schema';
 import type { RegisterClosing } from '../schema';
 import { createPage, PAGE_SIZE, type Page } from './page';
-import { listDayRecords, listMovements, type MovementEntry, type RecordTable } from './registerDay';
+import {
+  getIdListColumn,
+  isUncounted,
+  listDayRecords,
+  listMovements,
+  type MovementEntry,
+  type RecordTable,
+} from './registerDay';
 import { listRefundEntries, listSaleEntries, type HistoryEntry } from './saleHistory';
 
 type IdListName = 'saleIds' | 'refundIds' | 'cashMovementIds';
@@ -48,8 +55,12 @@ export interface ClosingDetail {
   };
 }
 
-const { saleIds, refundIds, cashMovementIds, ...SUMMARY_COLUMNS } =
-  getTableColumns(registerClosings);
+const {
+  saleIds,
+  refundIds: _refundIds,
+  cashMovementIds,
+  ...SUMMARY_COLUMNS
+} = getTableColumns(registerClosings);
 
 /**
  * Matches the records of a closing's day that it does not list. That day runs from the opening to
@@ -57,7 +68,7 @@ const { saleIds, refundIds, cashMovementIds, ...SUMMARY_COLUMNS } =
  * `getField` gives a column of that closing.
  */
 function isLateRecord(table: RecordTable, getField: (column: SQLWrapper) => SQLWrapper): SQL {
-  const idList = table === sales ? saleIds : table === refunds ? refundIds : cashMovementIds;
+  const idList = getIdListColumn(table);
   const { locationId, openedAt, createdAt, businessDate } = registerClosings;
   // The shop's date is at most one day ahead of the UTC date. EXCEPT reads the list once per closing,
   // and a correlated NOT IN once per record.
@@ -70,6 +81,7 @@ function isLateRecord(table: RecordTable, getField: (column: SQLWrapper) => SQLW
         and ${table.locationId} = ${getField(locationId)}
         and ${table.createdAt} >= ${getField(openedAt)}
       except select value from json_each(${getField(idList)}))
+    and ${isUncounted(table, getField(locationId), getField(openedAt))}
     and not exists (select 1 from ${cashMovements} as next_opening
       where next_opening.location_id = ${getField(locationId)} and next_opening.kind = 'opening'
         and next_opening.created_at > ${getField(createdAt)}

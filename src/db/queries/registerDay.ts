@@ -1,6 +1,8 @@
-import { and, asc, desc, eq, gt, gte, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { PlainDate } from '@/domain/period';
+import { getBusinessDateStart, type PlainDate } from '@/domain/period';
 import {
   calculateRegisterTotals,
   type RegisterRecords,
@@ -33,10 +35,10 @@ export interface OpenDay extends DayRecords {
   totals: RegisterTotals;
 }
 
-/** What a location recorded on one date while its day was closed. */
-export interface UncountedRecords {
-  saleCount: number;
-  firstCreatedAt: string;
+interface LocationDate {
+  locationId: string;
+  businessDate: PlainDate;
+  timeZone: string;
 }
 
 export const REGISTER_TABLES = [
@@ -96,25 +98,54 @@ export async function findLastClosing(
   return closing ?? null;
 }
 
-/** Covers `businessDate` since the last close. Resolves to null when that holds no sale. */
-export async function findUncountedRecords(
+export function getIdListColumn(table: RecordTable): SQLiteColumn {
+  const { saleIds, refundIds, cashMovementIds } = registerClosings;
+  return table === sales ? saleIds : table === refunds ? refundIds : cashMovementIds;
+}
+
+/**
+ * Matches the records that no closing of the week up to `instant` lists. Time alone cannot exclude
+ * them: a device whose clock is ahead dates a record after the closing that counts it.
+ */
+export function isUncounted(
+  table: RecordTable,
+  locationId: string | SQLWrapper,
+  instant: string | SQLWrapper,
+): SQL {
+  const idListName = sql.identifier(toSnakeCase(getIdListColumn(table).name));
+  return sql`${table.id} not in (
+    select value from ${registerClosings} as earlier, json_each(earlier.${idListName})
+    where earlier.location_id = ${locationId}
+      and earlier.created_at >= date(${instant}, '-7 days') and earlier.created_at < ${instant})`;
+}
+
+/** The start of `businessDate`, or the instant after the location's last closing if that is later. */
+export async function getEarliestOpeningTime(
   db: Db,
-  locationId: string,
-  businessDate: PlainDate,
-): Promise<UncountedRecords | null> {
+  { locationId, businessDate, timeZone }: LocationDate,
+): Promise<string> {
   const lastClosing = await findLastClosing(db, locationId);
-  const records = await listDayRecords(db, (table) =>
-    and(
-      eq(table.locationId, locationId),
-      eq(table.businessDate, businessDate),
-      lastClosing ? gt(table.createdAt, lastClosing.createdAt) : undefined,
-    ),
+  const startMs = getBusinessDateStart(businessDate, timeZone).getTime();
+  const afterClosingMs = lastClosing ? Date.parse(lastClosing.createdAt) + 1 : startMs;
+  return new Date(Math.max(startMs, afterClosingMs)).toISOString();
+}
+
+function isOfOpenDay(
+  table: RecordTable,
+  opening: Pick<CashMovement, 'locationId' | 'businessDate' | 'createdAt'>,
+): SQL | undefined {
+  return and(
+    eq(table.locationId, opening.locationId),
+    gte(table.businessDate, opening.businessDate),
+    gte(table.createdAt, opening.createdAt),
+    isUncounted(table, opening.locationId, opening.createdAt),
   );
-  if (records.sales.length === 0) return null;
-  const firstCreatedAt = [...records.sales, ...records.refunds, ...records.movements]
-    .map(({ createdAt }) => createdAt)
-    .reduce((earliest, createdAt) => (createdAt < earliest ? createdAt : earliest));
-  return { saleCount: records.sales.length, firstCreatedAt };
+}
+
+/** Counts the sales that an opening at `getEarliestOpeningTime` would cover. */
+export async function countUncountedSales(db: Db, locationDate: LocationDate): Promise<number> {
+  const createdAt = await getEarliestOpeningTime(db, locationDate);
+  return db.$count(sales, isOfOpenDay(sales, { ...locationDate, createdAt }));
 }
 
 /**
@@ -143,12 +174,6 @@ export async function findOpening(db: Db, locationId: string): Promise<CashMovem
 export async function findOpenDay(db: Db, locationId: string): Promise<OpenDay | null> {
   const opening = await findOpening(db, locationId);
   if (!opening) return null;
-  const records = await listDayRecords(db, (table) =>
-    and(
-      eq(table.locationId, locationId),
-      gte(table.businessDate, opening.businessDate),
-      gte(table.createdAt, opening.createdAt),
-    ),
-  );
+  const records = await listDayRecords(db, (table) => isOfOpenDay(table, opening));
   return { ...records, opening, totals: calculateRegisterTotals(opening.amountCents, records) };
 }
