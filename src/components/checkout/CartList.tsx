@@ -11,7 +11,7 @@ import { CartSummary } from './CartSummary';
 import { UnavailableItemNotice } from './UnavailableItemNotice';
 
 interface CartListProps {
-  /** False while a notice takes the hint's room. */
+  /** False while a notice is shown instead. */
   hasEmptyHint: boolean;
   /** `lineId` is null for the cart's own discount. */
   onEditDiscount: (lineId: string | null) => void;

@@ -86,7 +86,7 @@ export function ContractForm({
       commissionPct: formatPercentageInput(initialValues.commissionPct),
       durationDays: String(initialValues.durationDays),
       unsoldRule: initialValues.unsoldRule,
-      // Items follow a changed commission, unless one of them was given a rate of its own.
+      // Items follow a changed commission, unless one of them differs from the initial value.
       overridesItemCommissions:
         countDeviatingItems(eligibleItems, initialValues.commissionPct) === 0,
     },

@@ -24,7 +24,7 @@ function FactRows({ facts }: { facts: Fact[] }): ReactElement {
 export function MainFacts({ detail }: { detail: ItemDetail }): ReactElement {
   const { t } = useTranslation();
   const { brand, size, condition, removalReason } = detail.item;
-  const placeNames = [detail.locationName, detail.containerName].map(
+  const placementNames = [detail.locationName, detail.containerName].map(
     (name) => name && shortenName(name),
   );
   const singleField = brand ? 'brand' : 'size';
@@ -40,7 +40,7 @@ export function MainFacts({ detail }: { detail: ItemDetail }): ReactElement {
           joinFacts(brand, size),
         ],
         [t('inventory.detail.condition'), t(`itemEditor.conditions.${condition}`)],
-        [t('inventory.detail.placement'), joinFacts(...placeNames)],
+        [t('inventory.detail.placement'), joinFacts(...placementNames)],
       ]}
     />
   );

@@ -9,7 +9,7 @@ interface PaymentInstructionProps {
   message: string;
 }
 
-/** Takes the keypad's place for a method that is settled outside the app. */
+/** Replaces the keypad for a method that is settled outside the app. */
 export function PaymentInstruction({
   icon,
   title,

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { usePlatform } from '@/components/providers/PlatformProvider';
 import { Button, EmptyState, Notice, Section } from '@/components/ui';
 
-/** Takes the camera's place: the whole screen, or a notice that leaves its room to a list. */
+/** Replaces the camera, as a full-screen state or as a notice above a list. */
 export function CameraDenied({ isFullScreen }: { isFullScreen: boolean }): ReactElement {
   const { t } = useTranslation();
   const { links } = usePlatform();

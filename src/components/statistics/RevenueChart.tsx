@@ -25,7 +25,7 @@ interface TooltipProps {
   plotLeft: number;
 }
 
-/** Stands on the side of the point where the plot is wider, so that neither covers the other. */
+/** Positioned on the side of the point where the plot is wider, so that neither covers the other. */
 function Tooltip({ point, x, width, plotLeft }: TooltipProps): ReactElement {
   const isLeftOfPoint = x > (plotLeft + width) / 2;
   return (

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_TALL_WINDOW_HEIGHT = 740;
 const MIN_REGULAR_WINDOW_WIDTH = 375;
 
-/** True on a phone that has no room for a full-size camera, figure or logo above its content. */
+/** True in a window that is too short for a full-size camera, figure or logo above its content. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 }
