@@ -3,6 +3,7 @@ import { joinFacts } from '@/domain/joinFacts';
 import type { PaymentList } from '@/session/paymentLists';
 
 import type { DocumentFormatter } from './documentFormatter';
+import { describeParts } from './receipt';
 
 const KIND_KEYS = {
   sale: 'sync.entities.sale',
@@ -14,20 +15,24 @@ const KIND_KEYS = {
   out: 'register.kinds.out',
 } as const;
 
-function formatPayment(
-  { kind, subject, amountCents, method, createdAt, lines }: UnsyncedPayment,
-  { t, formatMoney, formatDateTime }: DocumentFormatter,
-): string {
-  const methodName =
-    method === 'transfer'
-      ? t('payouts.methods.transfer')
-      : method && t(`checkout.methods.${method}`);
+function describeMethod(
+  { method, parts }: UnsyncedPayment,
+  formatter: DocumentFormatter,
+): string | null {
+  if (method === 'split' && parts) return describeParts(parts, formatter);
+  if (method === 'transfer') return formatter.t('payouts.methods.transfer');
+  return method && formatter.t(`checkout.methods.${method}`);
+}
+
+function formatPayment(payment: UnsyncedPayment, formatter: DocumentFormatter): string {
+  const { kind, subject, amountCents, createdAt, lines } = payment;
+  const { t, formatMoney, formatDateTime } = formatter;
   return [
     joinFacts(
       t(KIND_KEYS[kind]),
       subject,
       formatDateTime(createdAt),
-      methodName,
+      describeMethod(payment, formatter),
       formatMoney(amountCents),
     ),
     ...lines.map((line) => `- ${joinFacts(line.title, line.sku, formatMoney(line.amountCents))}`),

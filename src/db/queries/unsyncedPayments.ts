@@ -1,7 +1,8 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Entity } from '@/api/types';
+import { getNetCents, sumParts, type PaymentParts } from '@/domain/refund';
 
 import type { Db } from '../localDatabase';
 import {
@@ -25,6 +26,8 @@ export interface UnsyncedPayment {
   subject: string | null;
   amountCents: number;
   method: Sale['method'] | Payout['method'] | null;
+  /** Present for a sale or refund. */
+  parts?: PaymentParts;
   createdAt: string;
   lines: { sku: string | null; title: string; amountCents: number }[];
 }
@@ -45,18 +48,19 @@ async function listSales(db: Db): Promise<UnsyncedPayment[]> {
     .from(saleLines)
     .where(isUnsynced('sale', saleLines.saleId))
     .orderBy(saleLines.lineIndex);
-  return rows.map(({ id, number, totalCents, method, createdAt }) => ({
+  return rows.map((sale) => ({
     kind: 'sale',
-    subject: number,
-    amountCents: totalCents,
-    method,
-    createdAt,
+    subject: sale.number,
+    amountCents: sale.totalCents,
+    method: sale.method,
+    parts: sumParts([sale]),
+    createdAt: sale.createdAt,
     lines: lines
-      .filter(({ saleId }) => saleId === id)
-      .map(({ skuSnapshot, titleSnapshot, priceCents, discountCents }) => ({
-        sku: skuSnapshot,
-        title: titleSnapshot,
-        amountCents: priceCents - discountCents,
+      .filter(({ saleId }) => saleId === sale.id)
+      .map((line) => ({
+        sku: line.skuSnapshot,
+        title: line.titleSnapshot,
+        amountCents: getNetCents(line),
       })),
   }));
 }
@@ -69,24 +73,25 @@ async function listRefunds(db: Db): Promise<UnsyncedPayment[]> {
     .where(isUnsynced('refund', refunds.id));
   const lines = await db
     .select({
-      refundId: refundLines.refundId,
-      line: {
-        sku: saleLines.skuSnapshot,
-        title: saleLines.titleSnapshot,
-        amountCents: refundLines.amountCents,
-      },
+      ...getTableColumns(refundLines),
+      sku: saleLines.skuSnapshot,
+      title: saleLines.titleSnapshot,
     })
     .from(refundLines)
     .innerJoin(saleLines, eq(saleLines.id, refundLines.saleLineId))
     .where(isUnsynced('refund', refundLines.refundId));
-  return rows.map(({ refund: { id, amountCents, method, createdAt }, saleNumber }) => ({
-    kind: 'refund',
-    subject: saleNumber,
-    amountCents,
-    method,
-    createdAt,
-    lines: lines.filter(({ refundId }) => refundId === id).map(({ line }) => line),
-  }));
+  return rows.map(({ refund, saleNumber }) => {
+    const ownLines = lines.filter(({ refundId }) => refundId === refund.id);
+    return {
+      kind: 'refund',
+      subject: saleNumber,
+      amountCents: refund.amountCents,
+      method: refund.method,
+      parts: sumParts(ownLines),
+      createdAt: refund.createdAt,
+      lines: ownLines.map(({ sku, title, amountCents }) => ({ sku, title, amountCents })),
+    };
+  });
 }
 
 async function listPayouts(db: Db): Promise<UnsyncedPayment[]> {
