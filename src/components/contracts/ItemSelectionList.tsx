@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemThumbnail } from '@/components/photos/ItemThumbnail';
-import { ListRow, Section, SectionHeader } from '@/components/ui';
+import { ListRow, Section, SectionHeader, useIsNarrowWindow } from '@/components/ui';
 import type { Item } from '@/db/schema';
 
 import type { ItemSelection } from './useItemSelection';
@@ -27,6 +27,7 @@ export function ItemSelectionList<Row extends Item>({
   children,
 }: ItemSelectionListProps<Row>): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { items, selectedItems, selectedIds, toggleItem, setSelectedIds } = selection;
   const areAllSelected = selectedItems.length === items.length;
   return (
@@ -39,7 +40,7 @@ export function ItemSelectionList<Row extends Item>({
       renderItem={({ item }) => (
         <ListRow
           {...getRowText(item, selectedIds.has(item.id))}
-          leading={<ItemThumbnail item={item} />}
+          leading={isNarrowWindow ? null : <ItemThumbnail item={item} />}
           title={item.title}
           isSelected={selectedIds.has(item.id)}
           onPress={() => toggleItem(item.id)}
