@@ -7,12 +7,14 @@ import { DocumentButtons } from '@/components/documents/DocumentButtons';
 import {
   Button,
   ConfirmSheet,
+  EmptyState,
   IconButton,
   PagedList,
   Screen,
   StackHeader,
   useDisclosure,
   useGoBack,
+  useIsShortWindow,
 } from '@/components/ui';
 import type { CountEntry, CountSummary } from '@/db/queries/inventoryCounts';
 import { COUNT_OUTCOMES } from '@/documents/inventoryCountReport';
@@ -43,6 +45,7 @@ export function CountResult(summary: CountSummary): ReactElement {
   const menu = useTargetSheet<CountEntry>();
   const completeSheet = useDisclosure();
   const deleteSheet = useDisclosure();
+  const isShortWindow = useIsShortWindow();
   const isOpen = count.completedAt === null;
 
   const headerActions = (
@@ -87,7 +90,13 @@ export function CountResult(summary: CountSummary): ReactElement {
         keyExtractor={({ key }) => key}
         header={<CountTotals {...summary} outcome={outcome} onOutcomeChange={setOutcome} />}
         renderRow={(entry) => <CountEntryRow entry={entry} onPress={() => menu.open(entry)} />}
-        empty={null}
+        empty={
+          <EmptyState
+            isCompact={isShortWindow}
+            icon={outcome === 'found' ? 'maximize' : 'check'}
+            title={t(`inventoryCount.emptyOutcomes.${outcome}`)}
+          />
+        }
       />
       {menu.target ? (
         <CountEntryMenu {...menu.sheetProps} count={count} entry={menu.target} />

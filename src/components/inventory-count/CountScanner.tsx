@@ -98,6 +98,7 @@ export function CountScanner({ count, entryCounts }: CountProgress): ReactElemen
           <Button
             variant="secondary"
             icon="pause"
+            collapsedIcon="pause"
             label={t('inventoryCount.pause')}
             onPress={goBack}
           />

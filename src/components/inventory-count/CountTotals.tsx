@@ -85,11 +85,9 @@ export function CountTotals({
           </View>
         ))}
       </View>
-      <Text variant="caption">
-        {totals[outcome].entryCount > 0
-          ? t(`inventoryCount.explanations.${outcome}`)
-          : t(`inventoryCount.emptyOutcomes.${outcome}`)}
-      </Text>
+      {totals[outcome].entryCount > 0 ? (
+        <Text variant="caption">{t(`inventoryCount.explanations.${outcome}`)}</Text>
+      ) : null}
     </Section>
   );
 }
