@@ -26,6 +26,12 @@ describe('list', () => {
     expect(screen.getByText('Desk lamp')).toBeOnTheScreen();
   });
 
+  it('clears the filters from the first chip', async () => {
+    const app = await renderApp({ url: '/inventory?status=sold', rows });
+    await app.pressButton('Clear filters');
+    expect(await screen.findByText('Wool coat')).toBeOnTheScreen();
+  });
+
   it('drops an item from the reserved ones when its lease ends', async () => {
     const reservedUntil = new Date(Date.parse(TEST_INSTANT) + 500).toISOString();
     const { adapters } = await renderApp({
