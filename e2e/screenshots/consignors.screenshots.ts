@@ -12,8 +12,7 @@ import { LONG_TITLE } from '../support/longTitle';
 
 test('demo shop', async ({ openDevice }) => {
   const device = await openDevice('owner');
-  const { page, press, choose, fill, waitForText, capture, captureFrom, captureErrors } =
-    getControls(device);
+  const { page, press, choose, fill, capture, captureErrors } = getControls(device);
 
   await device.navigate('/consignors');
   await capture('list', 'Anna Weber');
@@ -23,16 +22,13 @@ test('demo shop', async ({ openDevice }) => {
   await press(/\d\s*€[\d,.]+$/);
   await capture('detail-balance', /items? sold/);
   await choose('Payouts');
-  await waitForText(/· (Transfer|Cash)$/);
-  await captureFrom('detail-payouts', /^Paid$/);
+  await capture('detail-payouts', /· (Transfer|Cash)$/);
   await press('Back');
   await press(/Anna Weber/);
   await choose('Items');
-  await waitForText('Camel wool coat');
-  await captureFrom('detail-items', /^Paid$/);
+  await capture('detail-items', 'Camel wool coat');
   await choose('Contracts');
-  await waitForText(/^C-A/);
-  await captureFrom('detail-contracts', /^Paid$/);
+  await capture('detail-contracts', /^C-A/);
   await press('Edit consignor');
   await capture('editor', 'Postal address');
   await press('Delete consignor');
@@ -46,6 +42,17 @@ test('demo shop', async ({ openDevice }) => {
   await fill('IBAN', '');
   await press('Save');
   await capture('editor-duplicate', 'Save anyway');
+});
+
+test('tabs in a short window', async ({ openDevice }) => {
+  const device = await openDevice('owner');
+  const { page, press, choose, waitForText } = getControls(device);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await device.navigate('/consignors');
+  await press(/Anna Weber/);
+  await choose('Items');
+  await waitForText('Camel wool coat');
+  await expect(page.getByRole('radio', { name: 'Items' })).toBeInViewport({ ratio: 1 });
 });
 
 test('first consignor', async ({ openDevice }) => {

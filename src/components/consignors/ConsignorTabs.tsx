@@ -15,6 +15,7 @@ import {
   SectionHeader,
   SegmentedControl,
   useDisclosure,
+  useIsShortWindow,
 } from '@/components/ui';
 import type { ConsignorDetail } from '@/hooks/useConsignors';
 import { useItemSearch } from '@/hooks/useItemSearch';
@@ -65,17 +66,26 @@ export function ConsignorTabs({ detail }: { detail: ConsignorDetail }): ReactEle
   const { guardAction } = useUpgradePrompt();
   const consignorId = detail.consignor.id;
   const TabList = TAB_LISTS[tab];
+  // A tab's list opens at its top, where the overview would push the tabs out of a short window.
+  const areTabsPinned = useIsShortWindow();
+  const tabs = (
+    <Section className="pb-1">
+      <SegmentedControl
+        label={t('consignors.detail.tabsLabel')}
+        options={TABS.map((value) => ({ value, label: t(`consignors.detail.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </Section>
+  );
   const header = (
     <>
-      <Section className="pb-1">
-        <ConsignorOverview detail={detail} />
-        <SegmentedControl
-          label={t('consignors.detail.tabsLabel')}
-          options={TABS.map((value) => ({ value, label: t(`consignors.detail.tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      </Section>
+      {tab === 'balance' || !areTabsPinned ? (
+        <Section className={areTabsPinned ? 'pt-2' : 'pb-3'}>
+          <ConsignorOverview detail={detail} />
+        </Section>
+      ) : null}
+      {areTabsPinned ? null : tabs}
       {tab === 'balance' ? (
         <SectionHeader
           title={t('consignors.detail.openEntries')}
@@ -89,6 +99,7 @@ export function ConsignorTabs({ detail }: { detail: ConsignorDetail }): ReactEle
   );
   return (
     <>
+      {areTabsPinned ? tabs : null}
       <TabList consignorId={consignorId} header={header} />
       <AdjustmentSheet {...adjustmentSheet.sheetProps} consignorId={consignorId} />
     </>
