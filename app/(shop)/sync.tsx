@@ -14,6 +14,7 @@ import {
   useToast,
 } from '@/components/ui';
 import type { DescribedChange } from '@/db/queries/changeSubjects';
+import { shortenName } from '@/domain/shortenName';
 import { useChanges, useDiscardChange, useDismissConflicts } from '@/hooks/useSyncChanges';
 import { useSyncNow, useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -101,7 +102,7 @@ export default function SyncScreen(): ReactElement {
           isDestructive
           title={t('sync.discard.title')}
           message={t(`sync.discard.${target.op === 'create' ? 'createMessage' : 'updateMessage'}`, {
-            name: target.subject ?? t(`sync.entities.${target.entity}`),
+            name: shortenName(target.subject ?? t(`sync.entities.${target.entity}`)),
           })}
           confirmLabel={t('sync.discard.confirm')}
           isLoading={discardChange.isPending}

@@ -98,6 +98,13 @@ describe('consignors', () => {
     expect(screen.queryByText(otherReason)).toBeNull();
   });
 
+  it('have a long name shortened in the deletion question', async () => {
+    const consignors = [{ ...consignor, name: 'Maximiliane Freifrau von und zu Hohenberg' }];
+    const { pressButton } = await openRoute(`${consignorUrl}/edit`, { consignors });
+    await pressButton('Delete consignor');
+    await expectText('Delete Maximiliane Freifrau von und…?');
+  });
+
   it('return to the list after a deletion', async () => {
     const { pressButton } = await openRoute(`${consignorUrl}/edit`);
     await pressButton('Delete consignor');

@@ -16,6 +16,7 @@ import {
   Text,
   useDisclosure,
 } from '@/components/ui';
+import { shortenName } from '@/domain/shortenName';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShop } from '@/hooks/useShop';
 import { useScheduleShopDeletion } from '@/hooks/useShopSettings';
@@ -97,7 +98,7 @@ function DeleteShopScreen(): ReactElement {
       <RequestSheet
         {...confirmSheet.sheetProps}
         isDestructive
-        title={t('settings.deletion.confirmTitle', { shopName })}
+        title={t('settings.deletion.confirmTitle', { shopName: shortenName(shopName) })}
         message={t('settings.deletion.confirmMessage')}
         confirmLabel={t('settings.deletion.confirm')}
         mutation={scheduleDeletion}

@@ -18,6 +18,7 @@ import type { ConsignorFields } from '@/db/mutations/consignors';
 import type { Consignor } from '@/db/schema';
 import { formatIban } from '@/domain/iban';
 import { isSameName } from '@/domain/names';
+import { shortenName } from '@/domain/shortenName';
 import { useConsignorNames } from '@/hooks/useConsignors';
 import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 
@@ -95,9 +96,9 @@ export function ConsignorForm({
       {namesake && !isSaving ? (
         <Notice
           tone="warning"
-          title={t('consignors.duplicate.notice', namesake)}
+          title={t('consignors.duplicate.notice', { name: shortenName(namesake.name) })}
           action={{
-            label: t('consignors.duplicate.open', namesake),
+            label: t('consignors.duplicate.open', { name: shortenName(namesake.name) }),
             onPress: () => router.push(`/consignors/${namesake.id}`),
           }}
         />
@@ -139,7 +140,7 @@ export function ConsignorForm({
       {renderFooter?.(allowLeaving)}
       <ConfirmSheet
         {...duplicateSheet.sheetProps}
-        title={t('consignors.duplicate.title', { name: name.trim() })}
+        title={t('consignors.duplicate.title', { name: shortenName(name.trim()) })}
         message={t('consignors.duplicate.message')}
         confirmLabel={t('consignors.duplicate.confirm')}
         onConfirm={() => void handleSubmit(save)()}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, Notice, Sheet, useDisclosure, useToast } from '@/components/ui';
 import type { ConsignorUsage } from '@/db/queries/consignors';
+import { shortenName } from '@/domain/shortenName';
 import { useDeleteConsignor, type ConsignorDetail } from '@/hooks/useConsignors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
@@ -49,7 +50,8 @@ export function DeleteConsignorButton({
   const sheet = useDisclosure();
   const deletion = useDeleteConsignor();
   const errorMessage = useMutationErrorMessage(deletion.error);
-  const { id, name } = detail.consignor;
+  const { id } = detail.consignor;
+  const name = shortenName(detail.consignor.name);
   const isBlocked = detail.balanceCents !== 0 || detail.activeItemCount > 0;
 
   const leaveEditor = (): void => {

@@ -20,6 +20,7 @@ import type { DraftInput } from '@/db/mutations/contracts';
 import type { PricedItem } from '@/db/queries/contractItems';
 import type { Consignor } from '@/db/schema';
 import { parsePercentage } from '@/domain/money';
+import { shortenName } from '@/domain/shortenName';
 import type { ContractFormData } from '@/hooks/useContracts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { t as translate } from '@/i18n';
@@ -58,7 +59,7 @@ function NoEligibleItems({ consignor }: { consignor: Consignor }): ReactElement 
     <EmptyState
       icon="package"
       title={t('contracts.form.noItemsTitle')}
-      message={t('contracts.form.noItemsMessage', { name: consignor.name })}
+      message={t('contracts.form.noItemsMessage', { name: shortenName(consignor.name) })}
       actions={
         <Button
           icon="plus"

@@ -19,6 +19,7 @@ import type { ContractDetail } from '@/db/queries/contractDetail';
 import type { Item } from '@/db/schema';
 import { getContractStatus } from '@/domain/contract';
 import { calculateReducedPrice } from '@/domain/priceReduction';
+import { shortenName } from '@/domain/shortenName';
 import { useDecideUnsoldItems } from '@/hooks/useContracts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
@@ -142,7 +143,7 @@ export function UnsoldItemsScreen({ detail }: { detail: ContractDetail }): React
           action: t(`contracts.unsold.actions.${rule}`, { count: request?.itemIds.length ?? 0 }),
         })}
         message={t(`contracts.unsold.confirmMessages.${rule}`, {
-          name: content.parties.consignorName,
+          name: shortenName(content.parties.consignorName),
           reduction: formatPercentage(reductionPct ?? 0),
         })}
         confirmLabel={t(`contracts.unsoldRules.${rule}`)}

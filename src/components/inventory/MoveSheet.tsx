@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listPlacementOptions, type Placement } from '@/components/catalog/placementOptions';
 import { useLocationOptions } from '@/components/catalog/useLocationOptions';
 import { OptionSheet, type SheetControlProps } from '@/components/ui';
+import { shortenName } from '@/domain/shortenName';
 import { useContainers } from '@/hooks/useContainers';
 import { useMoveItems } from '@/hooks/useItemMutations';
 import { useDeviceLocationId } from '@/hooks/useLocations';
@@ -41,7 +42,7 @@ export function MoveSheet({ itemIds, current, ...sheetProps }: MoveSheetProps): 
     const destination = destinations.find((option) => option.value === value);
     if (!destination) return;
     const { placement, label } = destination;
-    const message = t('inventory.move.done', { count: itemIds.length, name: label });
+    const message = t('inventory.move.done', { count: itemIds.length, name: shortenName(label) });
     moveItems({ itemIds, ...placement }, reportOutcome(message));
   }
 

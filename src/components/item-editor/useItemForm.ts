@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAddPhotos, type PhotoSource } from '@/components/photos/useAddPhotos';
 import { useLeaveGuard } from '@/components/ui';
+import { shortenName } from '@/domain/shortenName';
 import { useFormatters } from '@/hooks/useFormatters';
 import { BarcodeTakenError } from '@/hooks/useItemMutations';
 
@@ -71,7 +72,8 @@ export function useItemForm(
 
   function showError(error: unknown): void {
     if (error instanceof BarcodeTakenError) {
-      const message = t('itemEditor.barcodeTaken', error.holder);
+      const { title, sku } = error.holder;
+      const message = t('itemEditor.barcodeTaken', { title: shortenName(title), sku });
       form.setError('barcode', { message }, { shouldFocus: true });
     } else {
       form.setError('root', { message: getErrorMessage(error) });

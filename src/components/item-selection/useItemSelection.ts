@@ -7,6 +7,7 @@ import type { CodeMatch } from '@/db/queries/codes';
 import type { Item } from '@/db/schema';
 import type { ItemCriteria } from '@/db/search/criteria';
 import { isActiveStatus } from '@/domain/itemStatus';
+import { shortenName } from '@/domain/shortenName';
 import { useFindItemIds } from '@/hooks/useItemSearch';
 
 export interface ItemSelection {
@@ -68,11 +69,12 @@ export function useItemSelection(initialIds: string[]): ItemSelection {
       const { id, name } = match.container;
       return (
         (await selectMatches({ containerId: id })) > 0 ||
-        refuseCode(t('inventory.selection.emptyContainer', { name }))
+        refuseCode(t('inventory.selection.emptyContainer', { name: shortenName(name) }))
       );
     }
     const { id, title, status } = match.item;
-    if (!isActiveStatus(status)) return refuseCode(t('inventory.selection.leftStock', { title }));
+    if (!isActiveStatus(status))
+      return refuseCode(t('inventory.selection.leftStock', { title: shortenName(title) }));
     replaceIds([...latestIds.current, id]);
     return true;
   }

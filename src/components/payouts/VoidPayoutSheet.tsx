@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, TextField, useToast, type SheetControlProps } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import type { Payout } from '@/db/schema';
+import { shortenName } from '@/domain/shortenName';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMutationErrorMessage } from '@/hooks/useMutationErrorMessage';
 import { useVoidPayout } from '@/hooks/usePayouts';
@@ -29,7 +30,7 @@ export function VoidPayoutSheet({
 
   const effect = t('payouts.void.message', {
     amount: formatMoney(payout.amountCents),
-    name: payout.parties.consignorName,
+    name: shortenName(payout.parties.consignorName),
   });
   return (
     <ConfirmSheet

@@ -5,6 +5,7 @@ import { AdjustmentSheet } from '@/components/payouts/AdjustmentSheet';
 import { Notice, useDisclosure } from '@/components/ui';
 import type { SaleLine } from '@/db/schema';
 import { joinFacts } from '@/domain/joinFacts';
+import { shortenName } from '@/domain/shortenName';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -18,7 +19,7 @@ export function DamageAdjustmentOffer({ line }: { line: SaleLine }): ReactElemen
   return (
     <>
       <Notice
-        title={t('sales.refundReceipt.consignedDamage', { title: line.titleSnapshot })}
+        title={t('sales.refundReceipt.consignedDamage', { title: shortenName(line.titleSnapshot) })}
         message={t('sales.refundReceipt.consignedDamageHint', {
           amount: formatMoney(line.consignorShareCents),
         })}

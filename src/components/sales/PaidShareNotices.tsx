@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { shortenName } from '@/domain/shortenName';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePaidShares } from '@/hooks/useSaleDetail';
 
@@ -15,7 +16,7 @@ export function PaidShareNotices({ lineIds }: { lineIds: string[] }): ReactEleme
       {shares.map(({ consignorId, consignorName, amountCents }) => (
         <Notice
           key={consignorId}
-          title={t('sales.refund.paidShareTitle', { name: consignorName })}
+          title={t('sales.refund.paidShareTitle', { name: shortenName(consignorName) })}
           message={t('sales.refund.paidShareMessage', { amount: formatMoney(amountCents) })}
         />
       ))}

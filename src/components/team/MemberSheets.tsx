@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RequestSheet } from '@/components/auth/RequestSheet';
 import { ActionSheet, Notice, useDisclosure, type SheetControlProps } from '@/components/ui';
+import { shortenName } from '@/domain/shortenName';
 import { useMember } from '@/hooks/useShop';
 import { useChangeRole, useRemoveMember, type TeamMember } from '@/hooks/useTeam';
 
@@ -20,13 +21,14 @@ export function MemberSheets({
   const removeMember = useRemoveMember();
   const roleSheet = useDisclosure();
   const removeSheet = useDisclosure();
-  const { id, displayName: name } = member;
+  const { id, displayName } = member;
+  const name = shortenName(displayName);
   const nextRole = member.role === 'owner' ? 'staff' : 'owner';
   return (
     <>
       <ActionSheet
         {...sheetProps}
-        title={name}
+        title={displayName}
         actions={[
           { icon: 'key', label: t(`team.role.${nextRole}.action`), onPress: roleSheet.open },
           !isSelf && {

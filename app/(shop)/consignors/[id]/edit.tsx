@@ -8,6 +8,7 @@ import { DeleteConsignorButton } from '@/components/consignors/DeleteConsignorBu
 import { useGoBack, useToast } from '@/components/ui';
 import type { ConsignorFields } from '@/db/mutations/consignors';
 import { pickChangedFields } from '@/domain/changedFields';
+import { shortenName } from '@/domain/shortenName';
 import { useUpdateConsignor, type ConsignorDetail } from '@/hooks/useConsignors';
 
 function EditConsignorScreen({ detail }: { detail: ConsignorDetail }): ReactElement {
@@ -24,7 +25,7 @@ function EditConsignorScreen({ detail }: { detail: ConsignorDetail }): ReactElem
       {
         onSuccess() {
           allowLeaving();
-          showToast(t('consignors.form.saved', { name: fields.name }));
+          showToast(t('consignors.form.saved', { name: shortenName(fields.name) }));
           goBack();
         },
       },

@@ -20,6 +20,7 @@ import {
 } from '@/components/ui';
 import type { Item, Sale, SaleLine } from '@/db/schema';
 import { getNetCents } from '@/domain/refund';
+import { shortenName } from '@/domain/shortenName';
 import { useAssignSaleLineItem } from '@/hooks/useConflicts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useItemSearch } from '@/hooks/useItemSearch';
@@ -61,7 +62,7 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
       <StackHeader variant="close" title={t('sales.link.title')} />
       <Section className="pb-2">
         <Text tone="muted" numberOfLines={2}>
-          {t('sales.link.line', { title: line.titleSnapshot, amount })}
+          {t('sales.link.line', { title: shortenName(line.titleSnapshot), amount })}
         </Text>
         <SearchField
           placeholder={t('sales.link.searchPlaceholder')}
@@ -90,7 +91,7 @@ function ItemPicker({ sale, line }: { sale: Sale; line: SaleLine }): ReactElemen
         {...confirmSheet.sheetProps}
         title={t('sales.link.confirmTitle')}
         message={t('sales.link.confirmMessage', {
-          title: item?.title ?? '',
+          title: shortenName(item?.title ?? ''),
           amount,
           number: sale.number,
         })}
