@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListRow, PagedList } from '@/components/ui';
+import { Button, EmptyState, ListRow, PagedList, useIsShortWindow } from '@/components/ui';
 import type { ConsignorBalance } from '@/db/queries/payouts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useBalances } from '@/hooks/usePayouts';
@@ -32,6 +32,7 @@ function BalanceRow({ consignorId, name, iban, balanceCents }: ConsignorBalance)
 export function DueList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const isShortWindow = useIsShortWindow();
   const query = useBalances();
   return (
     <PagedList
@@ -42,6 +43,7 @@ export function DueList({ header }: { header: ReactElement }): ReactElement {
       header={header}
       empty={
         <EmptyState
+          isCompact={isShortWindow}
           icon="check"
           title={t('payouts.list.noneDueTitle')}
           message={t('payouts.list.noneDueMessage')}

@@ -81,7 +81,7 @@ export function PayoutForm({
             <SegmentedControl
               label={t('payouts.record.method')}
               options={[
-                { value: 'cash', label: t('payouts.methods.cash'), icon: 'inbox' },
+                { value: 'cash', label: t('payouts.methods.cash'), icon: 'banknote' },
                 { value: 'transfer', label: t('payouts.methods.transfer'), icon: 'send' },
               ]}
               value={method}
