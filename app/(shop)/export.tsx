@@ -6,6 +6,7 @@ import { AccessGuard } from '@/components/access/AccessGuard';
 import { RowCountCard } from '@/components/export/RowCountCard';
 import { SyncNotice } from '@/components/export/SyncNotice';
 import { VatSummary } from '@/components/export/VatSummary';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { usePlatform } from '@/components/providers/PlatformProvider';
 import { PeriodPicker } from '@/components/statistics/PeriodPicker';
 import { useRoutePeriod } from '@/components/statistics/useRoutePeriod';
@@ -27,6 +28,7 @@ const DIALECTS: CsvDialect[] = ['comma', 'semicolon'];
 
 function ExportForm(): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const { decimalSeparator } = usePlatform().device;
   const [period, setPeriod] = useState(useRoutePeriod());
   const [dataSetName, setDataSetName] = useState<DataSetName>('sale-lines');
@@ -57,7 +59,7 @@ function ExportForm(): ReactElement {
   return (
     <Screen
       layout="form"
-      header={<StackHeader title={t('export.title')} />}
+      header={<StackHeader backLabel={backLabel} title={t('export.title')} />}
       error={failedFileName === fileName ? t('export.failed') : undefined}
       actions={
         writtenRowCount === null ? (

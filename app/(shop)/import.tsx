@@ -5,6 +5,7 @@ import { AccessGuard } from '@/components/access/AccessGuard';
 import { FileStep } from '@/components/import/FileStep';
 import { ImportWizard } from '@/components/import/ImportWizard';
 import { JobScreen } from '@/components/import/JobScreen';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { QueryState, Screen, StackHeader } from '@/components/ui';
 import { useImportShop, usePickImportFile } from '@/hooks/useImport';
 import { useImportJob } from '@/hooks/useImportJob';
@@ -22,11 +23,12 @@ function NewImport(): ReactElement {
 
 function ImportFlow(): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const jobQuery = useImportJob();
   if (jobQuery.data) return <JobScreen job={jobQuery.data} />;
   if (jobQuery.data === null) return <NewImport />;
   return (
-    <Screen header={<StackHeader title={t('import.title')} />}>
+    <Screen header={<StackHeader backLabel={backLabel} title={t('import.title')} />}>
       <QueryState query={jobQuery}>{() => null}</QueryState>
     </Screen>
   );

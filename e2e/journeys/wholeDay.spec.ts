@@ -22,7 +22,7 @@ test('a whole day closes with a difference of zero', async ({ openDevice, apiUrl
   const device = await openDevice(login);
   const { page } = device;
   await openDay(device, '150');
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back/);
 
   await startCart(device, 'VIN-A0005');
   await pressButton(page, 'Hold');

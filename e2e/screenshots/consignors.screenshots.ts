@@ -23,7 +23,7 @@ test('demo shop', async ({ openDevice }) => {
   await capture('detail-balance', /items? sold/);
   await choose('Payouts');
   await capture('detail-payouts', /· (Transfer|Cash)$/);
-  await press('Back');
+  await press('Back to Consignors');
   await press(/Anna Weber/);
   await choose('Items');
   await capture('detail-items', 'Camel wool coat');

@@ -45,7 +45,7 @@ test('a day with a late sale', async ({ openDevice, apiUrl }) => {
   await fill('Reason', 'Window cleaner');
   await first.capture('cash-out');
   await submitSheet(page, 'Save');
-  await press('Back');
+  await press(/^Back/);
   await sellItem(first, 'VIN-A0001');
   await second.setOffline(true);
   await sellItem(second, 'VIN-A0002');

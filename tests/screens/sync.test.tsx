@@ -16,7 +16,7 @@ describe('Sync', () => {
     await app.user.paste(screen.getByLabelText('Reason'), 'Coins');
     await app.pressButton('Save');
     await screen.findByText('Cash in saved');
-    await app.pressButton('Back');
+    await app.pressButton('Back to Dashboard');
     await app.pressButton('Offline · 1 unsynced change');
     return app;
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConsignorRow } from '@/components/consignors/ConsignorRow';
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import {
   Button,
   EmptyState,
@@ -20,6 +21,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 function ConsignorsScreen(): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const [searchText, setSearchText] = useState('');
@@ -33,6 +35,7 @@ function ConsignorsScreen(): ReactElement {
       layout="fixed"
       header={
         <StackHeader
+          backLabel={backLabel}
           title={t('consignors.title')}
           actions={
             <IconButton

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContractList } from '@/components/contracts/ContractList';
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import {
   Button,
   IconButton,
@@ -20,6 +21,7 @@ const FILTERS = ['all', 'attention', 'draft'] as const;
 
 function ContractsScreen(): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const router = useRouter();
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = FILTERS.find((value) => value === params.filter) ?? 'all';
@@ -30,6 +32,7 @@ function ContractsScreen(): ReactElement {
       layout="fixed"
       header={
         <StackHeader
+          backLabel={backLabel}
           title={t('contracts.title')}
           actions={
             <IconButton

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessGuard } from '@/components/access/AccessGuard';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { ConsignorPayoutList } from '@/components/payouts/ConsignorPayoutList';
 import { DueList } from '@/components/payouts/DueList';
 import {
@@ -27,6 +28,7 @@ const TABS = ['due', 'paid'] as const;
 
 function PayoutsScreen({ due }: { due: PayoutsDue }): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const router = useRouter();
   const { formatMoney } = useFormatters();
   const { currency } = useShop();
@@ -63,7 +65,7 @@ function PayoutsScreen({ due }: { due: PayoutsDue }): ReactElement {
   return (
     <Screen
       layout="fixed"
-      header={<StackHeader title={t('payouts.title')} />}
+      header={<StackHeader backLabel={backLabel} title={t('payouts.title')} />}
       actions={
         currency === SEPA_CURRENCY && due.consignorCount ? (
           <Button
@@ -81,10 +83,14 @@ function PayoutsScreen({ due }: { due: PayoutsDue }): ReactElement {
 
 export default function PayoutsRoute(): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const query = usePayoutsDue();
   return (
     <AccessGuard action="viewConsignors">
-      <QueryScreen query={query} header={<StackHeader title={t('payouts.title')} />}>
+      <QueryScreen
+        query={query}
+        header={<StackHeader backLabel={backLabel} title={t('payouts.title')} />}
+      >
         {(due) => <PayoutsScreen due={due} />}
       </QueryScreen>
     </AccessGuard>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { CashMovementSheet } from '@/components/register/CashMovementSheet';
 import { ClosingRow } from '@/components/register/ClosingRow';
 import { OpenDaySheet } from '@/components/register/OpenDaySheet';
@@ -31,6 +32,7 @@ interface RegisterScreenProps {
 
 function RegisterScreen({ day }: RegisterScreenProps): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const { guardAction } = useUpgradePrompt();
   const router = useRouter();
   const { data: locations = [] } = useLocations();
@@ -89,6 +91,7 @@ function RegisterScreen({ day }: RegisterScreenProps): ReactElement {
       layout="fixed"
       header={
         <StackHeader
+          backLabel={backLabel}
           title={t('register.title')}
           actions={
             <Text variant="label" numberOfLines={1} className="max-w-[60%]">
@@ -121,8 +124,12 @@ function RegisterScreen({ day }: RegisterScreenProps): ReactElement {
 
 export default function RegisterRoute(): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   return (
-    <QueryScreen query={useOpenDay()} header={<StackHeader title={t('register.title')} />}>
+    <QueryScreen
+      query={useOpenDay()}
+      header={<StackHeader backLabel={backLabel} title={t('register.title')} />}
+    >
       {({ day }) => <RegisterScreen day={day} />}
     </QueryScreen>
   );

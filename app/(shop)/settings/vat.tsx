@@ -61,7 +61,7 @@ function VatForm(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title={t('vat.title')} />}
+      header={<StackHeader title={t('vat.title')} backLabel={t('settings.title')} />}
       error={isError ? t('common.saveFailed') : undefined}
       actions={<Button label={t('common.actions.save')} isLoading={isPending} onPress={save} />}
     >

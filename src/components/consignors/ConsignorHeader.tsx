@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { usePlatform } from '@/components/providers/PlatformProvider';
 import { IconButton, StackHeader, useToast } from '@/components/ui';
 import type { Consignor } from '@/db/schema';
@@ -9,6 +10,7 @@ import { buildEmailUrl, buildPhoneUrl } from '@/domain/contactLinks';
 
 export function ConsignorHeader({ consignor }: { consignor: Consignor }): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const router = useRouter();
   const showToast = useToast();
   const { links } = usePlatform();
@@ -22,6 +24,7 @@ export function ConsignorHeader({ consignor }: { consignor: Consignor }): ReactE
 
   return (
     <StackHeader
+      backLabel={backLabel}
       title={name}
       actions={
         <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { Button, ListRow, Screen, Section, StackHeader, Text } from '@/components/ui';
 import { describeFileError, FILE_LIMITS } from '@/import/describeProblem';
 
@@ -19,9 +20,10 @@ interface FileStepProps {
 
 export function FileStep({ isReading, error, onPick }: FileStepProps): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   return (
     <Screen
-      header={<StackHeader title={t('import.title')} />}
+      header={<StackHeader backLabel={backLabel} title={t('import.title')} />}
       error={error ? describeFileError(error) : undefined}
       actions={
         <Button

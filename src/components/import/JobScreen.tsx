@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpgradePrompt } from '@/components/access/useUpgradePrompt';
+import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import {
   Button,
   ConfirmSheet,
@@ -27,6 +28,7 @@ import {
 
 function CompleteJob({ job }: { job: ImportJob }): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const router = useRouter();
   const deleteJob = useDeleteImportJob();
   const shareRows = useShareLeftOutRows();
@@ -40,7 +42,7 @@ function CompleteJob({ job }: { job: ImportJob }): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title={t('import.title')} />}
+      header={<StackHeader backLabel={backLabel} title={t('import.title')} />}
       error={shareRows.isError ? t('import.preview.shareFailed') : undefined}
       actions={
         <>
@@ -73,6 +75,7 @@ function CompleteJob({ job }: { job: ImportJob }): ReactElement {
 
 function UnfinishedJob({ job }: { job: ImportJob }): ReactElement {
   const { t } = useTranslation();
+  const backLabel = usePreviousScreenName();
   const { formatCount } = useFormatters();
   const { guardAction } = useUpgradePrompt();
   const { isRunning, hasFailed } = useImportRunState();
@@ -85,7 +88,7 @@ function UnfinishedJob({ job }: { job: ImportJob }): ReactElement {
   return (
     <Screen
       layout="form"
-      header={<StackHeader title={t('import.title')} />}
+      header={<StackHeader backLabel={backLabel} title={t('import.title')} />}
       error={hasFailed ? t('import.job.failed') : undefined}
       actions={
         isRunning ? undefined : (

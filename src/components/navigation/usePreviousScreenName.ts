@@ -14,6 +14,7 @@ const SCREEN_NAME_KEYS: Record<string, ParseKeys> = {
   'checkout/index': 'common.tabs.checkout',
   'containers/index': 'catalog.containers.title',
   'containers/[id]/index': 'catalog.containers.field',
+  'consignors/index': 'consignors.title',
   'consignors/[id]/index': 'inventory.filters.consignor',
   'inventory-count/[id]/index': 'inventoryCount.title',
   'inventory-count/[id]/scan': 'inventoryCount.title',
