@@ -42,7 +42,7 @@ export const inventoryCountMessages: Translation<'inventoryCount'> = {
   emptyOutcomes: {
     found: 'Noch nichts gefunden',
     missing: 'Nichts fehlt',
-    misplaced: 'Alles liegt am richtigen Platz',
+    misplaced: 'Nichts liegt am falschen Platz',
     unknown: 'Keine unbekannten Codes',
   },
   record: {

@@ -42,7 +42,7 @@ export const inventoryCountMessages: Translation<'inventoryCount'> = {
   emptyOutcomes: {
     found: 'Rien de trouvé pour l’instant',
     missing: 'Il ne manque rien',
-    misplaced: 'Tout est à sa place',
+    misplaced: 'Rien n’est mal rangé',
     unknown: 'Aucun code inconnu',
   },
   record: {
