@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { usePreviousScreenName } from '@/components/navigation/usePreviousScreenName';
 import { usePlatform } from '@/components/providers/PlatformProvider';
-import { IconButton, StackHeader, useToast } from '@/components/ui';
+import { IconButton, StackHeader, useIsNarrowWindow, useToast } from '@/components/ui';
 import type { Consignor } from '@/db/schema';
 import { buildEmailUrl, buildPhoneUrl } from '@/domain/contactLinks';
 
 export function ConsignorHeader({ consignor }: { consignor: Consignor }): ReactElement {
   const { t } = useTranslation();
-  const backLabel = usePreviousScreenName();
+  const previousScreenName = usePreviousScreenName();
+  const isNarrowWindow = useIsNarrowWindow();
   const router = useRouter();
   const showToast = useToast();
   const { links } = usePlatform();
@@ -24,7 +25,8 @@ export function ConsignorHeader({ consignor }: { consignor: Consignor }): ReactE
 
   return (
     <StackHeader
-      backLabel={backLabel}
+      // Three icon buttons leave no room for a screen's name in a narrow window.
+      backLabel={isNarrowWindow ? undefined : previousScreenName}
       title={name}
       actions={
         <>
