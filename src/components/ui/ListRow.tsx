@@ -79,7 +79,7 @@ export function ListRow({
       >
         {leading}
         {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} /> : null}
-        <View className={clsx('flex-1', canWrapAmount && 'min-w-[104px]')}>
+        <View className={clsx('flex-1', canWrapAmount && 'min-w-[37%]')}>
           <Text variant="strong" tone={isDestructive ? 'danger' : undefined} numberOfLines={2}>
             {title}
           </Text>
