@@ -31,12 +31,16 @@ for (const [name, href] of Object.entries(RECORD_ROUTES)) {
   test(name, async ({ openDevice }) => {
     const device = await openDevice('emptyShop');
     await captureQueryStates(device, name, href);
-    await getControls(device).capture(`${name}-deleted`, 'No longer here');
+    await getControls(device).capture(`${name}-deleted`, 'Go back');
   });
 }
 
 for (const [name, href] of Object.entries(OTHER_ROUTES)) {
   test(name, async ({ openDevice }) => {
-    await captureQueryStates(await openDevice('emptyShop'), name, href);
+    const device = await openDevice('emptyShop');
+    // The dashboard caches some of these queries, so start without it.
+    await device.page.goto('/unknown-route');
+    await getControls(device).waitForText('Page not found');
+    await captureQueryStates(device, name, href);
   });
 }
