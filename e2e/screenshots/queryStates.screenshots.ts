@@ -38,9 +38,9 @@ for (const [name, href] of Object.entries(RECORD_ROUTES)) {
 for (const [name, href] of Object.entries(OTHER_ROUTES)) {
   test(name, async ({ openDevice }) => {
     const device = await openDevice('emptyShop');
-    // The dashboard caches some of these queries, so start without it.
-    await device.page.goto('/unknown-route');
-    await getControls(device).waitForText('Page not found');
+    // The dashboard caches some of these queries, so restart on another tab.
+    await device.page.goto('/inventory');
+    await getControls(device).waitForText('No items yet');
     await captureQueryStates(device, name, href);
   });
 }
