@@ -40,7 +40,7 @@ function describeAccess(context: DeviceContext | undefined): string | undefined 
 }
 
 async function writeRows(db: Db, page: PullPage): Promise<number> {
-  const isFullPull = await hasStaleRows(db);
+  const isSweepDue = await hasStaleRows(db);
   let rowCount = 0;
   for (const tableKey of TABLE_KEYS) {
     const rows = page.rows[tableKey] ?? [];
@@ -50,14 +50,14 @@ async function writeRows(db: Db, page: PullPage): Promise<number> {
     const unsyncedIds = await findUnsyncedRowIds(db, tableKey, rowIds);
     const writableRows = rows.filter(({ id }) => !unsyncedIds.has(id));
     await upsertRows(db, SYNCED_TABLES[tableKey], writableRows);
-    if (isFullPull) await unmarkStaleRows(db, tableKey, rowIds);
+    if (isSweepDue) await unmarkStaleRows(db, tableKey, rowIds);
     rowCount += rows.length;
   }
   // An edit of the shop that was rejected for the plan must not hide the upgrade.
   for (const { plan, planChangedAt, trialEndsAt, deletionScheduledAt } of page.rows.shops ?? []) {
     await db.update(shops).set({ plan, planChangedAt, trialEndsAt, deletionScheduledAt });
   }
-  if (isFullPull && !page.hasMore) await sweepStaleRows(db);
+  if (isSweepDue && !page.hasMore) await sweepStaleRows(db);
   return rowCount;
 }
 

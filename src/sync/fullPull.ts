@@ -21,8 +21,9 @@ export async function beginFullPull(db: Db): Promise<void> {
   }
 }
 
-export async function hasStaleRows(db: Db): Promise<boolean> {
-  return (await db.select().from(staleRows).limit(1)).length > 0;
+export async function hasStaleRows(db: Db, tableKey?: TableKey): Promise<boolean> {
+  const condition = tableKey && eq(staleRows.tableKey, tableKey);
+  return (await db.select().from(staleRows).where(condition).limit(1)).length > 0;
 }
 
 export async function unmarkStaleRows(db: Db, tableKey: TableKey, rowIds: string[]): Promise<void> {
@@ -31,7 +32,10 @@ export async function unmarkStaleRows(db: Db, tableKey: TableKey, rowIds: string
     .where(and(eq(staleRows.tableKey, tableKey), inList(staleRows.rowId, rowIds)));
 }
 
-/** Deletes the rows that the server did not send, except those of unsynced changes. */
+/**
+ * Deletes the rows that the server did not send. A row of an unsynced change stays marked, so that
+ * a later sweep deletes it if the server still lacks it after that change.
+ */
 export async function sweepStaleRows(db: Db): Promise<void> {
   for (const tableKey of TABLE_KEYS) {
     const rows = await db.select().from(staleRows).where(eq(staleRows.tableKey, tableKey));
@@ -39,8 +43,9 @@ export async function sweepStaleRows(db: Db): Promise<void> {
     const rowIds = rows.map(({ rowId }) => rowId);
     const unsyncedIds = await findUnsyncedRowIds(db, tableKey, rowIds);
     const deletedIds = rowIds.filter((id) => !unsyncedIds.has(id));
+    if (deletedIds.length === 0) continue;
     const table = SYNCED_TABLES[tableKey];
     await db.delete(table).where(inList(table.id, deletedIds));
+    await unmarkStaleRows(db, tableKey, deletedIds);
   }
-  await db.delete(staleRows);
 }

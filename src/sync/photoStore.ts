@@ -106,7 +106,7 @@ export function createPhotoStore(context: SyncContext, fileDirectory: string): P
   /** A restored server lacks the photos uploaded since its backup; the full pull shows which. */
   async function requeueLostUploads(): Promise<void> {
     const { db } = database;
-    if (await hasStaleRows(db)) return;
+    if (await hasStaleRows(db, 'photos')) return;
     const isLost = and(
       eq(photoFiles.isOriginal, true),
       eq(photoFiles.uploaded, true),

@@ -183,6 +183,27 @@ describe('after a restore', () => {
     expect(registrations.map(({ body }) => body.registerCode)).toEqual([undefined, 'A']);
   });
 
+  describe('with a rejected sale of an item that the server no longer has', () => {
+    async function acceptSaleAfterRestore() {
+      const { server, device } = await startShop({ items: [item] });
+      server.shop.decideOutcome = () => ({ outcome: 'rejected', code: 'plan_limit' });
+      await device.mutate(sellItem, item.id);
+      server.shop.restoreBackup(buildShopRows());
+      await device.sync();
+      server.shop.decideOutcome = () => ({ outcome: 'accepted' });
+      await device.sync();
+      return device;
+    }
+
+    it('deletes the item once the sale is accepted', async () => {
+      expect(await (await acceptSaleAfterRestore()).listRows('items')).toEqual([]);
+    });
+
+    it('keeps the sale', async () => {
+      expect(await (await acceptSaleAfterRestore()).listRows('sales')).toHaveLength(1);
+    });
+  });
+
   it('deletes rows that the server no longer has', async () => {
     const { server, device } = await startShop({ items: [item] });
     server.shop.restoreBackup(buildShopRows());

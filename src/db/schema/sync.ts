@@ -55,7 +55,7 @@ export const changeRows = sqliteTable(
   ],
 );
 
-/** During a repeated full pull, the local rows that the server has not sent yet. */
+/** The local rows that the server has not sent since the last repeated full pull began. */
 export const staleRows = sqliteTable(
   'stale_rows',
   { tableKey: text().$type<TableKey>().notNull(), rowId: text().notNull() },
